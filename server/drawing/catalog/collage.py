@@ -1,0 +1,3 @@
+from drawing.catalog.style import BuiltInStyle
+
+STYLES: tuple[BuiltInStyle, ...] = ()

@@ -1,0 +1,126 @@
+"""The composed photo that every medium draws from."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+from functools import cached_property
+
+import cv2
+import numpy as np
+
+from drawing.fields import FULL_SIZE, HALF_SIZE, Array, convert_to_rgb, resize
+
+
+@dataclass(frozen=True)
+class Framing:
+    """Where a medium needs the subject. The default fills the card with the photo."""
+
+    subject_box: tuple[float, float, float, float] | None = None
+    """Center x, center y, width and height of the box that a cut-out subject is fitted into."""
+    aligns_cut_edge: bool = False
+    """Whether a subject that the photo's bottom edge cuts extends to just below subject_box."""
+
+
+class Eyewear(StrEnum):
+    NONE = "none"
+    THIN = "thin"
+    THICK = "thick"
+    SUNGLASSES = "sunglasses"
+
+
+@dataclass(frozen=True)
+class Person:
+    """A human face. Masks are soft and have HALF_SIZE; points and size are in output pixels."""
+
+    mesh: Array
+    """(468, 2) MediaPipe Face Mesh landmarks."""
+    size: float
+    """Distance from the forehead to the chin."""
+    is_mesh_reliable: bool
+    """When False, features must be drawn from the photo's pixels and not from mesh."""
+    skin_lab: Array
+    """Cheek color as it appears in Scene.lab."""
+    skin_color: Array
+    """RGB to paint skin with: the lightness of skin_lab, with color casts removed."""
+    hair_lab: Array
+    face_mask: Array
+    neck_mask: Array
+    """Neck and ears. Nothing outside face_mask and neck_mask may be repainted as skin."""
+    hair_mask: Array
+    """Hair or a head covering."""
+    beard_outlines: list[Array]
+    lip_redness: float
+    """0 for lips close to the skin color, 1 for lipstick."""
+    eyewear: Eyewear
+
+    @property
+    def box(self) -> Array:
+        """x, y, width and height of the face, from the hairline to the chin."""
+        low, high = self.mesh.min(0), self.mesh.max(0)
+        low = low - (0, 0.08 * self.size)
+        return np.array([*low, *(high - low)], np.float32)
+
+    @property
+    def landmarks(self) -> Array:
+        """(5, 2): both eyes, the nose tip and both mouth corners, the image's left first."""
+        eyes = [self.mesh[[33, 133]].mean(0), self.mesh[[362, 263]].mean(0)]
+        return np.array([*eyes, *self.mesh[[4, 61, 291]]], np.float32)
+
+
+@dataclass(frozen=True)
+class Scene:
+    """Maps are float32 and have HALF_SIZE unless stated. Media must not modify them."""
+
+    lab: Array
+    """The photo after cropping, tone mapping and the config's color settings."""
+    fine_lightness: Array
+    """FULL_SIZE: the lightness detail that lab is too small to hold."""
+    subject: Array
+    """Soft matte of the subject; all zero when has_subject is False."""
+    coverage: Array
+    """1 where the photo has pixels. Elsewhere lab repeats the photo's edge."""
+    importance: Array
+    """Up to 0.25 on the background (0.62 without a subject), 0.6 on the subject, 1 on faces."""
+    focus: Array
+    """High on the busiest parts of a subject that is not a person, such as a pet's face."""
+    people: list[Person]
+    """Largest face first."""
+    has_subject: bool
+    accent_colors: Array
+    """(6, 3) RGB of the config's palette, for backgrounds and decorations."""
+
+    @property
+    def is_portrait(self) -> bool:
+        return self.has_subject and bool(self.people)
+
+    @cached_property
+    def rgb(self) -> Array:
+        """lab as FULL_SIZE RGB."""
+        lab = resize(self.lab, FULL_SIZE)
+        lab[..., 0] += self.fine_lightness
+        return convert_to_rgb(lab)
+
+    @cached_property
+    def smooth_lab(self) -> Array:
+        """lab with texture removed and edges kept (Tomasi and Manduchi 1998)."""
+        return cv2.bilateralFilter(cv2.bilateralFilter(self.lab, 7, 12, 3), 7, 9, 3)
+
+    @cached_property
+    def face_mask(self) -> Array:
+        return merge_masks([person.face_mask for person in self.people])
+
+    @cached_property
+    def skin_mask(self) -> Array:
+        """Faces, necks and ears."""
+        return merge_masks([self.face_mask, *(person.neck_mask for person in self.people)])
+
+    @cached_property
+    def hair_mask(self) -> Array:
+        return merge_masks([person.hair_mask for person in self.people])
+
+
+def merge_masks(masks: list[Array]) -> Array:
+    """Return the per-pixel maximum of HALF_SIZE masks; all zero for an empty list."""
+    merged = np.zeros(HALF_SIZE[::-1], np.float32)
+    for mask in masks:
+        np.maximum(merged, mask, out=merged)
+    return merged
