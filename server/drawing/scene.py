@@ -7,7 +7,7 @@ from functools import cached_property
 import cv2
 import numpy as np
 
-from drawing.fields import FULL_SIZE, HALF_SIZE, Array, convert_to_rgb, resize
+from drawing.fields import FULL_SIZE, HALF_SIZE, FloatArray, convert_to_rgb, resize_field
 
 
 @dataclass(frozen=True)
@@ -31,36 +31,36 @@ class Eyewear(StrEnum):
 class Person:
     """A human face. Masks are soft and have HALF_SIZE; points and size are in output pixels."""
 
-    mesh: Array
+    mesh: FloatArray
     """(468, 2) MediaPipe Face Mesh landmarks."""
     size: float
     """Distance from the forehead to the chin."""
     is_mesh_reliable: bool
     """When False, features must be drawn from the photo's pixels and not from mesh."""
-    skin_lab: Array
+    skin_lab: FloatArray
     """Cheek color as it appears in Scene.lab."""
-    skin_color: Array
+    skin_color: FloatArray
     """RGB to paint skin with: the lightness of skin_lab, with color casts removed."""
-    hair_lab: Array
-    face_mask: Array
-    neck_mask: Array
+    hair_lab: FloatArray
+    face_mask: FloatArray
+    neck_mask: FloatArray
     """Neck and ears. Nothing outside face_mask and neck_mask may be repainted as skin."""
-    hair_mask: Array
+    hair_mask: FloatArray
     """Hair or a head covering."""
-    beard_outlines: list[Array]
+    beard_outlines: list[FloatArray]
     lip_redness: float
     """0 for lips close to the skin color, 1 for lipstick."""
     eyewear: Eyewear
 
     @property
-    def box(self) -> Array:
+    def box(self) -> FloatArray:
         """x, y, width and height of the face, from the hairline to the chin."""
         low, high = self.mesh.min(0), self.mesh.max(0)
         low = low - (0, 0.08 * self.size)
         return np.array([*low, *(high - low)], np.float32)
 
     @property
-    def landmarks(self) -> Array:
+    def landmarks(self) -> FloatArray:
         """(5, 2): both eyes, the nose tip and both mouth corners, the image's left first."""
         eyes = [self.mesh[[33, 133]].mean(0), self.mesh[[362, 263]].mean(0)]
         return np.array([*eyes, *self.mesh[[4, 61, 291]]], np.float32)
@@ -70,22 +70,22 @@ class Person:
 class Scene:
     """Maps are float32 and have HALF_SIZE unless stated. Media must not modify them."""
 
-    lab: Array
+    lab: FloatArray
     """The photo after cropping, tone mapping and the config's color settings."""
-    fine_lightness: Array
+    fine_lightness: FloatArray
     """FULL_SIZE: the lightness detail that lab is too small to hold."""
-    subject: Array
+    subject: FloatArray
     """Soft matte of the subject; all zero when has_subject is False."""
-    coverage: Array
+    coverage: FloatArray
     """1 where the photo has pixels. Elsewhere lab repeats the photo's edge."""
-    importance: Array
+    importance: FloatArray
     """Up to 0.25 on the background (0.62 without a subject), 0.6 on the subject, 1 on faces."""
-    focus: Array
+    focus: FloatArray
     """High on the busiest parts of a subject that is not a person, such as a pet's face."""
     people: list[Person]
     """Largest face first."""
     has_subject: bool
-    accent_colors: Array
+    accent_colors: FloatArray
     """(6, 3) RGB of the config's palette, for backgrounds and decorations."""
 
     @property
@@ -93,32 +93,32 @@ class Scene:
         return self.has_subject and bool(self.people)
 
     @cached_property
-    def rgb(self) -> Array:
+    def rgb(self) -> FloatArray:
         """lab as FULL_SIZE RGB."""
-        lab = resize(self.lab, FULL_SIZE)
+        lab = resize_field(self.lab, FULL_SIZE)
         lab[..., 0] += self.fine_lightness
         return convert_to_rgb(lab)
 
     @cached_property
-    def smooth_lab(self) -> Array:
+    def smooth_lab(self) -> FloatArray:
         """lab with texture removed and edges kept (Tomasi and Manduchi 1998)."""
         return cv2.bilateralFilter(cv2.bilateralFilter(self.lab, 7, 12, 3), 7, 9, 3)
 
     @cached_property
-    def face_mask(self) -> Array:
+    def face_mask(self) -> FloatArray:
         return merge_masks([person.face_mask for person in self.people])
 
     @cached_property
-    def skin_mask(self) -> Array:
+    def skin_mask(self) -> FloatArray:
         """Faces, necks and ears."""
         return merge_masks([self.face_mask, *(person.neck_mask for person in self.people)])
 
     @cached_property
-    def hair_mask(self) -> Array:
+    def hair_mask(self) -> FloatArray:
         return merge_masks([person.hair_mask for person in self.people])
 
 
-def merge_masks(masks: list[Array]) -> Array:
+def merge_masks(masks: list[FloatArray]) -> FloatArray:
     """Return the per-pixel maximum of HALF_SIZE masks; all zero for an empty list."""
     merged = np.zeros(HALF_SIZE[::-1], np.float32)
     for mask in masks:
