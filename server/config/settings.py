@@ -51,6 +51,8 @@ RATE_LIMITS = {
     "drawing_attempt": (60, timedelta(hours=1)),
     "custom_style_creation": (30, timedelta(hours=1)),
     "description_parsing": (120, timedelta(minutes=1)),
+    "custom_style_creation": (30, timedelta(hours=1)),
+    "description_parsing": (300, timedelta(minutes=5)),
     "diary_export": (10, timedelta(hours=1)),
     "invite_creation": (60, timedelta(hours=1)),
     "invite_failure": (10, timedelta(hours=1)),
@@ -62,7 +64,7 @@ RATE_LIMITS = {
 # Django
 
 INSTALLED_APPS = [
-    "django.contrib.admin",
+    "config.apps.AdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
     "django.contrib.messages",

@@ -1,0 +1,46 @@
+"""Image URLs and image responses of a version. Callers check that the requester may see it."""
+
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from django.http import HttpResponse
+from rest_framework import serializers
+from rest_framework.request import Request
+
+from accounts.models import Plan
+from accounts.permissions import get_request_user
+from common import responses
+from entries.exports import ExportSize, render_export
+from entries.models import EntryVersion
+
+
+class ImageKind(StrEnum):
+    IMAGE = "image"
+    THUMBNAIL = "thumbnail"
+
+
+class ExportQuerySerializer(serializers.Serializer[Any]):
+    size = serializers.ChoiceField([size.value for size in ExportSize], default="full")
+
+
+def get_version_url(entry_id: UUID, version_id: UUID | None, kind: ImageKind) -> str | None:
+    """Return the owner's URL of an image, or None for an entry that has no version yet."""
+    return f"/api/v1/entries/{entry_id}/versions/{version_id}/{kind}" if version_id else None
+
+
+def build_version_response(version: EntryVersion, kind: ImageKind) -> HttpResponse:
+    key = version.image_key if kind == ImageKind.IMAGE else version.thumbnail_key
+    return responses.build_private_image_response(key)
+
+
+def build_export_response(request: Request, version: EntryVersion) -> HttpResponse:
+    """Return version in the requested size, with a watermark if the requester has no plan."""
+    query = ExportQuerySerializer(data=request.query_params)
+    query.is_valid(raise_exception=True)
+    content = render_export(
+        version,
+        is_watermarked=get_request_user(request).active_plan == Plan.NONE,
+        size=ExportSize(query.validated_data["size"]),
+    )
+    return responses.build_export_response(content)
