@@ -1,0 +1,117 @@
+"""Turns an analyzed photo into the Scene that every medium draws from."""
+
+import cv2
+import numpy as np
+
+from drawing.analysis import PhotoAnalysis
+from drawing.composition.crop import choose_crop, find_companion
+from drawing.composition.importance import compute_focus, compute_importance, rasterize_face_boxes
+from drawing.composition.layers import Layers, build_layers
+from drawing.composition.people import describe_person, measure_cheek_color, segment_heads
+from drawing.composition.tone import (
+    WELL_EXPOSED_LEVEL,
+    expose_image,
+    map_tones,
+    measure_exposure,
+    restore_skin,
+)
+from drawing.config import StyleConfig
+from drawing.fields import (
+    FULL_SIZE,
+    HALF_SIZE,
+    FloatArray,
+    blur_field,
+    convert_to_lab,
+    resize_field,
+    smoothstep,
+)
+from drawing.grading import choose_accent_colors, grade_scene
+from drawing.scene import Framing, Scene, merge_masks
+
+WHITE_LEVEL = 0.98
+SNAP_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (11, 11))
+THIN_PART_KERNEL = np.ones((15, 15), np.uint8)
+# Range of Lab a over which a pixel of a person changes from neutral to possibly skin.
+WARM_RANGE = (1.5, 5)
+NEUTRAL_RETENTION = 0.35
+
+
+def compose_scene(analysis: PhotoAnalysis, config: StyleConfig, framing: Framing) -> Scene:
+    companion = find_companion(analysis)
+    crop = choose_crop(analysis, framing, companion)
+    layers = build_layers(analysis, companion, crop, config.head_scale)
+    rgb = resize_field(layers.rgb, HALF_SIZE)
+    gains, level = measure_exposure(analysis.rgb)
+    exposed = convert_to_lab(expose_image(rgb, gains, level, WHITE_LEVEL))
+
+    has_subject = bool((layers.subject * layers.coverage > 0.5).any())
+    subject = snap_matte(layers.subject, rgb) * layers.coverage if has_subject else layers.subject
+    bodies = merge_masks([])
+    if layers.faces:
+        bodies = subject if has_subject else layers.people_matte * layers.coverage
+    heads = segment_heads(layers.faces, exposed, bodies)
+    faces = merge_masks([head.face for head in heads])
+    subject = np.maximum(subject, faces) if has_subject else subject
+    uncertain_faces = rasterize_face_boxes(layers.uncertain_face_boxes)
+
+    lab = map_tones(exposed, subject, bodies)
+    skin = merge_masks([])
+    if layers.faces:
+        source = convert_to_lab(expose_image(rgb, gains, level, WELL_EXPOSED_LEVEL))
+        skin = find_possible_skin(source, np.maximum(bodies, uncertain_faces), faces)
+        darkest_cheek = min(measure_cheek_color(source, face.mesh)[0] for face in layers.faces)
+        lab = restore_skin(lab, source, np.maximum(skin, NEUTRAL_RETENTION * bodies), darkest_cheek)
+    lab = grade_scene(lab, config, subject, restrict_to_skin_hues(lab, skin, faces))
+
+    focus = find_focus(exposed, layers, subject, uncertain_faces)
+    return Scene(
+        lab=lab,
+        fine_lightness=extract_fine_lightness(layers.rgb),
+        subject=subject,
+        coverage=layers.coverage,
+        importance=compute_importance(subject, focus, np.maximum(faces, 0.8 * uncertain_faces)),
+        focus=focus,
+        people=[describe_person(*pair, lab) for pair in zip(layers.faces, heads, strict=True)],
+        has_subject=has_subject,
+        accent_colors=choose_accent_colors(config),
+    )
+
+
+def snap_matte(matte: FloatArray, rgb: FloatArray) -> FloatArray:
+    """Move the outline inward to the strongest color edge nearby, by watershed (Meyer 1992)."""
+    inside = (matte > 0.5).astype(np.uint8)
+    core = cv2.erode(inside, SNAP_KERNEL)
+    thin_parts = inside > cv2.dilate(core, THIN_PART_KERNEL)
+    markers = (2 * (core | thin_parts) + (inside == 0)).astype(np.int32)
+    labels = cv2.watershed(cv2.GaussianBlur(rgb, (3, 3), 0), markers)
+    # Watershed marks the image's outermost pixels as boundary.
+    snapped = np.pad(labels[1:-1, 1:-1] == 2, 1, mode="edge")
+    return smoothstep(0.42, 0.62, blur_field(snapped.astype(np.float32), 2.2))
+
+
+def find_possible_skin(lab: FloatArray, bodies: FloatArray, faces: FloatArray) -> FloatArray:
+    """Faces and the warm parts of people. Tone mapping skips this area; nothing repaints it."""
+    is_warm = blur_field(smoothstep(*WARM_RANGE, lab[..., 1]), 4)
+    return np.asarray(np.maximum(bodies * is_warm, smoothstep(0, 0.6, blur_field(faces, 4))))
+
+
+def restrict_to_skin_hues(lab: FloatArray, skin: FloatArray, faces: FloatArray) -> FloatArray:
+    """Drop red, pink and purple clothes from skin, so that color settings apply to them."""
+    if not faces.any():
+        return skin
+    has_skin_hue = smoothstep(-6, 0, lab[..., 2] - 0.6 * lab[..., 1])
+    return np.asarray(np.maximum(skin * has_skin_hue * smoothstep(42, 32, lab[..., 1]), faces))
+
+
+def find_focus(
+    lab: FloatArray, layers: Layers, subject: FloatArray, uncertain_faces: FloatArray
+) -> FloatArray:
+    """Faces that get no features from a mesh are included, so that none is left blank."""
+    focus = compute_focus(lab, subject * layers.companion if layers.faces else subject)
+    return np.asarray(np.maximum(focus, 0.6 * uncertain_faces) if layers.faces else focus)
+
+
+def extract_fine_lightness(rgb: FloatArray) -> FloatArray:
+    gray = cv2.cvtColor(rgb, cv2.COLOR_RGB2GRAY)
+    coarse = resize_field(resize_field(gray, HALF_SIZE), FULL_SIZE)
+    return cv2.addWeighted(gray, 100 / 255, coarse, -100 / 255, 0, dtype=cv2.CV_32F)

@@ -1,0 +1,183 @@
+"""Chooses the part of the photo that the card shows.
+
+A box is a (2, 2) array of its top left and bottom right corners, in the photo's pixels.
+"""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from drawing.analysis import PhotoAnalysis
+from drawing.fields import FULL_SIZE, HEIGHT, WIDTH, FloatArray
+from drawing.scene import Framing
+
+CARD_SIZE = np.array(FULL_SIZE, float)
+SAFE_AREA = CARD_SIZE * (0.9, 0.88)  # The media leave an irregular margin of paper outside it.
+SUBJECT_CENTER = CARD_SIZE * (0.5, 0.52)
+
+# Zoom is relative to the scale at which the photo just covers the card.
+MAX_PORTRAIT_ZOOM = 1.9
+MAX_SUBJECT_ZOOM = 1.35
+# Output height of a wide photo that is shown between bands of paper.
+SCENE_HEIGHT = 1240
+PANORAMA_HEIGHT = 900
+PANORAMA_ASPECT_RATIO = 2
+
+# Margins around a face in face heights: (left, top), (right, bottom).
+HEAD_MARGINS = np.array([[-0.3, -0.5], [0.3, 0.25]])
+SINGLE_PORTRAIT_MARGINS = np.array([[-1.15, -1.2], [1.15, 2.4]])
+GROUP_PORTRAIT_MARGINS = np.array([[-0.7, -1.2], [0.7, 2.4]])
+BODY_HALF_WIDTH = 1.7
+# Below this fraction of the largest face's height, a face belongs to a bystander.
+MIN_REQUIRED_FACE_RATIO = 0.33
+MIN_COMPANION_AREA = 0.6  # In squared face heights.
+COMPANION_OPENING = 0.3  # In face heights. Removes slivers on which the two mattes disagree.
+
+TALL_SUBJECT_RATIO = 1.6
+BUST_RATIO = 1.5
+CUT_EDGE_ZOOM = 1.14
+CUT_EDGE_OFFSET = 0.56
+MIN_CUT_EDGE_FRACTION = 0.2
+
+
+@dataclass(frozen=True)
+class Crop:
+    """Maps a photo point to the card as point * scale + offset."""
+
+    scale: float
+    offset: FloatArray
+
+    def transform_points(self, points: FloatArray) -> FloatArray:
+        return np.asarray(points * self.scale + self.offset)
+
+
+def choose_crop(analysis: PhotoAnalysis, framing: Framing, companion: FloatArray) -> Crop:
+    """companion is the result of find_companion."""
+    photo_size = np.array(analysis.rgb.shape[1::-1], float)
+    subject_box = find_mask_box(analysis.subject_matte, photo_size)
+    if analysis.faces:
+        required_box, preferred_box = find_people_boxes(analysis, companion, photo_size)
+    elif subject_box is None:
+        return crop_whole_scene(photo_size)
+    else:
+        required_box = preferred_box = subject_box
+    if framing.subject_box and subject_box is not None:
+        return fit_cutout(analysis, preferred_box, framing.subject_box, framing.aligns_cut_edge)
+    if not analysis.faces:
+        required_box = narrow_cut_subject(required_box, photo_size)
+    max_zoom = MAX_PORTRAIT_ZOOM if analysis.faces else MAX_SUBJECT_ZOOM
+    return fill_card(photo_size, required_box, preferred_box, max_zoom)
+
+
+def get_bounding_box(points: FloatArray) -> FloatArray:
+    return np.array([points.min(0), points.max(0)])
+
+
+def find_mask_box(mask: FloatArray, photo_size: FloatArray) -> FloatArray | None:
+    x, y, width, height = cv2.boundingRect((mask > 0.5).astype(np.uint8))
+    if width == 0:
+        return None
+    return np.asarray(np.array([[x, y], [x + width, y + height]]) * photo_size / mask.shape[::-1])
+
+
+def find_companion(analysis: PhotoAnalysis) -> FloatArray:
+    """Return the mask of the subject's large parts that are not a person, such as a pet."""
+    subject = analysis.subject_matte > 0.5
+    if not analysis.faces:
+        return np.zeros(subject.shape, np.float32)
+    scale = subject.shape[1] / analysis.rgb.shape[1]
+    boxes = np.array([get_bounding_box(face.mesh) for face in analysis.faces]) * scale
+    heights = boxes[:, 1, 1] - boxes[:, 0, 1]
+    # The people matte often includes a pet that touches a person, so distance counts as well.
+    column_distances = np.abs(np.arange(subject.shape[1])[:, None] - boxes[:, :, 0].mean(1))
+    is_far = (column_distances > BODY_HALF_WIDTH * heights).all(1)
+    candidate = (subject & ((analysis.people_matte < 0.5) | is_far)).astype(np.uint8)
+    kernel = np.ones((int(COMPANION_OPENING * heights[0]) + 1,) * 2, np.uint8)
+    _, labels, statistics, _ = cv2.connectedComponentsWithStats(
+        cv2.morphologyEx(candidate, cv2.MORPH_OPEN, kernel)
+    )
+    is_large = statistics[:, cv2.CC_STAT_AREA] > MIN_COMPANION_AREA * heights[0] ** 2
+    is_large[0] = False
+    return np.asarray(is_large[labels], np.float32)
+
+
+def find_people_boxes(
+    analysis: PhotoAnalysis, companion: FloatArray, photo_size: FloatArray
+) -> tuple[FloatArray, FloatArray]:
+    """Return the box that must be shown and the half-length portrait that should be."""
+    face_boxes = [get_bounding_box(face.mesh) for face in analysis.faces]
+    largest_height = max(np.ptp(box[:, 1]) for box in face_boxes)
+    face_boxes += [box.reshape(2, 2) for box in analysis.uncertain_face_boxes]
+    face_boxes = [
+        box for box in face_boxes if np.ptp(box[:, 1]) >= MIN_REQUIRED_FACE_RATIO * largest_height
+    ]
+    required = [box + HEAD_MARGINS * np.ptp(box[:, 1]) for box in face_boxes]
+    if (companion_box := find_mask_box(companion, photo_size)) is not None:
+        required.append(companion_box)
+    margins = SINGLE_PORTRAIT_MARGINS if len(face_boxes) == 1 else GROUP_PORTRAIT_MARGINS
+    portrait = get_bounding_box(np.vstack(face_boxes)) + margins * largest_height
+    if (subject_box := find_mask_box(analysis.subject_matte, photo_size)) is not None:
+        portrait = portrait.clip(*subject_box)
+        # Tall hair and head coverings reach above HEAD_MARGINS.
+        required.append(np.array([[face_boxes[0][0, 0], portrait[0, 1]]]))
+    required_box = get_bounding_box(np.vstack(required)).clip(0, photo_size)
+    return required_box, get_bounding_box(np.vstack([required_box, portrait])).clip(0, photo_size)
+
+
+def narrow_cut_subject(box: FloatArray, photo_size: FloatArray) -> FloatArray:
+    """Limit the width of a subject that the photo already cuts on both sides."""
+    max_width = photo_size[1] * SAFE_AREA[0] / PANORAMA_HEIGHT
+    excess = np.ptp(box[:, 0]) - max_width
+    if excess <= 0 or np.ptp(box[:, 0]) < 0.98 * photo_size[0]:
+        return box
+    return np.asarray(box + np.array([[excess / 2, 0], [-excess / 2, 0]]))
+
+
+def crop_whole_scene(photo_size: FloatArray) -> Crop:
+    is_panorama = photo_size[0] > PANORAMA_ASPECT_RATIO * photo_size[1]
+    height = PANORAMA_HEIGHT if is_panorama else SCENE_HEIGHT
+    scale = float(max(WIDTH / photo_size[0], height / photo_size[1]))
+    return Crop(scale, (CARD_SIZE - photo_size * scale) / 2)
+
+
+def fill_card(
+    photo_size: FloatArray, required_box: FloatArray, preferred_box: FloatArray, max_zoom: float
+) -> Crop:
+    """Cover the card, unless required_box only fits with bands of paper beside the photo."""
+    cover_scale = (CARD_SIZE / photo_size).max()
+    whole_photo_scale = (CARD_SIZE / photo_size).min()
+    preferred_scale = (SAFE_AREA / np.ptp(preferred_box, axis=0)).min()
+    required_scale = max((SAFE_AREA / np.ptp(required_box, axis=0)).min(), whole_photo_scale)
+    scale = float(
+        min(np.clip(preferred_scale, cover_scale, cover_scale * max_zoom), required_scale)
+    )
+    margin = (CARD_SIZE - SAFE_AREA) / 2
+    offset = SUBJECT_CENTER - preferred_box.mean(0) * scale
+    offset = np.minimum(offset, CARD_SIZE - margin - required_box[1] * scale)
+    offset = np.maximum(offset, margin - required_box[0] * scale)
+    slack = CARD_SIZE - photo_size * scale
+    return Crop(scale, np.where(slack < 0, np.clip(offset, slack, 0), slack / 2))
+
+
+def fit_cutout(
+    analysis: PhotoAnalysis,
+    box: FloatArray,
+    target: tuple[float, float, float, float],
+    aligns_cut_edge: bool,
+) -> Crop:
+    """Fit box into target, which is a center and a size in output pixels."""
+    target_center, target_size = np.array(target).reshape(2, 2)
+    width, height = np.ptp(box, axis=0)
+    # A tall sitting pet is shown from the chest up.
+    is_bust = aligns_cut_edge and not analysis.faces and height > TALL_SUBJECT_RATIO * width
+    if is_bust:
+        box = box[0] + np.array([[0, 0], [width, BUST_RATIO * width]])
+    scale = float((target_size / np.ptp(box, axis=0)).min())
+    is_cut = analysis.subject_matte[-1].mean() > MIN_CUT_EDGE_FRACTION
+    if not is_bust and not (aligns_cut_edge and is_cut):
+        return Crop(scale, target_center - box.mean(0) * scale)
+    scale = min(scale * CUT_EDGE_ZOOM, WIDTH / width, HEIGHT / np.ptp(box[:, 1]))
+    bottom_center = np.array([box[:, 0].mean(), box[1, 1]])
+    anchor = target_center + np.array([0, CUT_EDGE_OFFSET * target_size[1]])
+    return Crop(scale, anchor - bottom_center * scale)

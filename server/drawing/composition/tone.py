@@ -1,0 +1,115 @@
+"""Maps a photo's tones to the light, colorful range of a drawing without lightening skin."""
+
+import cv2
+import numpy as np
+
+from drawing.fields import FloatArray, blend_fields, blur_field, resize_field, smoothstep
+
+MAX_EXPOSURE_GAIN = 1.9
+# A photo whose brightest tones reach this level is well exposed, and its skin is left as it is.
+WELL_EXPOSED_LEVEL = 0.6
+WHITE_BALANCE_STRENGTH = 0.55
+WHITE_BALANCE_LIMITS = (0.88, 1.18)
+
+BASE_SIGMA = 24
+BASE_EPSILON = 160
+DAY_MEDIAN = 0.68
+NIGHT_MEDIAN = 0.36
+MAX_NIGHT_MEDIAN = 0.25
+GAMMA_LIMITS = (0.5, 0.92)
+MIN_LIGHTNESS = 10
+NIGHT_HIGHLIGHT_START = 42
+SHADOW_TINT = (4, -15)
+
+SKIN_LIFT = 1.5
+# Features are illegible on skin below this lightness, so it may gain up to DARK_SKIN_LIFT.
+LEGIBLE_SKIN_LIGHTNESS = 24
+DARK_SKIN_LIFT = 5
+
+# By Lab hue in degrees. Screen greens, cyans and violets have no pigment equivalent.
+HUES = np.arange(361)
+CHROMA_LIMITS = np.interp(
+    HUES, [0, 40, 90, 125, 180, 230, 290, 330, 360], [62, 78, 85, 54, 36, 38, 50, 50, 62]
+).astype(np.float32)
+HUE_SHIFTS = np.interp(
+    HUES, [0, 100, 135, 175, 215, 260, 300, 360], [0, 0, -8, 4, 16, 2, -6, 0]
+).astype(np.float32)
+
+
+def measure_exposure(photo: FloatArray) -> tuple[FloatArray, float]:
+    """Return the white balance gains and the level of the brightest tones of a uint8 photo."""
+    step = max(photo.shape) // 120 + 1
+    samples = photo[::step, ::step].reshape(-1, 3) / np.float32(255)
+    brightness = samples.mean(1)
+    white = samples[brightness >= np.percentile(brightness, 92)].mean(0) + 1e-3
+    gains = np.clip(white.mean() / white, *WHITE_BALANCE_LIMITS) ** WHITE_BALANCE_STRENGTH
+    return gains, float(np.percentile(samples.max(1), 99.5)) + 1e-3
+
+
+def expose_image(rgb: FloatArray, gains: FloatArray, level: float, target: float) -> FloatArray:
+    """Return the uint8 image rgb as float RGB, white-balanced, with level raised to target."""
+    exposure = np.clip(target / level, 1, MAX_EXPOSURE_GAIN)
+    table = np.minimum(np.linspace(0, 1, 256)[:, None] * gains * exposure, 1)
+    return cv2.LUT(rgb, table.astype(np.float32)[None])
+
+
+def extract_base(lightness: FloatArray) -> FloatArray:
+    """Fast guided filter (He and Sun 2015): large areas of light and shade, with sharp edges."""
+    height, width = lightness.shape
+    small = resize_field(lightness, (width // 2, height // 2))
+    sigma = BASE_SIGMA / 2
+    mean = blur_field(small, sigma)
+    variance = np.maximum(blur_field(small * small, sigma) - mean * mean, 0)
+    slope = variance / (variance + BASE_EPSILON)
+    slope, intercept = (
+        resize_field(blur_field(field, sigma), (width, height))
+        for field in (slope, mean * (1 - slope))
+    )
+    return np.asarray(slope * lightness + intercept)
+
+
+def map_tones(lab: FloatArray, subject: FloatArray, people: FloatArray) -> FloatArray:
+    """Lift shadows, strengthen weak colors and tint neutral shadows blue, as a painter does."""
+    lightness, green_red, blue_yellow = cv2.split(lab)
+    base = extract_base(lightness)
+    median = float(np.clip(np.median(base[::8, ::8]) / 100, 0.05, 0.9))
+    is_night = median < MAX_NIGHT_MEDIAN and not subject.any()
+    target = NIGHT_MEDIAN if is_night else DAY_MEDIAN
+    gamma = float(np.clip(np.log(target) / np.log(median), *GAMMA_LIMITS))
+    # The subject receives less lift, and dark hair and fur the least, to keep their identity.
+    gammas = gamma + (1 - gamma) * subject * (0.3 + 0.3 * smoothstep(62, 38, base))
+    lifted = 5 + 95 * cv2.exp(gammas * cv2.log(np.maximum(base, 0.5) / 100))
+    gain = np.clip((lifted + 12) / (base + 12), 1, 2.2)
+    lightness = np.clip(lifted + (lightness - base) * (0.45 + 0.65 * gain), MIN_LIGHTNESS, 100)
+    if is_night:
+        highlights = np.maximum(lightness - NIGHT_HIGHLIGHT_START, 0)
+        lightness = np.minimum(lightness + 0.7 * highlights, 100)
+
+    chroma_gain = cv2.sqrt(gain)
+    chroma = cv2.magnitude(green_red, blue_yellow) * chroma_gain
+    freedom = 1 - 0.45 * subject - 0.25 * people
+    chroma_gain *= 1.05 + 0.45 * freedom * cv2.exp(chroma / -28)
+    shadow = smoothstep(98, 45, lightness) * cv2.exp(chroma * chroma / -196) * freedom
+    shadow *= 1.7 if is_night else 1
+    green_red = green_red * chroma_gain + SHADOW_TINT[0] * shadow
+    blue_yellow = blue_yellow * chroma_gain + SHADOW_TINT[1] * shadow
+    return cv2.merge([lightness, *limit_to_pigments(green_red, blue_yellow)])
+
+
+def limit_to_pigments(
+    green_red: FloatArray, blue_yellow: FloatArray
+) -> tuple[FloatArray, FloatArray]:
+    chroma, hue = cv2.cartToPolar(green_red, blue_yellow, angleInDegrees=True)
+    indices = hue.astype(np.intp)
+    limits = CHROMA_LIMITS.take(indices)
+    chroma = limits * np.tanh(1.1 * chroma / limits)
+    return cv2.polarToCart(chroma, hue + HUE_SHIFTS.take(indices), angleInDegrees=True)
+
+
+def restore_skin(
+    toned: FloatArray, source: FloatArray, weight: FloatArray, darkest_cheek: float
+) -> FloatArray:
+    """Return toned with the colors of source where weight is 1."""
+    lift = float(np.clip(LEGIBLE_SKIN_LIGHTNESS - darkest_cheek, SKIN_LIFT, DARK_SKIN_LIFT))
+    lifted = cv2.transform(source, np.array([[1, 0, 0, lift], [0, 1.1, 0, 0], [0, 0, 1.1, 0]]))
+    return blend_fields(toned, lifted, weight)

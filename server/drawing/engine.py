@@ -1,0 +1,60 @@
+"""The engine's entry point: a photo and a style in, a drawing out."""
+
+from collections.abc import Callable
+
+import cv2
+import numpy as np
+from PIL import Image
+
+from drawing.analysis import PhotoAnalysis, analyze_photo
+from drawing.composition import compose_scene
+from drawing.config import DrawingResult, RedrawNote, Stage, StyleConfig
+from drawing.fields import convert_to_bytes
+from drawing.grading import grade_drawing
+from drawing.media import get_framing, get_medium
+from drawing.redraw import apply_redraw_note
+from drawing.safety import check_content_safety
+from drawing.scene import Scene
+
+# Each worker process draws on one core; more processes, not threads, use the others.
+cv2.setNumThreads(1)
+# OpenCV warns about an unused option every time that it creates the face detector.
+cv2.utils.logging.setLogLevel(cv2.utils.logging.LOG_LEVEL_ERROR)
+
+
+def draw_image(
+    photo: Image.Image,
+    style: StyleConfig,
+    note: RedrawNote | None = None,
+    *,
+    on_stage: Callable[[Stage], None] | None = None,
+) -> DrawingResult:
+    """Draw photo, a result of load_photo, at 1100 x 1400. Raises UnsafePhotoError.
+
+    For a redraw, style is the previous version's config. on_stage is called as each stage starts.
+    """
+    report_stage = on_stage or (lambda stage: None)
+    config = style if note is None else apply_redraw_note(style, note)
+    rgb = np.asarray(photo)
+    report_stage(Stage.CHECKING)
+    check_content_safety(rgb)
+    report_stage(Stage.ANALYZING)
+    analysis = analyze_photo(rgb)
+    report_stage(Stage.COMPOSING)
+    scene = compose_style(analysis, config)
+    report_stage(Stage.RENDERING)
+    return DrawingResult(render_scene(scene, config), config)
+
+
+def compose_style(analysis: PhotoAnalysis, config: StyleConfig) -> Scene:
+    return compose_scene(analysis, config, get_framing(config))
+
+
+def render_scene(scene: Scene, config: StyleConfig) -> Image.Image:
+    rgb = get_medium(config.family).render(scene, config).astype(np.float32, copy=False)
+    return Image.fromarray(convert_to_bytes(grade_drawing(rgb, config, scene.skin_mask)))
+
+
+def warm_up() -> None:
+    """Load the models."""
+    analyze_photo(np.zeros((64, 64, 3), np.uint8))
