@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from typing import Any
 
-websocket_urlpatterns: list[URLPattern] = []
+from django.urls import path
+
+from live.consumers import LiveConsumer
+
+# path() is typed for HTTP views, although URLRouter passes it ASGI applications.
+live_application: Any = LiveConsumer.as_asgi()
+websocket_urlpatterns: list[Any] = [path("api/v1/live", live_application)]

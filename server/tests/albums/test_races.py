@@ -1,0 +1,73 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
+
+import pytest
+from django.db import connection
+
+from albums.limits import MAX_MEMBER_COUNT
+from tests.factories.accounts import create_api_client, create_user
+from tests.factories.albums import create_invite, create_member, get_album_path
+from tests.factories.entries import create_ready_entry
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+RACER_COUNT = 4
+
+
+def send_concurrently(requests):
+    """Call each function of requests in its own thread, and return the sorted statuses."""
+    barrier = Barrier(len(requests))
+
+    def send(request):
+        barrier.wait()
+        try:
+            return request().status_code
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor(len(requests)) as executor:
+        return sorted(executor.map(send, requests))
+
+
+def build_acceptance(code, *, user=None):
+    client = create_api_client(user or create_user())
+    return lambda: client.post(f"/api/v1/invites/{code}/accept")
+
+
+def test_race_for_one_invite_admits_one_person(album):
+    code = create_invite(album).code
+
+    statuses = send_concurrently([build_acceptance(code) for _ in range(RACER_COUNT)])
+
+    assert (statuses, album.memberships.count()) == ([200, 404, 404, 404], 2)
+
+
+def test_race_to_be_the_twentieth_member_admits_one_person(album):
+    for _ in range(MAX_MEMBER_COUNT - 2):
+        create_member(album)
+    codes = [create_invite(album).code for _ in range(RACER_COUNT)]
+
+    statuses = send_concurrently([build_acceptance(code) for code in codes])
+
+    assert (statuses, album.memberships.count()) == ([200, 409, 409, 409], MAX_MEMBER_COUNT)
+
+
+def test_one_person_accepting_twice_at_once_joins_once(album):
+    user, code = create_user(), create_invite(album).code
+
+    statuses = send_concurrently([build_acceptance(code, user=user) for _ in range(2)])
+
+    assert (statuses, album.memberships.count()) == ([200, 200], 2)
+
+
+def test_card_added_during_removal_does_not_remain(album, member, owner_client, member_client):
+    body = {"entry_id": create_ready_entry(owner=member).id}
+
+    send_concurrently(
+        [
+            lambda: member_client.post(f"{get_album_path(album)}/cards", body),
+            lambda: owner_client.delete(f"{get_album_path(album)}/members/{member.id}"),
+        ]
+    )
+
+    assert (album.memberships.count(), album.cards.count()) == (1, 0)
