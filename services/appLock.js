@@ -1,0 +1,31 @@
+import * as LocalAuthentication from "expo-local-authentication";
+import * as ScreenCapture from "expo-screen-capture";
+import { Platform } from "react-native";
+
+const FULL_BLUR_INTENSITY = 1;
+
+export const appLock = {
+  /** Resolves to whether the device has biometrics or a passcode to check. */
+  async isAvailable() {
+    const level = await LocalAuthentication.getEnrolledLevelAsync();
+    return level !== LocalAuthentication.SecurityLevel.NONE;
+  },
+
+  /** Prompts for biometrics, falling back to the passcode. Resolves to whether it succeeded. */
+  async authenticate() {
+    const result = await LocalAuthentication.authenticateAsync({ promptMessage: "Unlock Crayday" });
+    return result.success;
+  },
+
+  /** Hides the app's preview in the app switcher. On Android this also blocks screenshots. */
+  setPreviewHidden(isHidden) {
+    if (Platform.OS === "ios") {
+      return isHidden
+        ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY)
+        : ScreenCapture.disableAppSwitcherProtectionAsync();
+    }
+    return isHidden
+      ? ScreenCapture.preventScreenCaptureAsync()
+      : ScreenCapture.allowScreenCaptureAsync();
+  }
+};

@@ -1,0 +1,6 @@
+import * as Linking from "expo-linking";
+
+export const systemSettings = {
+  /** Opens this app's page in the system's settings. */
+  open: () => Linking.openSettings()
+};
