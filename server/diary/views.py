@@ -1,0 +1,42 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from accounts.permissions import get_request_user
+from diary.selectors import find_memory, list_calendar_days, list_calendar_months
+from diary.serializers import (
+    CalendarDaySerializer,
+    CalendarMonthSerializer,
+    CalendarQuerySerializer,
+    MemoryQuerySerializer,
+    MemoryResultSerializer,
+)
+
+
+class CalendarMonthListView(APIView):
+    @extend_schema(responses=CalendarMonthSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        """List the months that have entries, oldest first."""
+        months = list_calendar_months(owner=get_request_user(request))
+        return Response(CalendarMonthSerializer(months, many=True).data)
+
+
+class CalendarDayListView(APIView):
+    @extend_schema(parameters=[CalendarQuerySerializer], responses=CalendarDaySerializer(many=True))
+    def get(self, request: Request) -> Response:
+        """List the dates of one month that have entries, oldest first."""
+        query = CalendarQuerySerializer(data=request.query_params)
+        query.is_valid(raise_exception=True)
+        days = list_calendar_days(owner=get_request_user(request), **query.validated_data)
+        return Response(CalendarDaySerializer(days, many=True).data)
+
+
+class MemoryView(APIView):
+    @extend_schema(parameters=[MemoryQuerySerializer], responses=MemoryResultSerializer)
+    def get(self, request: Request) -> Response:
+        """Return an entry from this day of an earlier year or of last month, if there is one."""
+        query = MemoryQuerySerializer(data=request.query_params)
+        query.is_valid(raise_exception=True)
+        memory = find_memory(owner=get_request_user(request), **query.validated_data)
+        return Response(MemoryResultSerializer({"memory": memory}).data)
