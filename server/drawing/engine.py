@@ -5,6 +5,7 @@ from collections.abc import Callable
 import cv2
 import numpy as np
 from PIL import Image
+from threadpoolctl import threadpool_limits
 
 from drawing.analysis import PhotoAnalysis, analyze_photo
 from drawing.composition import compose_scene
@@ -18,6 +19,7 @@ from drawing.scene import Scene
 
 # Each worker process draws on one core; more processes, not threads, use the others.
 cv2.setNumThreads(1)
+threadpool_limits(1)
 # OpenCV warns about an unused option every time that it creates the face detector.
 cv2.utils.logging.setLogLevel(cv2.utils.logging.LOG_LEVEL_ERROR)
 

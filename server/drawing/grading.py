@@ -13,15 +13,16 @@ from drawing.fields import (
     parse_colors,
     resize_field,
 )
-from drawing.options import Hue, Palette
+from drawing.options import SINGLE_COLOR_PALETTES, Hue, Palette
 from drawing.palettes import HUE_RANGES, SCHEMES
 from drawing.paper import get_paper_color
 
 DEGREES = np.arange(361, dtype=np.float32)
 ACCENT_COUNT = 6
-SINGLE_COLOR_PALETTES = (Palette.SEPIA, Palette.MONOCHROME)
 SWATCH_ATTRACTION_WIDTH = 22  # Degrees.
-SUBJECT_PROTECTION = 0.4  # The subject keeps this much of its own colors.
+# How much of its own colors the subject keeps.
+SUBJECT_PROTECTION = 0.4
+BOOSTED_SUBJECT_PROTECTION = 0.7
 
 WARMTH_TINT = np.array([7, 20], np.float32)
 SATURATION_OCTAVES = (-2.2, 0.8)  # Of chroma, at saturation -1 and 1.
@@ -42,7 +43,8 @@ def grade_scene(
 ) -> FloatArray:
     """Return the Lab image in the config's colors, except under the mask skin."""
     if has_color_settings(config):
-        protection = np.maximum(skin, SUBJECT_PROTECTION * subject)
+        retention = BOOSTED_SUBJECT_PROTECTION if config.boosted_hues else SUBJECT_PROTECTION
+        protection = np.maximum(skin, retention * subject)
         lab = blend_fields(apply_adjustments(apply_palette(lab, config), config), lab, protection)
     if config.reduced_hues:
         lab = blend_fields(reduce_hues(lab, config.reduced_hues), lab, skin)

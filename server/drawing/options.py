@@ -37,6 +37,9 @@ class Palette(StrEnum):
     MONOCHROME = "monochrome"
 
 
+SINGLE_COLOR_PALETTES = (Palette.SEPIA, Palette.MONOCHROME)
+
+
 class Hue(StrEnum):
     RED = "red"
     ORANGE = "orange"
@@ -92,3 +95,7 @@ class Decoration(StrEnum):
     SNOWFLAKES = "snowflakes"
     RAINDROPS = "raindrops"
     PAW_PRINTS = "paw_prints"
+    SMILEYS = "smileys"
+    CHERRIES = "cherries"
+    RAINBOWS = "rainbows"
+    BOWS = "bows"

@@ -14,15 +14,19 @@ from drawing.scene import Framing
 
 CARD_SIZE = np.array(FULL_SIZE, float)
 SAFE_AREA = CARD_SIZE * (0.9, 0.88)  # The media leave an irregular margin of paper outside it.
+SAFE_MARGIN = (CARD_SIZE - SAFE_AREA) / 2
 SUBJECT_CENTER = CARD_SIZE * (0.5, 0.52)
 
 # Zoom is relative to the scale at which the photo just covers the card.
 MAX_PORTRAIT_ZOOM = 1.9
 MAX_SUBJECT_ZOOM = 1.35
+MIN_BAND_ZOOM = 0.93  # Above it, bands of paper would be slivers, so the margin gives way instead.
 # Output height of a wide photo that is shown between bands of paper.
 SCENE_HEIGHT = 1240
+CUT_SUBJECT_HEIGHT = 900
 PANORAMA_HEIGHT = 900
 PANORAMA_ASPECT_RATIO = 2
+EDGE_TOLERANCE = 0.01
 
 # Margins around a face in face heights: (left, top), (right, bottom).
 HEAD_MARGINS = np.array([[-0.3, -0.5], [0.3, 0.25]])
@@ -59,7 +63,7 @@ def choose_crop(analysis: PhotoAnalysis, framing: Framing, companion: FloatArray
     if analysis.faces:
         required_box, preferred_box = find_people_boxes(analysis, companion, photo_size)
     elif subject_box is None:
-        return crop_whole_scene(photo_size)
+        return crop_whole_scene(photo_size, analysis.uncertain_face_boxes)
     else:
         required_box = preferred_box = subject_box
     if framing.subject_box and subject_box is not None:
@@ -126,19 +130,27 @@ def find_people_boxes(
 
 
 def narrow_cut_subject(box: FloatArray, photo_size: FloatArray) -> FloatArray:
-    """Limit the width of a subject that the photo already cuts on both sides."""
-    max_width = photo_size[1] * SAFE_AREA[0] / PANORAMA_HEIGHT
-    excess = np.ptp(box[:, 0]) - max_width
-    if excess <= 0 or np.ptp(box[:, 0]) < 0.98 * photo_size[0]:
+    """Limit the width of a wide subject by trimming the sides that the photo already cuts."""
+    excess = np.ptp(box[:, 0]) - photo_size[1] * SAFE_AREA[0] / CUT_SUBJECT_HEIGHT
+    is_cut = np.array([box[0, 0], photo_size[0] - box[1, 0]]) < EDGE_TOLERANCE * photo_size[0]
+    if excess <= 0 or not is_cut.any():
         return box
-    return np.asarray(box + np.array([[excess / 2, 0], [-excess / 2, 0]]))
+    left_trim, right_trim = excess * is_cut / is_cut.sum()
+    return np.asarray(box + np.array([[left_trim, 0], [-right_trim, 0]]))
 
 
-def crop_whole_scene(photo_size: FloatArray) -> Crop:
+def crop_whole_scene(photo_size: FloatArray, face_boxes: list[FloatArray]) -> Crop:
+    """Show the middle of the photo, shifted to include the first of face_boxes."""
     is_panorama = photo_size[0] > PANORAMA_ASPECT_RATIO * photo_size[1]
     height = PANORAMA_HEIGHT if is_panorama else SCENE_HEIGHT
-    scale = float(max(WIDTH / photo_size[0], height / photo_size[1]))
-    return Crop(scale, (CARD_SIZE - photo_size * scale) / 2)
+    fits_width = WIDTH / photo_size[0] >= height / photo_size[1]
+    scale = float((CARD_SIZE / photo_size).max() if fits_width else height / photo_size[1])
+    center = photo_size / 2
+    required_box = np.array([center, center])
+    if face_boxes:
+        face_box = face_boxes[0].reshape(2, 2)
+        required_box = face_box + HEAD_MARGINS * np.ptp(face_box[:, 1])
+    return position_photo(photo_size, scale, CARD_SIZE / 2 - center * scale, required_box)
 
 
 def fill_card(
@@ -149,11 +161,18 @@ def fill_card(
     whole_photo_scale = (CARD_SIZE / photo_size).min()
     preferred_scale = (SAFE_AREA / np.ptp(preferred_box, axis=0)).min()
     required_scale = max((SAFE_AREA / np.ptp(required_box, axis=0)).min(), whole_photo_scale)
-    scale = float(
-        min(np.clip(preferred_scale, cover_scale, cover_scale * max_zoom), required_scale)
-    )
-    margin = (CARD_SIZE - SAFE_AREA) / 2
+    if required_scale > MIN_BAND_ZOOM * cover_scale:
+        required_scale = max(required_scale, cover_scale)
+    scale = min(np.clip(preferred_scale, cover_scale, cover_scale * max_zoom), required_scale)
     offset = SUBJECT_CENTER - preferred_box.mean(0) * scale
+    return position_photo(photo_size, float(scale), offset, required_box)
+
+
+def position_photo(
+    photo_size: FloatArray, scale: float, offset: FloatArray, required_box: FloatArray
+) -> Crop:
+    """Move offset until required_box is inside SAFE_AREA and no avoidable gap is left."""
+    margin = ((CARD_SIZE - np.ptp(required_box, axis=0) * scale) / 2).clip(0, SAFE_MARGIN)
     offset = np.minimum(offset, CARD_SIZE - margin - required_box[1] * scale)
     offset = np.maximum(offset, margin - required_box[0] * scale)
     slack = CARD_SIZE - photo_size * scale

@@ -19,6 +19,7 @@ from drawing.face_mesh import (
     FOREHEAD,
     GLABELLA,
     INNER_FACE,
+    LOWER_FOREHEAD,
     NOSE_BRIDGE,
     NOSE_TIP,
     OVAL,
@@ -167,13 +168,19 @@ class HeadSegmenter:
         is_informative = has_skin_hue[self.oval].mean() > 0.3
         return np.asarray(has_skin_hue | ~is_informative)
 
+    def measure_forehead_distance(self) -> FloatArray:
+        """Distance to the colors of the lower forehead's highlights. A fringe is darker."""
+        cheek_lightness = np.median(self.features[self.rasterize_hull(self.mesh[CHEEKS])][:, 0])
+        forehead = self.rasterize_hull(self.mesh[LOWER_FOREHEAD])
+        return self.fit_distance(forehead & (self.features[..., 0] > cheek_lightness - 0.03), 3)
+
     def find_face(self) -> Mask:
-        total = self.hair_distance + self.skin_distance + 0.03
-        score = (self.hair_distance - self.skin_distance) / total
+        skin_distance = np.minimum(self.skin_distance, self.measure_forehead_distance())
+        score = (self.hair_distance - skin_distance) / (self.hair_distance + skin_distance + 0.03)
         score += np.interp(
             self.height - self.brow_height, [-0.15, 0, 0.12, 0.36], [0.7, 0.45, 0.22, -0.35]
         )
-        is_skin = blur_field(score, max(self.size / 200, 0.8)) > 0
+        is_skin = blur_field(score, max(self.size / 110, 0.8)) > 0
         inner_face = self.rasterize_hull(self.mesh[INNER_FACE])
         return select_connected((self.oval & is_skin) | inner_face, inner_face)
 

@@ -7,7 +7,7 @@ from drawing.fields import FloatArray, blend_fields, blur_field, resize_field, s
 
 MAX_EXPOSURE_GAIN = 1.9
 # A photo whose brightest tones reach this level is well exposed, and its skin is left as it is.
-WELL_EXPOSED_LEVEL = 0.6
+WELL_EXPOSED_LEVEL = 0.5
 WHITE_BALANCE_STRENGTH = 0.55
 WHITE_BALANCE_LIMITS = (0.88, 1.18)
 

@@ -1,0 +1,131 @@
+"""Reads a custom style's description or a redraw note as changes to a StyleConfig."""
+
+from dataclasses import dataclass, replace
+
+from drawing.catalog import STYLES, BuiltInStyle, get_style
+from drawing.config import StyleConfig
+from drawing.descriptions.changes import Assign, Change, apply_changes
+from drawing.descriptions.matching import Match, PhraseMatcher
+from drawing.descriptions.nearest_style import find_nearest_style
+from drawing.descriptions.terms import Meaning, Modifier, Precedence, Term
+from drawing.descriptions.vocabulary import TERMS
+from drawing.options import SINGLE_COLOR_PALETTES, Family, Palette
+
+SUGGESTIONS = (
+    "Soft watercolor in autumn colors",
+    "Crayon with stars and thick lines",
+    "Black and white ink sketch",
+    "Pastel sticker with hearts",
+)
+COLOR_FIELDS = {"palette", "warmth", "saturation", "brightness", "boosted_hues", "reduced_hues"}
+STYLE_TERMS = tuple(
+    Term(style.name, Meaning(style.name, family=style.family, style_id=style.id), None)
+    for style in STYLES
+)
+# A style's name takes precedence over a phrase of the vocabulary only if it has several words.
+MATCHER = PhraseMatcher(
+    [*(term for term in STYLE_TERMS if " " in term.phrases), *TERMS, *STYLE_TERMS]
+)
+VOCABULARY_MATCHER = PhraseMatcher(TERMS)
+
+
+@dataclass(frozen=True)
+class ParsedDescription:
+    understood_terms: list[str]
+    """In the user's words and order."""
+    suggestions: list[str]
+    """Example descriptions, only when nothing was understood."""
+    changes: tuple[Change, ...]
+    family: Family | None
+    style_id: str | None
+    excluded_families: frozenset[Family]
+    positive_text: str
+    """The text for finding the nearest style; empty of the words that the user negated."""
+
+    @property
+    def changes_colors(self) -> bool:
+        return any(change.field in COLOR_FIELDS for change in self.changes)
+
+
+def parse_description(text: str) -> ParsedDescription:
+    matches = find_matches(text)
+    meanings = resolve_meanings(matches)
+    ordered = [meaning for _, meaning in sorted(meanings, key=lambda pair: pair[0])]
+    medium = choose_medium(meanings)
+    labels = [
+        meaning.label for _, meaning in meanings if meaning.family is None or meaning is medium
+    ]
+    has_negation = any(match.modifier in (Modifier.NONE, Modifier.LESS) for match in matches)
+    return ParsedDescription(
+        understood_terms=list(dict.fromkeys(labels)),
+        suggestions=[] if labels else list(SUGGESTIONS),
+        changes=tuple(change for meaning in ordered for change in meaning.changes),
+        family=medium.family if medium else None,
+        style_id=medium.style_id if medium else None,
+        excluded_families=frozenset(filter(None, (item.excluded_family for item in ordered))),
+        positive_text=medium.label if medium and has_negation else text,
+    )
+
+
+def build_custom_config(text: str) -> StyleConfig:
+    """Return the nearest built-in style's config with the changes that text asks for."""
+    description = parse_description(text)
+    return apply_description(choose_style(description).config, description)
+
+
+def choose_style(description: ParsedDescription) -> BuiltInStyle:
+    """Without a medium, the first family that description does not exclude is used."""
+    if description.style_id:
+        return get_style(description.style_id)
+    allowed_families = [item for item in Family if item not in description.excluded_families]
+    family = description.family or next(iter(allowed_families), Family.WATERCOLOR)
+    candidates = [style for style in STYLES if style.family is family]
+    nearest = find_nearest_style(candidates, description.positive_text, description.changes)
+    return nearest or candidates[0]
+
+
+def apply_description(config: StyleConfig, description: ParsedDescription) -> StyleConfig:
+    changed = apply_changes(config, description.changes)
+    asks_for_color = changed.saturation > config.saturation or changed.boosted_hues
+    assigns_palette = any(
+        isinstance(change, Assign) and change.field == "palette" for change in description.changes
+    )
+    if config.palette in SINGLE_COLOR_PALETTES and asks_for_color and not assigns_palette:
+        return replace(changed, palette=Palette.NATURAL)
+    return changed
+
+
+def find_matches(text: str) -> list[Match]:
+    """A style's name is read as ordinary words when the text names another family's medium."""
+    matches = MATCHER.find_matches(text)
+    families = {
+        meaning.family
+        for precedence, meaning in resolve_meanings(matches)
+        if meaning.family and precedence is Precedence.SPECIFIC
+    }
+    return matches if len(families) <= 1 else VOCABULARY_MATCHER.find_matches(text)
+
+
+def resolve_meanings(matches: list[Match]) -> list[tuple[Precedence, Meaning]]:
+    """Return each match's meaning, without topics such as "lines" in "lines are too thick"."""
+    specific_topics = {
+        match.term.topic for match in matches if match.term.precedence is not Precedence.TOPIC
+    }
+    return [
+        (match.term.precedence, meaning)
+        for match in matches
+        if (meaning := match.term.get_meaning(match.modifier))
+        and not (
+            match.term.precedence is Precedence.TOPIC
+            and match.modifier is Modifier.PLAIN
+            and match.term.topic in specific_topics
+        )
+    ]
+
+
+def choose_medium(meanings: list[tuple[Precedence, Meaning]]) -> Meaning | None:
+    """A style's name comes first, then the most specific medium, then the one named first."""
+    media = [pair for pair in meanings if pair[1].family]
+    if not media:
+        return None
+    return max(media, key=lambda pair: (pair[1].style_id is not None, pair[0]))[1]

@@ -1,0 +1,99 @@
+"""Finds the vocabulary's phrases in a text and the modifier that applies to each."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+
+from drawing.descriptions.grammar import CLAUSE_BREAKS, MODIFIER_PHRASES, TRAILING_MODIFIERS
+from drawing.descriptions.terms import Modifier, Term
+from drawing.descriptions.words import find_readings, split_words
+
+MODIFIER_REACH = 4  # Unknown words between a modifier and its term: "don't want any of the hearts".
+NEGATIONS = (Modifier.NONE, Modifier.LESS)
+
+
+@dataclass(frozen=True)
+class Phrase:
+    words: tuple[str, ...]
+    value: Term | Modifier
+
+
+@dataclass(frozen=True)
+class Match:
+    term: Term
+    modifier: Modifier
+
+
+class PhraseMatcher:
+    def __init__(self, terms: Iterable[Term]) -> None:
+        """Of two terms with the same phrase, the earlier one is matched."""
+        entries: list[tuple[str, Term | Modifier]] = [(term.phrases, term) for term in terms]
+        entries += [(phrases, modifier) for modifier, phrases in MODIFIER_PHRASES.items()]
+        self.phrases_by_first_word: dict[str, list[Phrase]] = defaultdict(list)
+        known_words = set(TRAILING_MODIFIERS)
+        for phrases, value in entries:
+            for text in phrases.split(","):
+                words = tuple(split_words(text))
+                self.phrases_by_first_word[words[0]].append(Phrase(words, value))
+                known_words.update(words)
+        self.known_words = dict.fromkeys(sorted(known_words)).keys()
+
+    def find_matches(self, text: str) -> list[Match]:
+        matches: list[Match] = []
+        pending, gap = Modifier.PLAIN, 0
+        previous: Match | None = None  # The last match of the current clause.
+        for token in self.scan_tokens(text):
+            if isinstance(token, Modifier):
+                pending, gap = combine_modifiers(pending, token), 0
+            elif isinstance(token, Term):
+                previous = Match(token, inherit_negation(pending, previous, token))
+                matches.append(previous)
+                pending, gap = Modifier.PLAIN, 0
+            elif token in TRAILING_MODIFIERS and previous and gap <= 1:
+                matches[-1] = Match(previous.term, TRAILING_MODIFIERS[token])
+                previous = None
+            elif token in CLAUSE_BREAKS or gap >= MODIFIER_REACH:
+                pending, gap, previous = Modifier.PLAIN, 0, None
+            else:
+                gap += 1
+        return matches
+
+    def scan_tokens(self, text: str) -> Iterator[Term | Modifier | str]:
+        """Yield the value of the longest phrase at each position, or the word if there is none."""
+        words = split_words(text)
+        readings = [find_readings(word, self.known_words) for word in words]
+        index = 0
+        while index < len(words):
+            phrase = self.match_phrase(words[index], readings[index:])
+            is_trailing_modifier = words[index] in TRAILING_MODIFIERS
+            yield phrase.value if phrase and not is_trailing_modifier else words[index]
+            index += len(phrase.words) if phrase else 1
+
+    def match_phrase(self, word: str, readings: list[set[str]]) -> Phrase | None:
+        candidates = [
+            phrase
+            for first_word in sorted(readings[0])
+            for phrase in self.phrases_by_first_word.get(first_word, ())
+            if len(phrase.words) <= len(readings)
+            and all(part in options for part, options in zip(phrase.words, readings, strict=False))
+        ]
+        return max(
+            candidates,
+            key=lambda phrase: (len(phrase.words), phrase.words[0] == word),
+            default=None,
+        )
+
+
+def combine_modifiers(first: Modifier, second: Modifier) -> Modifier:
+    """The later modifier applies, except that "no more pink" stays negative."""
+    if first in NEGATIONS and second not in NEGATIONS:
+        return first
+    return second
+
+
+def inherit_negation(modifier: Modifier, previous: Match | None, term: Term) -> Modifier:
+    """In "no hearts or stars", the second term shares the negation of the first."""
+    is_continuation = previous is not None and previous.term.topic == term.topic
+    if modifier is Modifier.PLAIN and previous and is_continuation:
+        return previous.modifier if previous.modifier in NEGATIONS else modifier
+    return modifier

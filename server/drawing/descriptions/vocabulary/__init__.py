@@ -1,0 +1,5 @@
+"""Every term that a description or a redraw note can use."""
+
+from drawing.descriptions.vocabulary import colors, marks, media, moods, surroundings
+
+TERMS = (*media.TERMS, *colors.TERMS, *moods.TERMS, *marks.TERMS, *surroundings.TERMS)
