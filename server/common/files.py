@@ -1,6 +1,6 @@
 """Private files behind keys, in Django's default storage."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from datetime import timedelta
 
@@ -19,6 +19,7 @@ __all__ = [
     "delete_due_files",
     "read_file",
     "schedule_file_deletion",
+    "schedule_orphan_check",
     "store_file",
 ]
 
@@ -35,12 +36,19 @@ def translate_storage_errors() -> Iterator[None]:
         raise StorageUnavailableError("File storage is unavailable") from error
 
 
+def schedule_orphan_check(keys: Iterable[str]) -> None:
+    """Have those of keys deleted that no row refers to after ORPHAN_GRACE_PERIOD."""
+    due_at = timezone.now() + ORPHAN_GRACE_PERIOD
+    deletions = (FileDeletion(key=key, due_at=due_at) for key in keys)
+    FileDeletion.objects.bulk_create(deletions, batch_size=1000)
+
+
 def store_file(key: str, content: bytes) -> None:
     """Write content under a new key. Call it before the transaction that saves the key.
 
-    The deletion recorded first removes the file if that transaction never commits.
+    The check scheduled first removes the file if that transaction never commits.
     """
-    FileDeletion.objects.create(key=key, due_at=timezone.now() + ORPHAN_GRACE_PERIOD)
+    schedule_orphan_check([key])
     with translate_storage_errors():
         default_storage.save(key, ContentFile(content))
 

@@ -6,6 +6,8 @@ from typing import Any
 from urllib.parse import urlsplit
 
 import environ
+from boto3.s3.transfer import TransferConfig
+from botocore.config import Config as BotocoreConfig
 from django.core.exceptions import ImproperlyConfigured
 
 from config.sentry import initialize_sentry
@@ -49,8 +51,6 @@ RATE_LIMITS = {
     "password_reset_email": (5, timedelta(hours=1)),
     "entitlement": (120, timedelta(hours=1)),
     "drawing_attempt": (60, timedelta(hours=1)),
-    "custom_style_creation": (30, timedelta(hours=1)),
-    "description_parsing": (120, timedelta(minutes=1)),
     "custom_style_creation": (30, timedelta(hours=1)),
     "description_parsing": (300, timedelta(minutes=5)),
     "diary_export": (10, timedelta(hours=1)),
@@ -191,7 +191,14 @@ STORAGES: dict[str, Any] = {
 if S3_BUCKET := env.str("S3_BUCKET", default=""):
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
-        "OPTIONS": {"bucket_name": S3_BUCKET},
+        "OPTIONS": {
+            "bucket_name": S3_BUCKET,
+            # With botocore's defaults, an outage would hold each request for minutes.
+            "client_config": BotocoreConfig(
+                connect_timeout=2, read_timeout=10, retries={"total_max_attempts": 2}
+            ),
+            "transfer_config": TransferConfig(use_threads=False),
+        },
     }
 else:
     STORAGES["default"] = {
