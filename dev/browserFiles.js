@@ -4,11 +4,6 @@ let latestDownload = null;
 
 /** Browser stand-in for services/files.js. Sharing saves the file as a browser download. */
 export const browserFiles = {
-  async getFreeByteCount() {
-    const { quota, usage } = await navigator.storage.estimate();
-    return quota - usage;
-  },
-
   async download({ url, headers, fileName, signal, onProgress }) {
     await browserFiles.clear();
     const { data } = await axios.get(url, {

@@ -24,14 +24,13 @@ async function readEntitlement() {
 }
 
 /** Builds a month's entitlement, with a receipt that dev/fake_receipts.py accepts. */
-function createEntitlement(planId, transactionId) {
-  const start = new Date();
+function createEntitlement(planId, start) {
   const end = addMonths(start, 1);
   return {
     plan: planId,
     periodStart: start.toISOString(),
     periodEnd: end.toISOString(),
-    receipt: `fake:${planId}:${transactionId}:${getUnixTime(start)}:${getUnixTime(end)}`
+    receipt: `fake:${planId}:${randomUUID()}:${getUnixTime(start)}:${getUnixTime(end)}`
   };
 }
 
@@ -45,7 +44,11 @@ export const fakeBilling = {
     const outcome = await getOutcome();
     if (outcome === "cancelled") return null;
     if (outcome !== "success") throw new Error(`Scripted purchase outcome=${outcome}`);
-    const entitlement = createEntitlement(planId, randomUUID());
+    const current = await readEntitlement();
+    // As in the stores, an upgrade starts now and a downgrade after the paid period.
+    const isDowngrade = current?.plan === "premium" && planId === "basic";
+    const start = isDowngrade ? new Date(current.periodEnd) : new Date();
+    const entitlement = createEntitlement(planId, start);
     await AsyncStorage.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement));
     return entitlement;
   },

@@ -1,0 +1,90 @@
+import Constants from "expo-constants";
+import { router } from "expo-router";
+import CreditCard from "lucide-react-native/icons/credit-card";
+import FileText from "lucide-react-native/icons/file-text";
+import LogOut from "lucide-react-native/icons/log-out";
+import Shield from "lucide-react-native/icons/shield";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import Trash from "lucide-react-native/icons/trash-2";
+import { useState } from "react";
+import { useMeQuery } from "../../api/me";
+import { radii } from "../../constants/theme";
+import { useAllowance } from "../../hooks/useAllowance";
+import { useIsOffline } from "../../stores/connectivityStore";
+import { useSessionStore } from "../../stores/sessionStore";
+import { openPrivacyPolicy, openSubscriptionSettings, openTerms } from "../../utils/links";
+import AppText from "../common/AppText";
+import ListRow from "../common/ListRow";
+import Notice from "../common/Notice";
+import OfflineBanner from "../common/OfflineBanner";
+import Panel from "../common/Panel";
+import Screen from "../common/Screen";
+import Skeleton from "../common/Skeleton";
+import AccountHeader from "./AccountHeader";
+import ExternalLinkRow from "./ExternalLinkRow";
+import PlanPanel from "./PlanPanel";
+import SettingsPanel from "./SettingsPanel";
+import SignOutDialog from "./SignOutDialog";
+
+export default function AccountScreen() {
+  const allowance = useAllowance();
+  const isAccountSession = useSessionStore(({ session }) => session?.isGuest === false);
+  const hasAccount = allowance ? !allowance.is_guest : isAccountSession;
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+  return (
+    <Screen isTab header={<AccountHeader me={allowance} />}>
+      <OfflineBanner message="Account changes need a connection." />
+      {allowance ? <PlanPanel allowance={allowance} /> : <PlanFallback />}
+      <SettingsPanel hasAccount={hasAccount} />
+      <Panel isList>
+        {allowance?.period_end && (
+          <>
+            <ListRow icon={Sparkles} label="Change plan" onPress={() => router.push("/plans")} />
+            <ExternalLinkRow
+              icon={CreditCard}
+              label="Manage subscription"
+              onPress={openSubscriptionSettings}
+            />
+          </>
+        )}
+        <ExternalLinkRow icon={Shield} label="Privacy policy" onPress={openPrivacyPolicy} />
+        <ExternalLinkRow icon={FileText} label="Terms of use" onPress={openTerms} />
+      </Panel>
+      <Panel isList>
+        {hasAccount && (
+          <ListRow icon={LogOut} label="Sign out" onPress={() => setIsConfirmingSignOut(true)} />
+        )}
+        <ListRow
+          icon={Trash}
+          label={hasAccount ? "Delete account" : "Delete my data"}
+          isDestructive
+          onPress={() => router.push("/settings/delete-account")}
+        />
+      </Panel>
+      <AppText variant="caption" color="textMuted" align="center">
+        {Constants.expoConfig.name} {Constants.expoConfig.version}
+      </AppText>
+      <SignOutDialog
+        isVisible={isConfirmingSignOut}
+        onClose={() => setIsConfirmingSignOut(false)}
+      />
+    </Screen>
+  );
+}
+
+/** Stands in for the plan alone, so that the device's settings and Sign out stay reachable. */
+function PlanFallback() {
+  const meQuery = useMeQuery();
+  const isOffline = useIsOffline();
+  if (isOffline) return null;
+  if (!meQuery.isError) return <Skeleton height={120} radius={radii.panel} />;
+  return (
+    <Notice
+      tone="error"
+      message="Couldn't load your account."
+      actionLabel="Try again"
+      onAction={() => meQuery.refetch()}
+    />
+  );
+}
