@@ -13,11 +13,13 @@ from numpy.typing import NDArray
 FloatArray = NDArray[Any]
 Mask = NDArray[np.bool_]
 Size = tuple[int, int]
+Window = tuple[slice, slice]
 
 WIDTH = 1100
 HEIGHT = 1400
 FULL_SIZE = (WIDTH, HEIGHT)
 HALF_SIZE = (WIDTH // 2, HEIGHT // 2)
+QUARTER_SIZE = (WIDTH // 4, HEIGHT // 4)
 
 MAX_SIGNED_DISTANCE = 200
 BLUR_SIGMA_PER_SAMPLE = 2
@@ -74,6 +76,21 @@ def compute_signed_distance(mask: Mask) -> FloatArray:
     inner_distance = cv2.distanceTransform(inside, cv2.DIST_L2, 3)
     outer_distance = cv2.distanceTransform(1 - inside, cv2.DIST_L2, 3)
     return np.clip(inner_distance - outer_distance, -MAX_SIGNED_DISTANCE, MAX_SIGNED_DISTANCE)
+
+
+def find_window(mask: Mask, margin: int) -> Window:
+    """Rows and columns of the bounding box of mask, grown by margin pixels of mask."""
+    left, top, width, height = cv2.boundingRect(mask.view(np.uint8))
+    return (
+        slice(max(top - margin, 0), min(top + height + margin, mask.shape[0])),
+        slice(max(left - margin, 0), min(left + width + margin, mask.shape[1])),
+    )
+
+
+def double_window(window: Window) -> Window:
+    """The FULL_SIZE window that covers a HALF_SIZE window."""
+    rows, columns = window
+    return slice(2 * rows.start, 2 * rows.stop), slice(2 * columns.start, 2 * columns.stop)
 
 
 def create_pixel_grid(size: Size) -> tuple[FloatArray, FloatArray]:

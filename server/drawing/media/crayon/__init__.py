@@ -1,0 +1,203 @@
+"""Crayon: each shape is colored in with one thick stick, in a direction of its own."""
+
+from dataclasses import dataclass, replace
+
+import cv2
+import numpy as np
+
+from drawing.config import StyleConfig
+from drawing.fields import (
+    FloatArray,
+    Mask,
+    blur_field,
+    convert_to_lab,
+    convert_to_rgb,
+    sample_field,
+    smoothstep,
+)
+from drawing.geometry import transform_points
+from drawing.media.crayon.sticks import STICKS, choose_sticks
+from drawing.media.crayon.technique import TECHNIQUES, CrayonTechnique
+from drawing.painting.finishing import match_skin_tones
+from drawing.painting.reference import Reference, label_regions, prepare_reference
+from drawing.paper import is_toned_paper
+from drawing.raster import grow_mask
+from drawing.scene import Scene
+from drawing.segmentation import sum_by_label
+from drawing.wax.directions import HATCHING_ANGLE, follow_forms, generate_hatching_angles
+from drawing.wax.drawing import Layer, WaxDrawing
+from drawing.wax.finishing import (
+    draw_backdrop,
+    draw_decorations,
+    draw_features,
+    draw_fine_details,
+    draw_outlines,
+)
+from drawing.wax.scribbles import Scribble
+from drawing.wax.skin import draw_skin
+
+__all__ = ["TECHNIQUES", "render"]
+
+# The directions that a hand falls into, one for each stick in turn.
+HAND_ANGLES = np.array([-0.95, -0.3, -1.25, -0.65, 0.75, -1.05, -0.1], np.float32)
+BARE_PAPER_LIGHTNESS = 94
+BARE_PAPER_CHROMA = 9
+SKIN_STROKE_RADIUS = 8.0
+SHADOW_DEPTH = 7
+
+
+@dataclass(frozen=True)
+class Coloring:
+    """What each pixel is colored with. Maps have HALF_SIZE."""
+
+    rgb: FloatArray
+    coverage: FloatArray
+    """Fraction of the paper to cover; 0 leaves it bare."""
+    angles: FloatArray
+
+
+def plan_coloring(reference: Reference, saturation: float) -> Coloring:
+    labels = label_regions(reference.regions)
+    channels = cv2.merge(
+        [reference.abstract_lab, reference.protected, np.ones_like(reference.skin)]
+    )
+    sums = sum_by_label(labels, channels)
+    means = sums[:, :4] / np.maximum(sums[:, 4:], 1)
+    lab, is_skin_tone = means[:, :3], means[:, 3] > 0.4
+    sticks, coverage = choose_sticks(lab * (0.95, saturation, saturation) + (4, 0, 0))
+    rgb = np.where(is_skin_tone[:, None], convert_to_rgb(lab * (0.96, 1.1, 1.1)), STICKS[sticks])
+    coverage[is_skin_tone] = 1.1
+    if not is_toned_paper(reference.config.paper):
+        is_white = (lab[:, 0] > BARE_PAPER_LIGHTNESS) & (
+            np.hypot(*lab[:, 1:].T) < BARE_PAPER_CHROMA
+        )
+        coverage[is_white] = 0
+    coverage[0] = 0
+    angles = HAND_ANGLES[sticks % len(HAND_ANGLES)]
+    return Coloring(
+        *(values.astype(np.float32).take(labels, 0) for values in (rgb, coverage, angles))
+    )
+
+
+def color_in(
+    drawing: WaxDrawing,
+    coloring: Coloring,
+    area: Mask,
+    technique: CrayonTechnique,
+    *,
+    scale: float,
+    pressure: float,
+) -> None:
+    """Fill each color in area with strokes scale times as broad as the technique's."""
+    scribble = technique.scribble._replace(
+        radius=technique.scribble.radius * scale,
+        half_length=technique.scribble.half_length * scale,
+        tolerance=0.02,
+        flow_gain=0.03,
+        max_overlap=0.6,
+    )
+    material = technique.material
+    if is_toned_paper(drawing.reference.config.paper):
+        material = material._replace(transparency=0)
+    area = area & (coloring.coverage > 0)
+    seeds = drawing.sample_seeds(area & (drawing.reference.border > 0), 1.5 * scribble.radius)
+    pressures = pressure * (0.4 + 0.6 * sample_field(coloring.coverage, seeds))
+    layer = Layer(
+        area, coloring.rgb, coloring.angles, scribble, material, technique.loop_radius * scale
+    )
+    drawing.fill(layer, seeds, sample_field(coloring.rgb, seeds), pressures)
+    if technique.has_cross_hatching:
+        lab = convert_to_lab(sample_field(coloring.rgb, seeds))
+        layer = replace(
+            layer, angles=coloring.angles + 1.35, material=material._replace(transparency=0.5)
+        )
+        drawing.fill(layer, seeds, convert_to_rgb(rotate_hue(lab, -0.45)), 0.85 * pressures)
+
+
+def rotate_hue(lab: FloatArray, angle: float) -> FloatArray:
+    return np.column_stack([lab[:, 0], transform_points(lab[:, 1:], (0, 0), angle=angle)])
+
+
+def find_narrow_shapes(coloring: Coloring, radius: float) -> Mask:
+    """Shapes that a stroke of radius cannot fit in, by a morphological opening."""
+    identity = cv2.transform(coloring.rgb, np.array([[1, 17, 289]], np.float32))
+    reach = max(round(0.55 * radius), 1)
+    is_interior = grow_mask(identity, reach) == grow_mask(identity, -reach)
+    return grow_mask(is_interior.view(np.uint8), reach + 2) == 0
+
+
+def color_shapes(drawing: WaxDrawing, coloring: Coloring, technique: CrayonTechnique) -> None:
+    """The background, then the subject, then whatever was too narrow for a full stroke."""
+    reference, scene = drawing.reference, drawing.reference.scene
+    scale = 2 ** (0.7 * (0.5 - reference.config.detail))
+    subject = scene.subject if scene.has_subject else np.ones_like(scene.subject)
+    is_subject, off_skin = subject > 0.5, 1 - reference.skin
+    if scene.has_subject:
+        drawing.guide_pressure(1 - subject)
+        background_scale, pressure = (
+            scale * technique.background_scale,
+            technique.background_pressure,
+        )
+        color_in(
+            drawing, coloring, ~is_subject, technique, scale=background_scale, pressure=pressure
+        )
+    drawing.guide_pressure(grow_mask(subject, round(technique.overshoot / 2) + 1) * off_skin)
+    is_subject &= off_skin > 0.5
+    color_in(drawing, coloring, is_subject, technique, scale=scale, pressure=technique.pressure)
+    radius = technique.scribble.radius * scale + technique.loop_radius
+    is_narrow = is_subject & find_narrow_shapes(coloring, radius)
+    fine = replace(
+        technique, scribble=Scribble(4.5, 50, 12), loop_radius=0, has_cross_hatching=False
+    )
+    color_in(drawing, coloring, is_narrow, fine, scale=scale, pressure=technique.pressure)
+    drawing.guide_pressure(1.0)
+
+
+def draw_shading(drawing: WaxDrawing, technique: CrayonTechnique) -> None:
+    """Scribble a darker shade where the photo is darker than its flat color."""
+    reference = drawing.reference
+    lab = blur_field(reference.scene.smooth_lab, 2)
+    depth = blur_field(reference.abstract_lab[..., 0] - lab[..., 0], 1.5)
+    is_shadow = (depth * (0.4 + reference.importance) > SHADOW_DEPTH) & (reference.skin < 0.3)
+    seeds = drawing.sample_seeds(is_shadow & (reference.border > 0), 11)
+    angles = follow_forms(reference, generate_hatching_angles(HATCHING_ANGLE, drawing.rng), 2.5)
+    scribble = Scribble(radius=6, half_length=55, row_count=6, spacing=1.7, tolerance=25)
+    layer = Layer(is_shadow, lab, angles, scribble, technique.material._replace(transparency=0.4))
+    colors = convert_to_rgb(sample_field(lab, seeds) * (0.9, 1.35, 1.35))
+    drawing.fill(layer, seeds, colors, 0.85 * technique.pressure)
+
+
+def render(scene: Scene, config: StyleConfig) -> FloatArray:
+    technique = TECHNIQUES[config.technique]
+    reference = prepare_reference(scene, config, technique.layout)
+    drawing, material = WaxDrawing(reference), technique.material
+    coloring = plan_coloring(reference, technique.saturation)
+
+    scale = technique.background_scale
+    scribble = technique.scribble._replace(radius=technique.scribble.radius * scale)
+    draw_backdrop(
+        drawing,
+        scribble,
+        material,
+        pressure=technique.background_pressure,
+        loop_radius=technique.loop_radius * scale,
+    )
+    underlayer = 0.55 * np.maximum(
+        reference.protected, 0.7 * np.maximum(scene.hair_mask, scene.focus)
+    )
+    drawing.rub_in(
+        convert_to_rgb(reference.abstract_lab), underlayer * smoothstep(0, 30, reference.border)
+    )
+    color_shapes(drawing, coloring, technique)
+    if technique.has_shading:
+        draw_shading(drawing, technique)
+    draw_skin(
+        drawing, material._replace(shade_jitter=0.07), radius=SKIN_STROKE_RADIUS, color_jitter=1.5
+    )
+    match_skin_tones(drawing.canvas, reference)
+    draw_fine_details(drawing)
+    draw_outlines(drawing, technique.outline, material)
+    draw_features(drawing)
+    draw_decorations(drawing, material)
+    drawing.add_relief(0.045)
+    return drawing.canvas

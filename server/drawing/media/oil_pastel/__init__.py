@@ -1,0 +1,162 @@
+"""Oil pastel: opaque strokes from broad to fine, wherever the canvas differs from the reference.
+
+The layering follows Hertzmann 1998, "Painterly rendering with curved brush strokes".
+"""
+
+import cv2
+import numpy as np
+
+from drawing.color_reduction import find_nearest_colors, mix_colors
+from drawing.config import StyleConfig
+from drawing.fields import (
+    FULL_SIZE,
+    HALF_SIZE,
+    QUARTER_SIZE,
+    FloatArray,
+    blend_fields,
+    blur_field,
+    convert_to_lab,
+    convert_to_rgb,
+    parse_colors,
+    resize_field,
+    sample_field,
+    scale_channels,
+    smoothstep,
+)
+from drawing.media.oil_pastel.technique import TECHNIQUES, PastelTechnique
+from drawing.painting.finishing import match_skin_tones
+from drawing.painting.reference import Reference, prepare_reference
+from drawing.raster import blend_layer
+from drawing.scene import Scene
+from drawing.wax.directions import (
+    HATCHING_ANGLE,
+    follow_forms,
+    generate_hatching_angles,
+    generate_swirl_angles,
+)
+from drawing.wax.drawing import Layer, WaxDrawing
+from drawing.wax.finishing import (
+    draw_backdrop,
+    draw_decorations,
+    draw_features,
+    draw_fine_details,
+    draw_outlines,
+)
+from drawing.wax.scribbles import Scribble
+from drawing.wax.skin import draw_skin
+
+__all__ = ["TECHNIQUES", "render"]
+
+STICKS = parse_colors(
+    "fffdf5 fbeec1 fde55a f9c132 f58f2a e9562f d2303a 9c2740 f2809c f8bfc4 fad2b0 eaa77c d9a24a "
+    "b8703a 8a4a2c 55322a cfe06a 8cc24e 3f9c55 216548 7c8a3c 9adbc4 2a9d9f b5def0 6db7e8 2f7fcf "
+    "2a49a0 232c5c bfaee0 7b55a8 d3d2d2 9c9ca6 c9bba6 5d6274 26232c"
+)
+STICKS_AND_TINTS = convert_to_lab(np.concatenate([STICKS, mix_colors(STICKS, 1.0, 0.45)]))
+JITTER_AXES = np.array([0.7, 1, 1], np.float32)
+SKIN_STROKE_RADIUS = 6.0
+
+
+def compute_target(reference: Reference, saturation: float) -> FloatArray:
+    gains = np.array([[0.93, 0, 0, 7], [0, saturation, 0, 0], [0, 0, saturation, 0]], np.float32)
+    saturated = cv2.transform(reference.abstract_lab, gains)
+    return blend_fields(saturated, reference.abstract_lab, reference.protected)
+
+
+def choose_sticks(
+    drawing: WaxDrawing, target: FloatArray, seeds: FloatArray, technique: PastelTechnique
+) -> FloatArray:
+    """RGB for each seed: the target color, jittered and pulled toward the nearest stick."""
+    reference = drawing.reference
+    freedom = 1 - sample_field(reference.protected, seeds)[:, None]
+    restraint = 1 - 0.75 * sample_field(reference.importance, seeds)[:, None]
+    noise = drawing.rng.standard_normal((len(seeds), 3)) * JITTER_AXES * technique.color_jitter
+    lab = sample_field(target, seeds) + noise * (0.4 + 0.6 * freedom) * restraint
+    sticks = STICKS_AND_TINTS[find_nearest_colors(lab, STICKS_AND_TINTS)]
+    return convert_to_rgb(lab + (sticks - lab) * technique.stick_weight * freedom)
+
+
+def find_errors(drawing: WaxDrawing, target: FloatArray, radius: float) -> FloatArray:
+    """HALF_SIZE mask of where a stroke of radius would improve the drawing enough."""
+    reference = drawing.reference
+    difference = drawing.measure_lab(0.6 * radius) - resize_field(target, QUARTER_SIZE)
+    error = np.sqrt(
+        cv2.transform(np.square(blur_field(difference, 0.08 * radius)), np.ones((1, 3)))
+    )
+    threshold = float(np.interp(radius, (3, 5, 8), (42, 28, 20))) * 2 ** (
+        1 - 2 * reference.config.detail
+    )
+    attention = smoothstep(0, 1.0 if reference.scene.people else 0.75, reference.importance)
+    return resize_field(error, HALF_SIZE) > threshold * (1.15 - 0.8 * attention)
+
+
+def scale_scribble(scribble: Scribble, detail: float) -> Scribble:
+    scale = 2 ** (0.8 * (0.5 - detail))
+    return scribble._replace(
+        radius=scribble.radius * scale, half_length=scribble.half_length * scale
+    )
+
+
+def draw_layers(drawing: WaxDrawing, target: FloatArray, technique: PastelTechnique) -> None:
+    reference, rng = drawing.reference, drawing.rng
+    if technique.has_swirls:
+        default_angles = generate_swirl_angles(rng)
+    else:
+        default_angles = generate_hatching_angles(HATCHING_ANGLE, rng)
+    angles = follow_forms(reference, default_angles, technique.flow_weight)
+    is_drawable = reference.skin < 0.6
+    for index, scribble in enumerate(technique.scribbles):
+        scribble = scale_scribble(scribble, reference.config.detail)
+        layer_target = blur_field(target, 0.13 * scribble.radius)
+        is_needed = is_drawable & (reference.border > 0)
+        if index > 0:
+            is_needed &= find_errors(drawing, layer_target, scribble.radius)
+        seeds = drawing.sample_seeds(is_needed, scribble.radius * 1.25 * scribble.spacing)
+        layer = Layer(is_drawable, layer_target, angles, scribble, technique.material)
+        colors = choose_sticks(drawing, layer_target, seeds, technique)
+        drawing.fill(layer, seeds, colors, technique.pressure)
+
+
+def smudge(drawing: WaxDrawing, opacity: float) -> None:
+    """Blend the strokes as a finger does, which leaves the peaks of the paper grainy."""
+    reference = drawing.reference
+    weight = (
+        opacity * (1 - 0.45 * smoothstep(0.3, 0.6, reference.importance)) * (1 - reference.features)
+    )
+    alpha = resize_field(weight, FULL_SIZE) * (1.25 - 0.5 * drawing.surface.tooth)
+    blend_layer(drawing.canvas, blur_field(drawing.canvas, 7), np.minimum(alpha, 1))
+
+
+def draw_glowing_outlines(drawing: WaxDrawing, technique: PastelTechnique) -> None:
+    before = resize_field(drawing.canvas, HALF_SIZE)
+    draw_outlines(drawing, technique.outline, technique.material)
+    halo = blur_field(resize_field(drawing.canvas, HALF_SIZE) - before, 7)
+    halo = scale_channels(halo, 2.4 * technique.glow * (1 - drawing.reference.skin))
+    drawing.canvas[:] += scale_channels(resize_field(halo, FULL_SIZE), 0.5 + drawing.surface.tooth)
+
+
+def render(scene: Scene, config: StyleConfig) -> FloatArray:
+    technique = TECHNIQUES[config.technique]
+    reference = prepare_reference(scene, config, technique.layout)
+    drawing, material = WaxDrawing(reference), technique.material
+    target = compute_target(reference, technique.saturation)
+
+    draw_backdrop(drawing, technique.scribbles[0], material, pressure=technique.pressure)
+    underlayer = np.maximum(technique.underlayer, 0.45 * scene.subject)
+    drawing.rub_in(convert_to_rgb(target), underlayer * smoothstep(0, 40, reference.border))
+    draw_layers(drawing, target, technique)
+    draw_skin(
+        drawing, material, radius=SKIN_STROKE_RADIUS, color_jitter=0.3 * technique.color_jitter + 1
+    )
+    if technique.smudging:
+        smudge(drawing, technique.smudging)
+    match_skin_tones(drawing.canvas, reference)
+    draw_fine_details(drawing)
+    if technique.glow:
+        draw_glowing_outlines(drawing, technique)
+    else:
+        draw_outlines(drawing, technique.outline, material)
+    draw_features(drawing)
+    draw_decorations(drawing, material)
+    drawing.add_relief(technique.relief)
+    return drawing.canvas

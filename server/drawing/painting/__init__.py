@@ -1,0 +1,1 @@
+"""Preparation and finishing steps shared by watercolor, oil pastel and crayon."""

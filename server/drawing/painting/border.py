@@ -1,0 +1,80 @@
+"""The area of the card that receives color."""
+
+import math
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from drawing.fields import (
+    HALF_SIZE,
+    HEIGHT,
+    QUARTER_SIZE,
+    WIDTH,
+    FloatArray,
+    blur_field,
+    compute_signed_distance,
+    create_pixel_grid,
+    resize_field,
+    smoothstep,
+)
+from drawing.noise import generate_noise
+from drawing.scene import Scene
+
+# A smaller subject would leave the card nearly empty without its surroundings.
+MIN_VIGNETTE_SUBJECT_FRACTION = 0.12
+PHOTO_EDGE_MARGIN = 25
+
+
+@dataclass(frozen=True)
+class Border:
+    margin: float = 60
+    """Bare paper at the card's edge in pixels. A negative margin fills the card."""
+    roundness: float = 1.6
+    """Corner radius, in margins."""
+    irregularity: float = 0.12
+    """Waviness, in margins."""
+    background_reach: float = math.inf
+    """Distance from the subject at which the background ends."""
+
+
+def compute_frame_distance(border: Border, half_extent: tuple[float, float]) -> FloatArray:
+    """QUARTER_SIZE signed distance to a centered rounded rectangle (Quilez 2015)."""
+    x, y = create_pixel_grid(QUARTER_SIZE)
+    radius = min(max(border.roundness * border.margin, 0), *half_extent)
+    x = np.abs(4 * x + 2 - WIDTH / 2) - (half_extent[0] - radius)
+    y = np.abs(4 * y + 2 - HEIGHT / 2) - (half_extent[1] - radius)
+    outer_distance = cv2.magnitude(np.maximum(x, 0), np.maximum(y, 0))
+    distance: FloatArray = radius - outer_distance - np.minimum(np.maximum(x, y), 0)
+    return distance
+
+
+def compute_card_distance(border: Border, rng: np.random.Generator) -> FloatArray:
+    """HALF_SIZE signed distance in output pixels to the edge of a backdrop."""
+    extent = WIDTH / 2 - border.margin, HEIGHT / 2 - border.margin
+    waves = generate_noise(rng, 60, size=QUARTER_SIZE) * (border.margin * border.irregularity)
+    return resize_field(compute_frame_distance(border, extent) + waves, HALF_SIZE)
+
+
+def compute_scene_distance(scene: Scene, border: Border, rng: np.random.Generator) -> FloatArray:
+    """HALF_SIZE signed distance in output pixels to the edge of the drawn photo.
+
+    The edge bulges around the subject and never cuts a face.
+    """
+    subject = resize_field(scene.subject, QUARTER_SIZE)
+    extent = WIDTH / 2 - border.margin, HEIGHT / 2 - border.margin
+    noise = generate_noise(rng, 60, size=QUARTER_SIZE)
+    distance = compute_frame_distance(border, extent)
+    heads = resize_field(np.maximum(scene.face_mask, scene.hair_mask * 0.3), QUARTER_SIZE)
+    bulge = 0.3 * blur_field(subject, 2) + smoothstep(0, 0.5, blur_field(heads, 10))
+    distance += bulge * max(border.margin, 0)
+    if scene.coverage.min() < 0.5:
+        is_covered = resize_field(scene.coverage, QUARTER_SIZE) > 0.5
+        photo_distance = 4 * compute_signed_distance(is_covered) - PHOTO_EDGE_MARGIN * (1 - bulge)
+        distance = np.minimum(distance, photo_distance)
+    distance += noise * (abs(border.margin) * border.irregularity)
+    if math.isfinite(border.background_reach) and subject.mean() > MIN_VIGNETTE_SUBJECT_FRACTION:
+        subject_distance = 4 * blur_field(np.maximum(-compute_signed_distance(subject > 0.5), 0), 6)
+        reach = border.background_reach * np.clip(1 + 0.3 * noise, 0.5, 2)
+        distance = np.minimum(distance, reach - subject_distance + 200 * subject)
+    return resize_field(distance, HALF_SIZE)

@@ -1,0 +1,158 @@
+"""Simplifies a photographed face as a portrait painter does: even skin, soft shading, clear eyes.
+
+The method is frequency separation with continuous gains. Hard thresholds would produce mask
+edges and staring eyes. Every map here is a window of a HALF_SIZE map.
+"""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from drawing.fields import (
+    FloatArray,
+    Window,
+    blend_fields,
+    blur_field,
+    blur_masked,
+    convert_to_lab,
+    smoothstep,
+)
+from drawing.geometry import build_ellipse, compute_hull
+from drawing.raster import grow_mask, rasterize_mask
+from drawing.scene import Person
+
+SHADING_GAIN = 0.6
+HIGHLIGHT_GAIN = 0.35
+MIN_EYE_CONTRAST = 0.62
+MAX_EYE_CONTRAST_GAIN = 2.8
+# Change of Lab a and b per unit of lightness: shadows on skin are warmer than lit skin.
+SHADOW_WARMTH = np.array([-0.22, -0.2], np.float32)
+BLUSH = np.array([-2, 11, -1], np.float32)
+NEUTRAL_CHROMA = 4
+
+EYES = ([33, 160, 159, 158, 133, 153, 145, 144], [263, 387, 386, 385, 362, 380, 374, 373])
+EYES_AND_BROWS = ([70, 105, 107, 133, 145, 33], [300, 334, 336, 362, 374, 263])
+NOSTRILS = [64, 1, 294, 327, 2, 98]
+LIPS = [61, 40, 37, 267, 270, 291, 321, 314, 84, 91]
+MOUTH_OPENING = [78, 80, 82, 312, 310, 308, 318, 317, 87, 88]
+CHEEK_CENTERS = ([50, 205], [280, 425])
+
+
+@dataclass(frozen=True)
+class FaceParts:
+    """Soft masks in one face's window."""
+
+    eyes: FloatArray
+    lips: FloatArray
+    mouth_opening: FloatArray
+    blush: FloatArray
+    features: FloatArray
+    """Eyes, brows, nostrils and mouth."""
+    skin: FloatArray
+    """The face, neck and ears."""
+
+
+@dataclass(frozen=True)
+class SimplifiedFace:
+    lab: FloatArray
+    bare_skin: FloatArray
+    """Skin without dark details such as brows, a beard or glasses."""
+    features: FloatArray
+
+
+def find_face_parts(person: Person, window: Window) -> FaceParts:
+    def rasterize_hulls(groups: list[list[int]], margin: float) -> FloatArray:
+        mask = rasterize_mask([compute_hull(person.mesh[group]) for group in groups])[window]
+        radius = margin * person.size / 2
+        return blur_field(grow_mask(mask, round(radius)), max(0.6 * radius, 0.6))
+
+    cheeks = [
+        build_ellipse(person.mesh[group].mean(0), 0.1 * person.size, 0.065 * person.size)
+        for group in CHEEK_CENTERS
+    ]
+    blush_strength = float(np.interp(person.skin_lab[0], (35, 75), (0.5, 1)))
+    return FaceParts(
+        eyes=rasterize_hulls(list(EYES), 0.016),
+        lips=rasterize_hulls([LIPS], 0.016),
+        mouth_opening=rasterize_hulls([MOUTH_OPENING], 0.005),
+        blush=blur_field(rasterize_mask(cheeks)[window], 0.024 * person.size) * blush_strength,
+        features=rasterize_hulls([*EYES_AND_BROWS, NOSTRILS, LIPS], 0.034),
+        skin=np.maximum(person.face_mask[window], person.neck_mask[window]),
+    )
+
+
+def smooth_skin(lab: FloatArray, parts: FaceParts, size: float) -> FloatArray:
+    """Remove pores and the gaps between teeth; size is the face's height in pixels of lab."""
+    filtered = cv2.bilateralFilter(lab, 7, 12, 0.011 * size + 0.5)
+    smooth = blend_fields(filtered, lab, 0.8 * parts.features)
+    kernel = np.ones((1, int(0.022 * size) * 2 + 1), np.uint8)
+    closed = cv2.morphologyEx(smooth[..., 0], cv2.MORPH_CLOSE, kernel)
+    smooth[..., 0] += (closed - smooth[..., 0]) * parts.mouth_opening
+    return smooth
+
+
+def restore_eye_contrast(contrast: FloatArray, parts: FaceParts) -> FloatArray:
+    """Amplify the dark details that haze or backlight flattened, up to MIN_EYE_CONTRAST."""
+    eye_samples = contrast[parts.eyes > 0.3]
+    eye_contrast = -np.percentile(eye_samples, 6) if eye_samples.size else MIN_EYE_CONTRAST
+    gain = float(np.clip(MIN_EYE_CONTRAST / max(eye_contrast, 0.01), 1, MAX_EYE_CONTRAST_GAIN))
+    amplified: FloatArray = np.minimum(contrast, 0) * (gain - 1) * (0.2 + 0.8 * parts.features)
+    return contrast + amplified
+
+
+def compute_chroma(
+    smooth: FloatArray,
+    shading: FloatArray,
+    contrast: FloatArray,
+    parts: FaceParts,
+    skin: FloatArray,
+) -> FloatArray:
+    """Even skin color, and the photographed color on the eyes, lips and dark details."""
+    even = skin[1:] + np.clip(shading, -18, 12)[..., None] * SHADOW_WARMTH
+    is_dark = smoothstep(0.25, 0.6, -contrast)
+    eye_whites = parts.eyes * smoothstep(0.05, 0.3, contrast)
+    neutral_weight = np.maximum(0.55 * parts.eyes * is_dark, 0.6 * eye_whites)
+    photographed = smooth[..., 1:] + 0.25 * parts.lips[..., None] * (
+        skin[1:] * (1.6, 0.6) - smooth[..., 1:]
+    )
+    photographed = blend_fields(
+        photographed.astype(np.float32), np.full_like(even, NEUTRAL_CHROMA), neutral_weight
+    )
+    photo_weight = np.maximum(0.2 + 0.8 * np.maximum(parts.eyes, parts.lips), is_dark)
+    return blend_fields(even, photographed, photo_weight)
+
+
+def whiten_teeth(lab: FloatArray, contrast: FloatArray, parts: FaceParts, skin: FloatArray) -> None:
+    """Only an open mouth has an opening in the mesh, so gloss on closed lips stays colored."""
+    is_bright = smoothstep(-0.25, 0.05, contrast) * smoothstep(2, -6, lab[..., 1] - skin[1])
+    teeth = smoothstep(0.5, 0.9, parts.mouth_opening) * is_bright
+    white = np.array([min(skin[0] + 45, 96), 1, 6], np.float32)
+    lab += 0.8 * teeth[..., None] * (white - lab)
+
+
+def simplify_face(lab: FloatArray, person: Person, window: Window) -> SimplifiedFace:
+    """Return window of the HALF_SIZE image lab with the face of person simplified."""
+    parts, size = find_face_parts(person, window), person.size / 2
+    skin = convert_to_lab(person.skin_color)
+    smooth = smooth_skin(lab[window], parts, size)
+    lightness = np.ascontiguousarray(smooth[..., 0])
+    is_lit = smoothstep(0.35, 0.7, lightness / float(person.skin_lab[0] + 1))
+    base = blur_masked(lightness, parts.skin * is_lit * (1 - 0.8 * parts.features), 0.055 * size)
+    contrast_unit = 0.6 * base + 26
+    contrast = restore_eye_contrast((lightness - base) / contrast_unit, parts)
+
+    is_dark = smoothstep(0.08, 0.45, -contrast)
+    light_gain = HIGHLIGHT_GAIN + 0.7 * np.maximum(parts.eyes, parts.mouth_opening)
+    detail = contrast * contrast_unit * np.where(contrast > 0, light_gain, 0.7 + 0.3 * is_dark)
+    shading_gain = SHADING_GAIN + (1 - SHADING_GAIN) * is_dark
+    shading = (base - float(person.skin_lab[0])) * shading_gain + detail
+    chroma = compute_chroma(smooth, shading, contrast, parts, skin)
+    result = np.dstack([np.clip(skin[0] + shading, 8, 99), chroma])
+    whiten_teeth(result, contrast, parts, skin)
+    result += (parts.blush * (1 - parts.features))[..., None] * BLUSH
+    return SimplifiedFace(
+        lab=blend_fields(lab[window], result, parts.skin),
+        bare_skin=parts.skin * smoothstep(0.55, 0.25, -contrast),
+        features=parts.features,
+    )

@@ -1,0 +1,64 @@
+"""Chooses a drawing's outlines and their colors."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from drawing.fields import FloatArray, parse_color, sample_field
+from drawing.geometry import compute_normals, perturb_path
+from drawing.lines import Line, extract_lines, split_into_strokes
+from drawing.options import Background
+from drawing.painting.reference import Reference, find_faded_area
+
+SIDE_OFFSET = 7.0
+# Gains on the Lab color of a shape that give the color of its outline.
+OUTLINE_SHADE = np.array([0.55, 1.3, 1.2], np.float32)
+WOBBLE_WAVELENGTH = 22
+
+
+@dataclass(frozen=True)
+class Outline:
+    width: float
+    length: float = 9000
+    """Total length of the interior lines in pixels, at a detail of 0.5."""
+    color: str | None = None
+    """RRGGBB. None draws each line in a darker shade of the shape that it bounds."""
+    opacity: float = 1.0
+    wobble: float = 1.5
+    stroke_length: float = 220
+    """Length in pixels after which the hand lifts."""
+    smoothing: float = 5.0
+
+
+def trace_outlines(reference: Reference, outline: Outline, rng: np.random.Generator) -> list[Line]:
+    """Hand-drawn strokes, whose weight is their width in pixels."""
+    scene, config = reference.scene, reference.config
+    if config.line_weight == 0:
+        return []
+    visibility = (reference.border > -8).astype(np.float32)
+    if config.background is Background.FADED:
+        visibility *= find_faded_area(scene) < 0.7
+    budget = outline.length * 2 ** (2.4 * (config.detail - 0.5))
+    lines = extract_lines(scene, visibility, length_budget=budget, smoothing=outline.smoothing)
+    strokes = []
+    for line in split_into_strokes(lines, outline.stroke_length, rng):
+        face = float(sample_field(reference.skin, line.points).max())
+        amplitude = outline.wobble * (1 - 0.7 * face)
+        points = perturb_path(line.points, rng, amplitude=amplitude, wavelength=WOBBLE_WAVELENGTH)
+        width = outline.width * config.line_weight * min(line.weight, 1.2) * (1 - 0.3 * face)
+        strokes.append(Line(points, width))
+    return strokes
+
+
+def measure_shape_color(reference: Reference, line: Line) -> FloatArray:
+    """Lab color on the side of line that belongs to the subject, or else on its darker side."""
+    points, offsets = line.points[::3], compute_normals(line.points)[::3] * SIDE_OFFSET
+    sides = np.stack([points + offsets, points - offsets]).reshape(-1, 2)
+    colors = sample_field(reference.abstract_lab, sides).reshape(2, -1, 3).mean(1)
+    subject = sample_field(reference.scene.subject, sides).reshape(2, -1).mean(1)
+    color: FloatArray = colors[np.argmin(colors[:, 0] - 120 * subject)]
+    return color
+
+
+def get_fixed_color(outline: Outline) -> FloatArray | None:
+    return None if outline.color is None else parse_color(outline.color)

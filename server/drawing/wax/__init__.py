@@ -1,0 +1,1 @@
+"""Wax strokes on paper, shared by oil pastel and crayon."""

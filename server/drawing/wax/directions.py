@@ -1,0 +1,47 @@
+"""Direction fields for scribbles, as HALF_SIZE angles in radians."""
+
+import cv2
+import numpy as np
+
+from drawing.fields import (
+    HALF_SIZE,
+    QUARTER_SIZE,
+    FloatArray,
+    blur_field,
+    resize_field,
+    scale_channels,
+)
+from drawing.noise import generate_noise
+from drawing.painting.reference import Reference
+
+# A right-handed person hatches from the lower left to the upper right.
+HATCHING_ANGLE = -0.92
+DEFAULT_WEIGHT = 0.3
+
+
+def generate_hatching_angles(angle: float, rng: np.random.Generator) -> FloatArray:
+    """QUARTER_SIZE angles that drift around angle."""
+    return angle + 0.14 * generate_noise(rng, 65, size=QUARTER_SIZE)
+
+
+def generate_swirl_angles(rng: np.random.Generator) -> FloatArray:
+    """QUARTER_SIZE angles of curl noise (Bridson, Hourihan and Nordenstam 2007)."""
+    potential = blur_field(generate_noise(rng, 48, size=QUARTER_SIZE), 5)
+    return cv2.phase(cv2.Sobel(potential, -1, 0, 1), -cv2.Sobel(potential, -1, 1, 0))
+
+
+def follow_forms(
+    reference: Reference, default_angles: FloatArray, flow_weight: float
+) -> FloatArray:
+    """The edge tangent where the flow is coherent, and QUARTER_SIZE default_angles elsewhere.
+
+    Directions are averaged at twice their angle, so that opposite ones do not cancel.
+    """
+    flow = reference.flow
+    x, y = cv2.split(np.ascontiguousarray(flow.tangents[::2, ::2]))
+    weight = flow.coherence * flow_weight * (1 - 0.8 * reference.skin)
+    weight *= 0.35 + 0.65 * np.minimum(2 * reference.importance, 1)
+    doubled = scale_channels(cv2.merge([x * x - y * y, 2 * x * y]), weight[::2, ::2])
+    default = cv2.merge([np.cos(2 * default_angles), np.sin(2 * default_angles)])
+    directions = blur_field(doubled, 2.5) + DEFAULT_WEIGHT * default
+    return cv2.phase(*cv2.split(resize_field(directions, HALF_SIZE))) / 2
