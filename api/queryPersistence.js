@@ -8,7 +8,7 @@ import { queryClient } from "./queryClient";
 export const MAX_CACHE_BYTE_COUNT = 1_500_000;
 const MAX_STORED_PAGE_COUNT = 4;
 
-function keepFirstPages(data) {
+export function keepFirstPages(data) {
   if (!data?.pages) return data;
   return {
     pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT),

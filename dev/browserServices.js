@@ -1,4 +1,5 @@
 import { browserAppLock } from "./browserAppLock";
+import { browserCalendarSettings } from "./browserCalendarSettings";
 import { browserCamera } from "./browserCamera";
 import { browserDraftPhoto } from "./browserDraftPhoto";
 import { browserFiles } from "./browserFiles";
@@ -14,6 +15,7 @@ import BrowserTimePicker from "./BrowserTimePicker";
 /** The browser preview's stand-ins for services/device.js. */
 export const browserServices = {
   appLock: browserAppLock,
+  calendarSettings: browserCalendarSettings,
   camera: browserCamera,
   draftPhoto: browserDraftPhoto,
   files: browserFiles,

@@ -1,4 +1,5 @@
 import { appLock } from "./appLock";
+import { calendarSettings } from "./calendarSettings";
 import { camera } from "./camera";
 import { draftPhoto } from "./draftPhoto";
 import { files } from "./files";
@@ -14,6 +15,7 @@ import TimePicker from "./SystemTimePicker";
 /** The phone's own services. Only an entry point imports this module. */
 export const deviceServices = {
   appLock,
+  calendarSettings,
   camera,
   draftPhoto,
   files,

@@ -1,6 +1,5 @@
 import { addDays } from "date-fns/addDays";
 import { set } from "date-fns/set";
-import { toIsoDate } from "./dates";
 
 /** Every launch extends the schedule, and iOS keeps at most 64 pending notifications. */
 const SCHEDULED_DAY_COUNT = 30;
@@ -18,19 +17,18 @@ export function formatTimeOfDay(time) {
 }
 
 /**
- * Returns the coming instants at which to remind: daily at `time`, except on `drawnDates` and while
- * no diaries are left, which lasts until `periodEnd` with a plan and for good without one.
+ * Returns the coming instants at which to remind: daily at `time`, except on a day that is drawn
+ * and while there is no quota.
  *
  * @param {object} options
- * @param {Date} options.now
  * @param {{ hours: number, minutes: number }} options.time
- * @param {string[]} options.drawnDates ISO dates.
- * @param {number} options.remainingEntryCount
- * @param {Date | null} options.periodEnd
+ * @param {string | null} options.renewalTime ISO timestamp at which quota returns; null for never.
  */
-export function getReminderDates({ now, time, drawnDates, remainingEntryCount, periodEnd }) {
-  const hasQuota = (date) => remainingEntryCount > 0 || (periodEnd !== null && date >= periodEnd);
+export function getReminderDates({ now = new Date(), time, isTodayDrawn, hasQuota, renewalTime }) {
+  const isRenewedAt = (date) => Boolean(renewalTime) && date >= new Date(renewalTime);
   return Array.from({ length: SCHEDULED_DAY_COUNT }, (_, dayOffset) =>
     setTimeOfDay(addDays(now, dayOffset), time)
-  ).filter((date) => date > now && !drawnDates.includes(toIsoDate(date)) && hasQuota(date));
+  )
+    .slice(isTodayDrawn ? 1 : 0)
+    .filter((date) => date > now && (hasQuota || isRenewedAt(date)));
 }

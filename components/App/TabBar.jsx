@@ -3,6 +3,7 @@ import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import GalleryVerticalEnd from "lucide-react-native/icons/gallery-vertical-end";
 import { View } from "react-native";
 import { styled } from "styled-components/native";
+import { useHasUnseenAlbums } from "../../api/albums";
 import { getColor, radii, spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
@@ -15,7 +16,7 @@ const TABS = {
 };
 
 export default function TabBar({ state, navigation, insets }) {
-  const hasUnseenAlbums = false;
+  const hasUnseenAlbums = useHasUnseenAlbums();
 
   function openTab(route) {
     // The event lets the tab that is already open scroll to its top.

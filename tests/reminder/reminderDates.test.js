@@ -4,9 +4,9 @@ function getFirstReminderDate(overrides) {
   return getReminderDates({
     now: new Date(2027, 0, 11, 9, 0),
     time: { hours: 20, minutes: 30 },
-    drawnDates: [],
-    remainingEntryCount: 3,
-    periodEnd: new Date(2027, 1, 1),
+    isTodayDrawn: false,
+    hasQuota: true,
+    renewalTime: new Date(2027, 1, 1).toISOString(),
     ...overrides
   })[0];
 }
@@ -22,15 +22,13 @@ test("a time that has passed starts tomorrow", () => {
 });
 
 test("a day that is already drawn is skipped", () => {
-  const drawnDates = ["2027-01-11"];
-
-  expect(getFirstReminderDate({ drawnDates })).toEqual(new Date(2027, 0, 12, 20, 30));
+  expect(getFirstReminderDate({ isTodayDrawn: true })).toEqual(new Date(2027, 0, 12, 20, 30));
 });
 
 test("with no quota left, reminders resume at the renewal", () => {
-  expect(getFirstReminderDate({ remainingEntryCount: 0 })).toEqual(new Date(2027, 1, 1, 20, 30));
+  expect(getFirstReminderDate({ hasQuota: false })).toEqual(new Date(2027, 1, 1, 20, 30));
 });
 
 test("with no quota left and no plan, there is no reminder", () => {
-  expect(getFirstReminderDate({ remainingEntryCount: 0, periodEnd: null })).toBeUndefined();
+  expect(getFirstReminderDate({ hasQuota: false, renewalTime: null })).toBeUndefined();
 });
