@@ -23,7 +23,7 @@ class ReportAdmin(admin.ModelAdmin):  # type: ignore[type-arg]
     list_select_related = ["author"]
     ordering = [Case(When(status=Report.Status.OPEN, then=0), default=1), "created_at"]
     actions = ["remove_content", "close_reports"]
-    readonly_fields = [
+    fields = readonly_fields = (
         "created_at",
         "status",
         "kind",
@@ -33,8 +33,7 @@ class ReportAdmin(admin.ModelAdmin):  # type: ignore[type-arg]
         "author",
         "reported_text",
         "render_drawing",
-    ]
-    fields = readonly_fields
+    )
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False

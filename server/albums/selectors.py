@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Exists, F, Func, IntegerField, OuterRef, QuerySet, Subquery
+from django.db.models import Exists, F, Func, IntegerField, OuterRef, Q, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User
@@ -108,6 +108,11 @@ def select_memberships(user: User) -> QuerySet[Membership]:
     members = Membership.objects.filter(album_id=album_id).exclude(
         user__in=select_blocked_ids(user)
     )
+    is_unseen = Q(
+        Exists(cards.filter(added_at__gt=seen_at).exclude(added_by=user))
+        | Exists(comments.filter(created_at__gt=seen_at).exclude(author=user))
+        | Exists(members.filter(joined_at__gt=seen_at).exclude(user=user))
+    )
     preview_cards = cards.order_by("-is_cover", "-added_at")[:PREVIEW_CARD_COUNT]
     return (
         Membership.objects.filter(user=user)
@@ -115,9 +120,7 @@ def select_memberships(user: User) -> QuerySet[Membership]:
         .annotate(
             card_count=count_rows(cards),
             preview_card_ids=ArraySubquery(preview_cards.values("id")),
-            has_unseen=Exists(cards.filter(added_at__gt=seen_at).exclude(added_by=user))
-            | Exists(comments.filter(created_at__gt=seen_at).exclude(author=user))
-            | Exists(members.filter(joined_at__gt=seen_at).exclude(user=user)),
+            has_unseen=is_unseen,
         )
     )
 

@@ -115,7 +115,7 @@ class InviteSerializer(serializers.Serializer[Any]):
 
 
 class InvitePreviewSerializer(serializers.Serializer[Any]):
-    album_id = serializers.UUIDField(allow_null=True, help_text="Set only for a member.")
+    is_member = serializers.BooleanField()
     album_name = serializers.CharField()
     inviter_name = serializers.CharField()
     member_count = serializers.IntegerField()

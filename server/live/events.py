@@ -8,7 +8,7 @@ from typing import Any
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
-from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from channels.layers import channel_layers
 from django.db import transaction
 from redis.exceptions import RedisError
 
@@ -42,7 +42,7 @@ def disconnect_session(*, user_id: UUID, session_id: UUID) -> None:
 @async_to_sync
 async def send_to_groups(groups: list[str], message: dict[str, Any]) -> None:
     """Deliver message at most once. A Redis outage must not fail the committed write."""
-    layer = channel_layers[DEFAULT_CHANNEL_LAYER]
+    layer = channel_layers["default"]
     try:
         async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
             await asyncio.gather(*(layer.group_send(group, message) for group in groups))

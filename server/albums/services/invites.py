@@ -17,9 +17,9 @@ from albums.models import Album, Block, Invite
 
 @dataclass(frozen=True)
 class InvitePreview:
-    """What the holder of a code sees before accepting. album_id is set only for a member."""
+    """What the holder of a code sees before accepting."""
 
-    album_id: UUID | None
+    is_member: bool
     album_name: str
     inviter_name: str
     member_count: int
@@ -88,7 +88,7 @@ def preview_invite(*, user: User, code: str) -> InvitePreview:
     if not is_member:
         require_admission(user=user, invite=invite)
     return InvitePreview(
-        album_id=album.id if is_member else None,
+        is_member=is_member,
         album_name=album.name,
         inviter_name=invite.created_by.display_name,
         member_count=album.memberships.count(),

@@ -1,7 +1,9 @@
+from collections.abc import Sequence
 from typing import Any
 
 from django.db.models import QuerySet
 from rest_framework.generics import GenericAPIView
+from rest_framework.permissions import BasePermission
 from rest_framework.response import Response
 from rest_framework.serializers import Serializer
 
@@ -12,7 +14,7 @@ from accounts.permissions import HasAccount, get_request_user
 class AccountView(GenericAPIView[Any]):
     """A view for signed-up users. Guests have no albums, invites, comments or blocks."""
 
-    permission_classes = [HasAccount]
+    permission_classes: Sequence[type[BasePermission]] = [HasAccount]
 
     @property
     def user(self) -> User:

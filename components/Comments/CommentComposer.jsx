@@ -1,0 +1,111 @@
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { styled, useTheme } from "styled-components/native";
+import { useCreateCommentMutation } from "../../api/comments";
+import { getErrorMessage } from "../../api/errors";
+import { TEXT_LIMITS } from "../../constants/limits";
+import { fonts, getColor, radii, spacing, textVariants } from "../../constants/theme";
+import {
+  removeSentDraft,
+  setCommentDraft,
+  useCommentDraftStore
+} from "../../stores/commentDraftStore";
+import { useIsOffline } from "../../stores/connectivityStore";
+import { countCharacters } from "../../utils/text";
+import AppText from "../common/AppText";
+import IconButton from "../common/IconButton";
+import OfflineBanner from "../common/OfflineBanner";
+
+const MAX_LENGTH = TEXT_LIMITS.comment.max;
+const MIN_LENGTH_FOR_COUNTER = MAX_LENGTH - 50;
+const MAX_FONT_SCALE = 2;
+const INPUT_PADDING = 11;
+const INPUT_BORDER = 1.5;
+
+export default function CommentComposer({ albumId, entryId }) {
+  const { colors, isDark } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const isOffline = useIsOffline();
+  const [isFocused, setIsFocused] = useState(false);
+  const cardKey = `${albumId}/${entryId}`;
+  const creation = useCreateCommentMutation({
+    albumId,
+    entryId,
+    onSent: (draftId) => removeSentDraft(cardKey, draftId)
+  });
+  const draft = useCommentDraftStore((state) => state.draftsByCard[cardKey]);
+  const characterCount = countCharacters(draft?.text ?? "");
+  const isOverLimit = characterCount > MAX_LENGTH;
+  const idleBorderColor = isFocused ? colors.primary : colors.border;
+  // A multiline input grows with its text, but does not shrink by itself when it is cleared.
+  const emptyHeight = textVariants.body.lineHeight * fontScale + 2 * (INPUT_PADDING + INPUT_BORDER);
+
+  return (
+    <>
+      <OfflineBanner message="Comments are back when you are." />
+      {creation.error && !isOffline && (
+        <AppText variant="caption" color="danger" role="alert">
+          Not sent. {getErrorMessage(creation.error)}
+        </AppText>
+      )}
+      {characterCount >= MIN_LENGTH_FOR_COUNTER && (
+        <AppText variant="caption" color={isOverLimit ? "danger" : "textMuted"} aria-live="polite">
+          {characterCount}/{MAX_LENGTH}
+          {isOverLimit && ` · Use ${MAX_LENGTH} characters or fewer.`}
+        </AppText>
+      )}
+      <Row>
+        <Input
+          aria-label="Comment"
+          placeholder="Write a comment"
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.accent}
+          keyboardAppearance={isDark ? "dark" : "light"}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          multiline
+          value={draft?.text ?? ""}
+          onChangeText={(text) => setCommentDraft(cardKey, text)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          $borderColor={isOverLimit ? colors.danger : idleBorderColor}
+          style={!draft && { height: emptyHeight }}
+        />
+        <SendButton
+          icon={ArrowUp}
+          label="Send comment"
+          color="onPrimary"
+          background="primary"
+          isDisabled={isOffline || characterCount === 0 || isOverLimit || creation.isPending}
+          onPress={() => creation.mutate(draft)}
+        />
+      </Row>
+    </>
+  );
+}
+
+const Row = styled.View`
+  flex-direction: row;
+  align-items: flex-end;
+  gap: ${spacing.sm}px;
+`;
+
+const Input = styled.TextInput`
+  flex: 1;
+  max-height: 116px;
+  padding: ${INPUT_PADDING}px ${spacing.lg}px;
+  border: ${INPUT_BORDER}px solid ${({ $borderColor }) => $borderColor};
+  border-radius: ${radii.panel}px;
+  outline-style: solid;
+  outline-width: 0;
+  background-color: ${getColor("surface")};
+  color: ${getColor("text")};
+  font-family: ${fonts.regular};
+  font-size: ${textVariants.body.fontSize}px;
+  line-height: ${textVariants.body.lineHeight}px;
+`;
+
+const SendButton = styled(IconButton)`
+  width: 47px;
+  height: 47px;
+`;

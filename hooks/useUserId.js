@@ -1,0 +1,5 @@
+import { useSessionStore } from "../stores/sessionStore";
+
+export function useUserId() {
+  return useSessionStore((state) => state.session?.userId);
+}
