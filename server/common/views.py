@@ -1,3 +1,5 @@
+from contextlib import suppress
+
 from django.core.cache import cache
 from django.core.files.storage import default_storage
 from django.db import connection
@@ -31,6 +33,7 @@ class ReadinessView(HealthView):
         with connection.cursor() as cursor:
             cursor.execute("SELECT 1")
         cache.get("readiness")
-        with translate_storage_errors():
-            default_storage.exists("readiness")
+        # Not exists(), for which S3Storage would create a new client in each request's thread.
+        with translate_storage_errors(), suppress(FileNotFoundError):
+            default_storage.size("readiness")
         return super().get(request)

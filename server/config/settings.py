@@ -269,6 +269,7 @@ LOGGING: dict[str, Any] = {
     "root": {"handlers": ["console"], "level": "INFO"},
     "loggers": {
         "django": {"level": "ERROR"},
+        "botocore": {"level": "WARNING"},
         "celery": {"level": "WARNING"},
         # Below WARNING, uvicorn logs client addresses and query strings.
         "uvicorn": {"level": "WARNING", "propagate": True},
