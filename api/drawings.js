@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
 import { useServices } from "../contexts/ServicesContext";
+import { completeDraft } from "../stores/draftStore";
 import { startAwaitingVersion } from "../stores/savingStore";
 import { reportFailedDrawing } from "../utils/monitoring";
 import { apiClient } from "./client";
@@ -34,8 +35,9 @@ function createDrawingOptions(queryClient) {
 export function useCreateEntryMutation() {
   const queryClient = useQueryClient();
   const { draftPhoto } = useServices();
+  const drawingOptions = createDrawingOptions(queryClient);
   return useMutation({
-    ...createDrawingOptions(queryClient),
+    ...drawingOptions,
     /** @param {import("../stores/draftStore").Draft} draft */
     mutationFn: async ({ entryId, date, title, style, photoKey }) => {
       const form = new FormData();
@@ -45,6 +47,10 @@ export function useCreateEntryMutation() {
       form.append(style.isCustom ? "custom_style_id" : "style_id", style.id);
       form.append("photo", await draftPhoto.getUploadPart(photoKey));
       return (await apiClient.post("/entries", form, { timeout: UPLOAD_TIMEOUT_MS })).data;
+    },
+    onSuccess: (entry, draft) => {
+      completeDraft(draft);
+      return drawingOptions.onSuccess(entry);
     }
   });
 }

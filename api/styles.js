@@ -49,11 +49,12 @@ export function useCreateCustomStyleMutation() {
 }
 
 /** How the server understands `text`: `{ understood_terms, suggestions }`. */
-export function useParsedDescriptionQuery(text) {
+export function useParsedDescriptionQuery(text, { enabled }) {
   return useQuery({
     queryKey: ["parsedDescription", text],
     queryFn: async ({ signal }) =>
       (await apiClient.post("/style-descriptions/parse", { text }, { signal })).data,
+    enabled,
     placeholderData: keepPreviousData,
     gcTime: PARSE_CACHE_TIME_MS,
     meta: { isTransient: true }

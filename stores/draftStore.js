@@ -42,11 +42,19 @@ export function discardDraft() {
   useDraftStore.setState({ draft: null });
 }
 
-/** Ends the draft after the server has accepted it. */
+/** Ends the draft that the server has accepted. One that was started meanwhile stays. */
 export function completeDraft({ entryId, sourceUri }) {
-  useDraftStore.setState({ draft: null, uploadedPhoto: { entryId, sourceUri } });
+  useDraftStore.setState(({ draft }) => ({
+    draft: draft?.entryId === entryId ? null : draft,
+    uploadedPhoto: { entryId, sourceUri }
+  }));
 }
 
 export function setCustomDescription(customDescription) {
   useDraftStore.setState({ customDescription });
+}
+
+/** @param {import("../api/styles").CustomStyle} customStyle */
+export function selectCustomStyle({ id, description }) {
+  updateDraft({ style: { id, name: description, isCustom: true } });
 }

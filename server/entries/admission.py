@@ -15,6 +15,7 @@ from accounts.models import User
 from common.errors import ApiError
 from common.files import schedule_file_deletion, store_file
 from common.throttling import enforce_rate_limit
+from drawing.descriptions import build_custom_config
 from drawing.errors import PhotoError
 from drawing.photo import load_photo
 from entries import errors
@@ -49,8 +50,6 @@ def create_entry(
     entry = Entry(id=entry_id, owner=user, date=date, title=title)
     if isinstance(style, CustomStyle):
         entry.custom_style = style
-        from drawing.descriptions import build_custom_config
-
         config = build_custom_config(style.description).to_dict()
     else:
         entry.style = style

@@ -77,7 +77,9 @@ def check_entry_allowance(user: User, custom_style: CustomStyle | None) -> None:
         raise QuotaExceededError(f"All entry_limit={allowance.entry_limit} entries are used")
     if custom_style is None or allowance.remaining_custom_style_count > 0:
         return
-    pending_jobs = DrawingJob.objects.filter_pending().filter(entry__custom_style=custom_style)
+    pending_jobs = DrawingJob.objects.filter_pending().filter(
+        entry__custom_style=custom_style, period_start=user.period_start
+    )
     custom_style.refresh_from_db(fields=["is_charged"])
     if not custom_style.is_charged and not pending_jobs.exists():
         raise CustomStyleQuotaExceededError("remaining_custom_style_count is 0")

@@ -21,7 +21,7 @@ def normalize_for_search(text: str) -> str:
     return " ".join(unicodedata.normalize("NFC", unaccented).split())
 
 
-class SearchTitleField(models.TextField):  # type: ignore[type-arg]
+class SearchTitleField(models.TextField):
     """Stores the normalized `title` of its model on save() and on bulk_create()."""
 
     def pre_save(self, model_instance: models.Model, add: bool) -> str:

@@ -5,6 +5,7 @@ from django.http import Http404
 
 from accounts.models import Plan, User
 from common.throttling import enforce_rate_limit
+from drawing.descriptions import parse_description
 from entries.quota import get_allowance, lock_user
 from styles.errors import (
     CustomStyleQuotaExceededError,
@@ -29,8 +30,6 @@ def create_custom_style(*, user: User, style_id: UUID, description: str) -> Cust
         raise PremiumRequiredError("A custom style requires plan=premium")
     if get_allowance(user).remaining_custom_style_count == 0:
         raise CustomStyleQuotaExceededError("remaining_custom_style_count is 0")
-    from drawing.descriptions import parse_description
-
     if not parse_description(description).understood_terms:
         raise DescriptionNotUnderstoodError("description contains no known style term")
     enforce_rate_limit("custom_style_creation", user.id)

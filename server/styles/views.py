@@ -12,6 +12,7 @@ from common.pagination import CursorPagination
 from common.responses import IMAGE_RESPONSES
 from common.throttling import enforce_rate_limit
 from drawing.catalog import STYLES_BY_ID
+from drawing.descriptions import parse_description
 from styles.models import CustomStyle, Style
 from styles.serializers import (
     CustomStyleCreationSerializer,
@@ -52,8 +53,6 @@ class DescriptionParsingView(APIView):
         serializer = DescriptionSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
         enforce_rate_limit("description_parsing", get_request_user(request).id)
-        from drawing.descriptions import parse_description
-
         parsed_description = parse_description(serializer.validated_data["text"])
         return Response(ParsedDescriptionSerializer(parsed_description).data)
 

@@ -1,0 +1,39 @@
+import { useDeleteEntryMutation } from "../../api/entries";
+import { getErrorMessage } from "../../api/errors";
+import { showToast } from "../../stores/toastStore";
+import { goBack } from "../../utils/navigation";
+import ConfirmDialog from "../Modal/ConfirmDialog";
+
+const READY_MESSAGE =
+  "Its drawings and photo go for good, from your albums too. Copies in your photo library stay. " +
+  "You won't get the drawing back in your allowance.";
+const FAILED_MESSAGE = "It goes from your diary. The photo in your library stays.";
+
+/** Confirms, deletes `entry` and leaves its screen. */
+export default function DeleteEntryDialog({ entry, isVisible, onClose }) {
+  const mutation = useDeleteEntryMutation(entry.id);
+
+  function deleteEntry() {
+    mutation.mutate(undefined, {
+      onSuccess: () => {
+        onClose();
+        goBack();
+        showToast("Entry deleted");
+      }
+    });
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible={isVisible}
+      title="Delete this entry?"
+      message={entry.status === "ready" ? READY_MESSAGE : FAILED_MESSAGE}
+      errorMessage={mutation.error && getErrorMessage(mutation.error)}
+      confirmLabel="Delete"
+      isDestructive
+      isLoading={mutation.isPending}
+      onConfirm={deleteEntry}
+      onCancel={onClose}
+    />
+  );
+}

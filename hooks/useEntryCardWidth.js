@@ -1,0 +1,16 @@
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CARD_ASPECT_RATIO } from "../constants/card";
+
+// The header, version row, action row and footer of the entry screen.
+const CONTROLS_HEIGHT = 340;
+const MIN_WIDTH = 170;
+const MAX_WIDTH_RATIO = 0.76;
+
+/** Returns the largest width of the entry screen's card that leaves room for the controls. */
+export function useEntryCardWidth() {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const fittingWidth = (height - top - bottom - CONTROLS_HEIGHT) * CARD_ASPECT_RATIO;
+  return Math.min(width * MAX_WIDTH_RATIO, Math.max(MIN_WIDTH, fittingWidth));
+}
