@@ -2,7 +2,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from threading import Lock
 
-from django.db import connection
+from common.database import release_connection
 
 decoder_lock = Lock()
 
@@ -13,7 +13,6 @@ def reserve_decoder() -> Iterator[None]:
 
     A waiting request returns its database connection, so that uploads cannot starve the reads.
     """
-    if not connection.in_atomic_block:
-        connection.close()
+    release_connection()
     with decoder_lock:
         yield
