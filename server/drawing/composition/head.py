@@ -33,6 +33,7 @@ FOREHEAD_EXTENSION = 0.9  # The mesh ends below the hairline.
 SKIN_HUE_RANGE = (0.35, 1.35)  # Radians.
 MIN_SKIN_SATURATION = 0.13
 MAX_SKIN_DISTANCE = 0.14
+MAX_FOREHEAD_DISTANCE = 0.1
 MAX_CLOTHES_DISTANCE = 0.24
 # The only area below the chin that can be skin: half width, center height and half height.
 NECK_ELLIPSE = (0.42, -0.55, 0.5)
@@ -180,6 +181,8 @@ class HeadSegmenter:
         score += np.interp(
             self.height - self.brow_height, [-0.15, 0, 0.12, 0.36], [0.7, 0.45, 0.22, -0.35]
         )
+        # A high or shiny forehead puts skin among the scalp's samples, so it matches both models.
+        score += 0.5 * (self.rasterize_hull(self.mesh) & (skin_distance < MAX_FOREHEAD_DISTANCE))
         is_skin = blur_field(score, max(self.size / 110, 0.8)) > 0
         inner_face = self.rasterize_hull(self.mesh[INNER_FACE])
         return select_connected((self.oval & is_skin) | inner_face, inner_face)
@@ -212,6 +215,10 @@ class HeadSegmenter:
         score = np.where(self.has_skin_hue, score, np.minimum(score, 0))
         is_skin = blur_field(score.astype(np.float32), 1.2) > 0.004
         candidate = is_skin & ((self.body & is_in_reach) | ears)
+        # Beside short hair the silhouette ends at the ear, which is often in shadow.
+        is_at_silhouette = self.measure_gap(~self.silhouette) + self.oval_gap < 0.15
+        is_like_skin = self.has_skin_hue & (self.skin_distance < 2 * MAX_SKIN_DISTANCE)
+        candidate |= ears & is_at_silhouette & is_like_skin
         return select_connected(candidate, self.oval_gap < 0.03)
 
     def find_hair(self, skin: Mask) -> Mask:

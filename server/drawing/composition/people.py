@@ -46,9 +46,14 @@ def segment_heads(faces: list[Face], lab: FloatArray, body: FloatArray) -> list[
     ]
 
 
+def sample_cheeks(mesh: FloatArray) -> FloatArray:
+    """Return points spread over the cheeks and nose."""
+    return np.asarray(CHEEK_SAMPLE_WEIGHTS @ mesh[CHEEKS])
+
+
 def measure_cheek_color(lab: FloatArray, mesh: FloatArray) -> FloatArray:
     """Median color of the cheeks and nose in a card-wide Lab image of any resolution."""
-    return np.asarray(np.median(sample_field(lab, CHEEK_SAMPLE_WEIGHTS @ mesh[CHEEKS]), axis=0))
+    return np.asarray(np.median(sample_field(lab, sample_cheeks(mesh)), axis=0))
 
 
 def correct_skin_color(skin_lab: FloatArray) -> FloatArray:

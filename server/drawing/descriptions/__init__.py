@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from drawing.catalog import STYLES, BuiltInStyle, get_style
 from drawing.config import StyleConfig
 from drawing.descriptions.changes import Assign, Change, apply_changes
-from drawing.descriptions.matching import Match, PhraseMatcher
+from drawing.descriptions.matching import Match, PhraseMatcher, Reading
 from drawing.descriptions.nearest_style import find_nearest_style
 from drawing.descriptions.terms import Meaning, Modifier, Precedence, Term
 from drawing.descriptions.vocabulary import TERMS
@@ -22,10 +22,7 @@ STYLE_TERMS = tuple(
     Term(style.name, Meaning(style.name, family=style.family, style_id=style.id), None)
     for style in STYLES
 )
-# A style's name takes precedence over a phrase of the vocabulary only if it has several words.
-MATCHER = PhraseMatcher(
-    [*(term for term in STYLE_TERMS if " " in term.phrases), *TERMS, *STYLE_TERMS]
-)
+MATCHER = PhraseMatcher([*STYLE_TERMS, *TERMS])
 VOCABULARY_MATCHER = PhraseMatcher(TERMS)
 
 
@@ -39,8 +36,8 @@ class ParsedDescription:
     family: Family | None
     style_id: str | None
     excluded_families: frozenset[Family]
-    positive_text: str
-    """The text for finding the nearest style; empty of the words that the user negated."""
+    technique_text: str
+    """The words that choose among the styles of family."""
 
     @property
     def changes_colors(self) -> bool:
@@ -48,14 +45,13 @@ class ParsedDescription:
 
 
 def parse_description(text: str) -> ParsedDescription:
-    matches = find_matches(text)
-    meanings = resolve_meanings(matches)
+    reading = read_text(text)
+    meanings = resolve_meanings(reading.matches)
     ordered = [meaning for _, meaning in sorted(meanings, key=lambda pair: pair[0])]
     medium = choose_medium(meanings)
     labels = [
         meaning.label for _, meaning in meanings if meaning.family is None or meaning is medium
     ]
-    has_negation = any(match.modifier in (Modifier.NONE, Modifier.LESS) for match in matches)
     return ParsedDescription(
         understood_terms=list(dict.fromkeys(labels)),
         suggestions=[] if labels else list(SUGGESTIONS),
@@ -63,7 +59,7 @@ def parse_description(text: str) -> ParsedDescription:
         family=medium.family if medium else None,
         style_id=medium.style_id if medium else None,
         excluded_families=frozenset(filter(None, (item.excluded_family for item in ordered))),
-        positive_text=medium.label if medium and has_negation else text,
+        technique_text=" ".join(reading.technique_words),
     )
 
 
@@ -80,7 +76,7 @@ def choose_style(description: ParsedDescription) -> BuiltInStyle:
     allowed_families = [item for item in Family if item not in description.excluded_families]
     family = description.family or next(iter(allowed_families), Family.WATERCOLOR)
     candidates = [style for style in STYLES if style.family is family]
-    nearest = find_nearest_style(candidates, description.positive_text, description.changes)
+    nearest = find_nearest_style(candidates, description.technique_text, description.changes)
     return nearest or candidates[0]
 
 
@@ -95,15 +91,15 @@ def apply_description(config: StyleConfig, description: ParsedDescription) -> St
     return changed
 
 
-def find_matches(text: str) -> list[Match]:
+def read_text(text: str) -> Reading:
     """A style's name is read as ordinary words when the text names another family's medium."""
-    matches = MATCHER.find_matches(text)
+    reading = MATCHER.read_text(text)
     families = {
         meaning.family
-        for precedence, meaning in resolve_meanings(matches)
+        for precedence, meaning in resolve_meanings(reading.matches)
         if meaning.family and precedence is Precedence.SPECIFIC
     }
-    return matches if len(families) <= 1 else VOCABULARY_MATCHER.find_matches(text)
+    return reading if len(families) <= 1 else VOCABULARY_MATCHER.read_text(text)
 
 
 def resolve_meanings(matches: list[Match]) -> list[tuple[Precedence, Meaning]]:

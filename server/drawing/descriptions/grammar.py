@@ -1,5 +1,7 @@
 """The English function words that the parser knows."""
 
+from pathlib import Path
+
 from drawing.descriptions.terms import Modifier
 
 MODIFIER_PHRASES = {
@@ -18,9 +20,22 @@ MODIFIER_PHRASES = {
     ),
     Modifier.SLIGHTLY: "bit, slightly, somewhat, touch of, hint of, kind of, kinda",
 }
-# These follow the term that they modify, as in "outline-free".
-TRAILING_MODIFIERS = {"free": Modifier.NONE, "removed": Modifier.NONE, "gone": Modifier.NONE}
+# These follow the term that they modify, as in "outline-free" and "not pink enough".
+TRAILING_MODIFIERS = {
+    "free": Modifier.NONE,
+    "removed": Modifier.NONE,
+    "gone": Modifier.NONE,
+    "enough": Modifier.MORE,
+}
 CLAUSE_BREAKS = frozenset({",", "but", "with", "just", "only", "then", "add", "make", "on", "in"})
+# "The pencil is too dark" describes the last drawing; it does not ask for a pencil drawing.
+DETERMINERS = frozenset({"the", "this", "that", "these", "my", "our"})
+COPULAS = frozenset({"is", "are", "was", "were", "isnt", "arent", "looks", "look", "seems"})
+# These occur in the styles' descriptions, but say nothing about which one is meant.
+FILLER_TEXT = (
+    "with like little over that from look style drawing drawn draw picture photo page paper "
+    "color portrait made make into your their every around across front very just some round"
+)
 
 SPELLING_VARIANTS = {
     "colour": "color",
@@ -33,19 +48,4 @@ SPELLING_VARIANTS = {
 }
 
 # Everyday words that are one typo or one suffix away from a word of the vocabulary.
-UNRELATED_WORDS = frozenset(
-    """
-    better bitter bitten bought brought butter chair clear clearer close closer closet clothes
-    could cream creek dinner drawer earth early family father fatter filter finally finer finish
-    first flour follower font form friend fund funeral green greet group heard hearty heat herd
-    holiday hole home letter lie life like likely liked line live lovely market master matter
-    meeting mind minute moment money month mother muted nature note noted notes number order other
-    paid pain pair party paste past pens people person petrol photo picture place plan plane plant
-    play please point pretty print quite rather read ready real really right road same scared seat
-    seed seen self shape share shop should sight since sister size smile space spent sport start
-    started starting state stay stick still store story straight strange street string strip
-    stripped style sweat teach team tear text than thank thanks them thing think this though time
-    today trip under want wanted warn watch water wedding week were when where while whole wine
-    wish with word work world would write year
-    """.split()
-)
+UNRELATED_WORDS = frozenset(Path(__file__).with_name("unrelated_words.txt").read_text().split())

@@ -2,9 +2,15 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
-from drawing.descriptions.grammar import CLAUSE_BREAKS, MODIFIER_PHRASES, TRAILING_MODIFIERS
+from drawing.descriptions.grammar import (
+    CLAUSE_BREAKS,
+    COPULAS,
+    DETERMINERS,
+    MODIFIER_PHRASES,
+    TRAILING_MODIFIERS,
+)
 from drawing.descriptions.terms import Modifier, Term
 from drawing.descriptions.words import find_readings, split_words
 
@@ -19,9 +25,27 @@ class Phrase:
 
 
 @dataclass(frozen=True)
+class Token:
+    text: str
+    value: Term | Modifier | None
+    """None for a word outside the vocabulary."""
+
+    @property
+    def is_medium(self) -> bool:
+        return isinstance(self.value, Term) and self.value.topic == "family"
+
+
+@dataclass(frozen=True)
 class Match:
     term: Term
     modifier: Modifier
+
+
+@dataclass
+class Reading:
+    matches: list[Match] = field(default_factory=list)
+    technique_words: list[str] = field(default_factory=list)
+    """Media and unknown words that are not negated. They select among a family's styles."""
 
 
 class PhraseMatcher:
@@ -38,35 +62,19 @@ class PhraseMatcher:
                 known_words.update(words)
         self.known_words = dict.fromkeys(sorted(known_words)).keys()
 
-    def find_matches(self, text: str) -> list[Match]:
-        matches: list[Match] = []
-        pending, gap = Modifier.PLAIN, 0
-        previous: Match | None = None  # The last match of the current clause.
-        for token in self.scan_tokens(text):
-            if isinstance(token, Modifier):
-                pending, gap = combine_modifiers(pending, token), 0
-            elif isinstance(token, Term):
-                previous = Match(token, inherit_negation(pending, previous, token))
-                matches.append(previous)
-                pending, gap = Modifier.PLAIN, 0
-            elif token in TRAILING_MODIFIERS and previous and gap <= 1:
-                matches[-1] = Match(previous.term, TRAILING_MODIFIERS[token])
-                previous = None
-            elif token in CLAUSE_BREAKS or gap >= MODIFIER_REACH:
-                pending, gap, previous = Modifier.PLAIN, 0, None
-            else:
-                gap += 1
-        return matches
+    def read_text(self, text: str) -> Reading:
+        return apply_modifiers(drop_references(list(self.scan_tokens(text))))
 
-    def scan_tokens(self, text: str) -> Iterator[Term | Modifier | str]:
-        """Yield the value of the longest phrase at each position, or the word if there is none."""
+    def scan_tokens(self, text: str) -> Iterator[Token]:
+        """Yield the longest phrase at each position, or the word if there is none."""
         words = split_words(text)
         readings = [find_readings(word, self.known_words) for word in words]
         index = 0
         while index < len(words):
             phrase = self.match_phrase(words[index], readings[index:])
-            is_trailing_modifier = words[index] in TRAILING_MODIFIERS
-            yield phrase.value if phrase and not is_trailing_modifier else words[index]
+            yield (
+                Token(" ".join(phrase.words), phrase.value) if phrase else Token(words[index], None)
+            )
             index += len(phrase.words) if phrase else 1
 
     def match_phrase(self, word: str, readings: list[set[str]]) -> Phrase | None:
@@ -82,6 +90,43 @@ class PhraseMatcher:
             key=lambda phrase: (len(phrase.words), phrase.words[0] == word),
             default=None,
         )
+
+
+def drop_references(tokens: list[Token]) -> list[Token]:
+    """Remove each medium that stands between a determiner and a copula."""
+    return [
+        token
+        for index, token in enumerate(tokens)
+        if not (
+            token.is_medium
+            and index > 0
+            and tokens[index - 1].text in DETERMINERS
+            and any(later.text in COPULAS for later in tokens[index + 1 : index + 3])
+        )
+    ]
+
+
+def apply_modifiers(tokens: list[Token]) -> Reading:
+    reading = Reading()
+    pending, gap = Modifier.PLAIN, 0
+    previous: Match | None = None  # The last match of the current clause.
+    for token in tokens:
+        if (token.is_medium or token.value is None) and pending not in NEGATIONS:
+            reading.technique_words.append(token.text)
+        if isinstance(token.value, Modifier):
+            pending, gap = combine_modifiers(pending, token.value), 0
+        elif isinstance(token.value, Term):
+            previous = Match(token.value, inherit_negation(pending, previous, token.value))
+            reading.matches.append(previous)
+            pending, gap = Modifier.PLAIN, 0
+        elif token.text in TRAILING_MODIFIERS and previous and gap <= 1:
+            reading.matches[-1] = Match(previous.term, TRAILING_MODIFIERS[token.text])
+            previous = None
+        elif token.text in CLAUSE_BREAKS or gap >= MODIFIER_REACH:
+            pending, gap, previous = Modifier.PLAIN, 0, None
+        else:
+            gap += 1
+    return reading
 
 
 def combine_modifiers(first: Modifier, second: Modifier) -> Modifier:

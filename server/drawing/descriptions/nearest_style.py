@@ -6,6 +6,7 @@ from collections.abc import Sequence
 
 from drawing.catalog import STYLES, BuiltInStyle
 from drawing.descriptions.changes import Assign, Change
+from drawing.descriptions.grammar import FILLER_TEXT
 from drawing.descriptions.words import generate_stems, split_words
 
 MIN_WORD_LENGTH = 4
@@ -19,7 +20,10 @@ def extract_stems(text: str) -> set[str]:
     return {min([word, *generate_stems(word)], key=len) for word in words}
 
 
-STYLE_STEMS = {style.id: extract_stems(f"{style.name} {style.description}") for style in STYLES}
+STYLE_STEMS = {
+    style.id: extract_stems(f"{style.name} {style.description}") - extract_stems(FILLER_TEXT)
+    for style in STYLES
+}
 STEM_COUNTS = Counter(stem for stems in STYLE_STEMS.values() for stem in stems)
 
 

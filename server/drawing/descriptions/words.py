@@ -52,7 +52,7 @@ def generate_stems(word: str) -> Iterator[str]:
 
 
 def find_readings(word: str, known_words: Collection[str]) -> set[str]:
-    """Return the known words that word may stand for: itself and its stems, or else a correction."""
+    """Return the known words that word may stand for: it and its stems, or else a correction."""
     if word in UNRELATED_WORDS:
         return {word}
     forms = [word, *generate_stems(word)]

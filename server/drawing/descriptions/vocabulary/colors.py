@@ -51,7 +51,7 @@ PALETTES = (
     define_palette(
         "vivid colors",
         "vivid, vibrant, neon, saturated, colorful, bold color, bright color, strong color, "
-        "rich color, punchy, rainbow, psychedelic, fluorescent",
+        "rich color, punchy, rainbow color, psychedelic, fluorescent",
         Palette.VIVID,
         Shift("saturation", 0.3),
         precedence=Precedence.MOOD,

@@ -82,10 +82,16 @@ FACES = (
         CLOSER_LIKENESS,
         CLOSER_LIKENESS,
     ),
+    Term(
+        "face, eye, nose, mouth, beard, glasses, wrinkle",
+        CLOSER_LIKENESS,
+        CLOSER_LIKENESS,
+        precedence=Precedence.TOPIC,
+    ),
     define_term(
         "picture-book faces",
         "picture book, storybook, story book, children book, kid book, nursery, cartoon, "
-        "cartoony, dot eye",
+        "cartoony, dot eye, simple face",
         Assign("face_treatment", FaceTreatment.PICTURE_BOOK),
         opposite="no picture-book faces",
     ),

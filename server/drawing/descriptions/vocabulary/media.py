@@ -47,7 +47,7 @@ TERMS = (
     ),
     define_medium(
         "pet portrait",
-        "pet portrait, dog portrait, cat portrait, animal portrait, pet style",
+        "pet, pet portrait, dog portrait, cat portrait, animal portrait",
         Family.PETS,
     ),
     # These only suggest a family, so any term above overrides them.
@@ -75,5 +75,4 @@ TERMS = (
     ),
     define_medium("cut paper", "matisse, eric carle", Family.COLLAGE, Precedence.MOOD),
     define_medium("pop art", "pop art, badge, vector", Family.STICKERS, Precedence.MOOD),
-    define_medium("pet portrait", "pet, dog, puppy, cat, kitten", Family.PETS, Precedence.TOPIC),
 )

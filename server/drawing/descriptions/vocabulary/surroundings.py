@@ -103,6 +103,10 @@ DECORATIONS = (
     define_decoration(Decoration.SNOWFLAKES, "snowflake, snow, snowfall"),
     define_decoration(Decoration.RAINDROPS, "raindrop, rain, drizzle"),
     define_decoration(Decoration.PAW_PRINTS, "paw print, pawprint, paw"),
+    define_decoration(Decoration.SMILEYS, "smiley, smiley face, happy face"),
+    define_decoration(Decoration.CHERRIES, "cherry, fruit"),
+    define_decoration(Decoration.RAINBOWS, "rainbow"),
+    define_decoration(Decoration.BOWS, "bow, ribbon, coquette"),
     Term(
         "decoration, decorate, ornament, embellishment",
         plain=Meaning("decorations", (Add("decorations", Decoration.SPARKLES),)),
