@@ -6,6 +6,8 @@ const NON_APP_DIRECTORIES = [".ci", ".data", ".git", "screenshots", "server", "t
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
+// The port is inlined into transformed code, which Metro caches across projects and runs.
+config.cacheVersion = `api-port-${process.env.EXPO_PUBLIC_API_PORT}`;
 config.resolver.blockList = [
   ...[config.resolver.blockList].flat(),
   ...NON_APP_DIRECTORIES.map((name) => {

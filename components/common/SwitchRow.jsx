@@ -17,6 +17,7 @@ export default function SwitchRow({ icon, label, isOn, isDisabled = false, onCha
           onValueChange={onChange}
           trackColor={{ false: colors.border, true: colors.primary }}
           thumbColor={paperColors.paper}
+          activeThumbColor={paperColors.paper}
         />
       }
     />

@@ -1,11 +1,16 @@
-import { expect, holdRequests, openApp, test } from "../support/fixtures";
+import { expect, openApp, test } from "../support/fixtures";
 import { captureScreen } from "../support/screens";
 
 test("splash", async ({ page }) => {
-  await holdRequests(page, /\.ttf/);
-  await page.goto("/", { waitUntil: "domcontentloaded" });
+  await openApp(page, { storage: { "crayday.dev.isStartupPaused": "true" } });
   await expect(page.getByRole("progressbar", { name: "Opening Crayday" })).toBeVisible();
   await captureScreen(page, "splash");
+});
+
+test("crash", async ({ page }) => {
+  await openApp(page, { storage: { "crayday.session": "not JSON" } });
+  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await captureScreen(page, "crash");
 });
 
 test("onboarding", async ({ page }) => {
