@@ -14,7 +14,7 @@ class Family(StrEnum):
 
 
 class Palette(StrEnum):
-    """The color scheme. Every palette except SEPIA and MONOCHROME preserves skin tones."""
+    """The color scheme. Every palette except SEPIA and MONOCHROME preserves skin and hair."""
 
     NATURAL = "natural"
     PASTEL = "pastel"

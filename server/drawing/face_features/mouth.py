@@ -1,0 +1,96 @@
+"""Lips, teeth and the line between the lips."""
+
+import numpy as np
+
+from drawing import face_mesh
+from drawing.accents import WHITE
+from drawing.color_reduction import mix_colors
+from drawing.face_features.face import Face
+from drawing.fields import FloatArray, parse_color
+from drawing.geometry import Role, Shape
+from drawing.options import FaceTreatment
+
+# Gap between the lips, as a fraction of the face's height, from which the mouth is drawn open.
+OPEN_GAP = 0.028
+MAX_TEETH_HEIGHT = 0.062
+MOUTH_COLOR = parse_color("6e2a30")
+TONGUE_COLOR = parse_color("d9706e")
+LIP_POSITIONS = np.linspace(-1, 1, len(face_mesh.INNER_UPPER_LIP))[:, None]
+
+
+def measure_lip_gap(face: Face) -> float:
+    upper, lower = face.mesh[face_mesh.INNER_UPPER_LIP], face.mesh[face_mesh.INNER_LOWER_LIP]
+    return float(np.linalg.norm(upper[5] - lower[5])) / face.size
+
+
+def choose_lip_color(face: Face) -> FloatArray:
+    redness = 0.45 + 0.6 * face.person.lip_redness
+    color: FloatArray = face.skin * (0.96, 1 - 0.36 * redness, 1 - 0.27 * redness)
+    return color
+
+
+def place_mouth_points(face: Face, indices: list[int], scale: float, smile: float) -> FloatArray:
+    """Landmarks scaled about the mouth's center, with the corners raised by smile."""
+    lips = face.mesh[face_mesh.OUTER_LIPS]
+    offsets = face.mesh[indices] - lips.mean(0)
+    across = (offsets @ face.right)[:, None] / (np.ptp(lips @ face.right) / 2)
+    points: FloatArray = lips.mean(0) + offsets * scale + (across**2 - 0.3) * face.offset(up=smile)
+    return points
+
+
+def build_opening(
+    face: Face, upper: FloatArray, lower: FloatArray, teeth_share: float
+) -> list[Shape]:
+    def build_band(top: FloatArray, bottom: FloatArray) -> FloatArray:
+        return face.smooth_outline(np.vstack([top, bottom[::-1]]), 0.007)
+
+    shapes = [Shape(build_band(upper, lower), MOUTH_COLOR, Role.INK)]
+    if teeth_share < 0.55:
+        tongue_top = mix_colors(lower, upper, 0.36)
+        shapes.append(Shape(build_band(tongue_top[3:-3], lower[2:-2]), TONGUE_COLOR))
+    teeth = build_band(upper[1:-1], mix_colors(upper, lower, teeth_share)[1:-1])
+    return [*shapes, Shape(teeth, WHITE, Role.WHITE)]
+
+
+def build_simple_mouth(face: Face) -> list[Shape]:
+    """A picture book's mouth: a smiling line, or a half moon when the lips are apart."""
+    gap, raised = measure_lip_gap(face), face.offset(up=0.028)
+    line_color = mix_colors(face.ink, MOUTH_COLOR, 0.4)
+    if gap <= OPEN_GAP:
+        line = place_mouth_points(face, face_mesh.INNER_UPPER_LIP, 0.66, smile=0.034) + raised
+        lip = face.build_oval(line[5] + face.offset(up=-0.014), 0.058, 0.024)
+        return [
+            Shape(lip, choose_lip_color(face), opacity=0.4 + 0.6 * face.person.lip_redness),
+            face.build_line(line, (0.009, 0.016, 0.009), line_color),
+        ]
+    upper = place_mouth_points(face, face_mesh.INNER_UPPER_LIP, 0.7, smile=0.01) + raised
+    phase = (LIP_POSITIONS + 1) * np.pi / 2
+    lower = upper[0] + (upper[-1] - upper[0]) * (0.5 - 0.5 * np.cos(phase))
+    lower += np.sin(phase) * face.offset(up=-0.07 - 0.55 * gap)
+    return [
+        *build_opening(face, upper, lower, 0.3),
+        face.build_line(upper, (0.01, 0.012), line_color),
+    ]
+
+
+def build_mouth(face: Face) -> list[Shape]:
+    if face.treatment is FaceTreatment.PICTURE_BOOK:
+        return build_simple_mouth(face)
+    scale, smile = (0.98, 0.005) if face.treatment is FaceTreatment.LIKENESS else (0.9, 0.016)
+    outline, upper, lower = (
+        place_mouth_points(face, indices, scale, smile)
+        for indices in (face_mesh.OUTER_LIPS, face_mesh.INNER_UPPER_LIP, face_mesh.INNER_LOWER_LIP)
+    )
+    gap, color = measure_lip_gap(face), choose_lip_color(face)
+    upper_lip = np.vstack([outline[:11], upper[::-1]])
+    shine = mix_colors(lower[4:7], outline[16:13:-1], 0.45)
+    shapes = [
+        Shape(face.smooth_outline(outline), color),
+        Shape(face.smooth_outline(upper_lip, 0.006), color * 0.88),
+        Shape(face.build_line(shine, (0.003, 0.012, 0.003), WHITE).points, WHITE, Role.TINT, 0.22),
+    ]
+    if gap > OPEN_GAP:
+        shapes += build_opening(face, upper, lower, min(MAX_TEETH_HEIGHT / gap, 0.88))
+    line = upper if gap > OPEN_GAP else (upper + lower) / 2
+    widths = (0.012, 0.007, 0.009, 0.007, 0.012)
+    return [*shapes, face.build_line(line, widths, mix_colors(face.ink, color * 0.6, 0.5))]

@@ -1,0 +1,214 @@
+"""What line art, collage, stickers and pets share: a scene as flat shapes, lines and features."""
+
+from dataclasses import dataclass, replace
+from functools import cached_property
+
+import numpy as np
+
+from drawing.accents import build_accents
+from drawing.areas import compute_cut_area, compute_vignette
+from drawing.backgrounds import choose_colors, has_own_colors, shows_surroundings
+from drawing.color_reduction import apply_intensity, measure_luma, mix_colors, shade_color
+from drawing.config import StyleConfig
+from drawing.face_features import FEATURE_INK, build_features
+from drawing.fields import (
+    HEIGHT,
+    WIDTH,
+    FloatArray,
+    blur_field,
+    convert_to_lab,
+    convert_to_rgb,
+    parse_color,
+    sample_field,
+    smoothstep,
+)
+from drawing.geometry import Shape, measure_area, smooth_path
+from drawing.lines import Line, extract_lines
+from drawing.options import Background, Family
+from drawing.randomness import create_rng
+from drawing.raster import grow_mask, paint_polygons, sharpen_mask, trace_contours
+from drawing.regions import (
+    Region,
+    extract_regions,
+    measure_complexity,
+    paint_regions,
+    rasterize_regions,
+)
+from drawing.scene import Scene
+
+FADED_WHITENESS = 0.58
+FADED_DARKNESS = 0.3
+MIN_INK_LIGHTNESS = 20
+MAX_INK_CHROMA = 42
+CEL_SHADOW_DEPTH = 6.5
+CEL_SHADOW_AREAS = (90, 9000)
+# Hatching as dense as a measurement of light skin would hide the features.
+SKIN_DARKNESS_CURVE = (25, 45, 60, 72, 85), (0.6, 0.44, 0.24, 0.1, 0.04)
+
+
+@dataclass(frozen=True)
+class Illustration:
+    """Each part is computed when a technique first uses it. Masks have HALF_SIZE."""
+
+    scene: Scene
+    config: StyleConfig
+    window: FloatArray | None = None
+    """The mask that a frame leaves visible. Without one, the drawing ends in a loose margin."""
+
+    def create_rng(self, stage_name: str) -> np.random.Generator:
+        return create_rng(self.config, stage_name)
+
+    def choose_colors(self, own_colors: str) -> FloatArray:
+        return choose_colors(self.scene, self.config, own_colors)
+
+    def choose_ink(self, own_color: str) -> FloatArray:
+        """Return own_color, or the palette's main hue at the same lightness."""
+        if has_own_colors(self.config):
+            return parse_color(own_color)
+        lab = convert_to_lab(self.scene.accent_colors[0])
+        lab[0] = max(convert_to_lab(parse_color(own_color))[0], MIN_INK_LIGHTNESS)
+        lab[1:] *= min(MAX_INK_CHROMA, 1.6 * (100 - lab[0]), lab[0]) / max(np.hypot(*lab[1:]), 15)
+        return convert_to_rgb(lab)
+
+    @property
+    def shows_surroundings(self) -> bool:
+        return shows_surroundings(self.scene, self.config)
+
+    @property
+    def mark_scale(self) -> float:
+        """Multiplier of the size of repeated marks: 1.5 at a detail of 0 and 0.67 at 1."""
+        return float(1.5 ** (1 - 2 * self.config.detail))
+
+    @property
+    def strength(self) -> float:
+        """Multiplier of the amount of ink or paint: 0.55 at an intensity of 0 and 1.45 at 1."""
+        return 0.55 + 0.9 * self.config.intensity
+
+    @cached_property
+    def area(self) -> FloatArray:
+        """Where the photo is drawn."""
+        if self.window is not None:
+            content = self.scene.coverage if self.shows_surroundings else self.scene.subject
+            visible: FloatArray = self.window * content
+            return visible
+        if self.shows_surroundings:
+            return compute_vignette(self.scene, self.create_rng("vignette"))
+        return compute_cut_area(self.scene)
+
+    @cached_property
+    def alpha(self) -> FloatArray:
+        """area at FULL_SIZE."""
+        return sharpen_mask(self.area)
+
+    @cached_property
+    def fading(self) -> FloatArray:
+        """1 where Background.FADED applies: off the subject, or else toward the card's edge."""
+        if self.config.background is not Background.FADED:
+            return np.zeros_like(self.area)
+        if self.scene.has_subject:
+            return 1 - self.scene.subject
+        return 1 - 0.6 * grow_mask(self.scene.skin_mask, 2) - 0.4 * self.scene.skin_mask
+
+    @cached_property
+    def regions(self) -> list[Region]:
+        regions = extract_regions(
+            self.scene, detail=self.config.detail, includes_background=self.shows_surroundings
+        )
+        lab = convert_to_lab(np.array([region.color for region in regions]).reshape(-1, 3))
+        colors = convert_to_rgb(apply_intensity(lab, self.config.intensity))
+        whiteness = FADED_WHITENESS if self.scene.has_subject else FADED_WHITENESS / 2
+        whiteness *= self.config.background is Background.FADED
+        return [
+            region
+            if region.is_skin
+            else replace(region, color=mix_colors(color, 1, whiteness * (not region.kind)))
+            for region, color in zip(regions, colors, strict=True)
+        ]
+
+    @cached_property
+    def hair(self) -> FloatArray:
+        return self.scene.hair_mask * self.area
+
+    @cached_property
+    def flat_colors(self) -> FloatArray:
+        """FULL_SIZE RGB of the regions and their cel shadows. Techniques must not modify it."""
+        image = np.ones((HEIGHT, WIDTH, 3), np.float32)
+        paint_regions(image, self.regions)
+        shadows = self.trace_cel_shadows()
+        inner_points = np.array([shadow.mean(0) for shadow in shadows], int).reshape(-1, 2)
+        colors = shade_color(image[inner_points[:, 1], inner_points[:, 0]], 0.45)
+        paint_polygons(image, shadows, colors, 0.5)
+        return image
+
+    def trace_cel_shadows(self) -> list[FloatArray]:
+        """Small local shadows, which separate folds, fingers or vegetables of one flat color."""
+        lightness, scene = self.scene.smooth_lab[..., 0], self.scene
+        depth = blur_field(lightness, 9) - blur_field(lightness, 1.8)
+        allowed = grow_mask(scene.subject, -3) if scene.has_subject else 1 - self.fading
+        allowed = allowed * (1 - grow_mask(np.maximum(scene.skin_mask, scene.hair_mask), 3))
+        threshold = CEL_SHADOW_DEPTH * self.mark_scale**1.5
+        contours = trace_contours(depth * allowed > threshold, CEL_SHADOW_AREAS[0])
+        return [
+            smooth_path(contour, 4, is_closed=True)
+            for contour in contours
+            if measure_area(contour) < CEL_SHADOW_AREAS[1]
+        ]
+
+    @cached_property
+    def darkness(self) -> FloatArray:
+        """How much of a single ink each point needs, from 0 to 1, with the local contrast raised."""
+        scene = self.scene
+        lumas = [float(measure_luma(region.color)) for region in self.regions]
+        measured = blur_field(scene.smooth_lab[..., 0], 1.2) / 100
+        lightness = 0.55 * rasterize_regions(self.regions, lumas, fill=1) + 0.45 * measured
+        lightness += 0.8 * (measured - blur_field(measured, 14))
+        darkness = smoothstep(0.98, 0.0, lightness)
+        if scene.has_subject:
+            darkness *= 0.5 + 0.5 * scene.subject
+        darkness *= 1 - (1 - FADED_DARKNESS) * self.fading * (1 if scene.has_subject else 0.5)
+        for person in scene.people:
+            skin = np.maximum(person.face_mask, person.neck_mask)
+            level = float(np.interp(person.skin_lab[0], *SKIN_DARKNESS_CURVE))
+            darkness += skin * (level + 0.08 * person.neck_mask - darkness)
+        masked: FloatArray = darkness * self.area
+        return masked
+
+    def extract_lines(self, length: float, smoothing: float = 5.0) -> list[Line]:
+        """Lines inside area, with about length pixels of interior ones for a simple subject."""
+        complexity, visibility = measure_complexity(self.scene), self.area
+        length *= (0.6 + 1.3 * complexity) / self.mark_scale**2.4
+        if self.config.background is Background.FADED:
+            length *= 0.7
+            visibility = visibility * self.scene.subject if self.scene.has_subject else visibility
+        return extract_lines(self.scene, visibility, length_budget=length, smoothing=smoothing)
+
+    def build_features(self, ink: FloatArray = FEATURE_INK, line_scale: float = 1) -> list[Shape]:
+        """Every person's facial features, and the eyes and nose of a pet."""
+        scene, treatment, rng = self.scene, self.config.face_treatment, self.create_rng("faces")
+        shapes = build_accents(scene, 0.7 * ink, expects_pet=self.config.family is Family.PETS)
+        shapes = [shape for shape in shapes if self.contains(shape.points)]
+        for person in reversed(scene.people):
+            if self.contains(person.mesh):
+                shapes += build_features(
+                    person, scene, treatment, rng, ink=ink, line_scale=line_scale
+                )
+        return shapes
+
+    def contains(self, points: FloatArray) -> bool:
+        return bool(sample_field(self.area, points).mean() > 0.6)
+
+
+def crop_to_window(scene: Scene, config: StyleConfig, window: FloatArray) -> Illustration:
+    """An illustration whose regions end at the HALF_SIZE window, which never cuts a face."""
+    window = np.maximum(window, grow_mask(scene.face_mask, 3)) * scene.coverage
+    people = [
+        replace(person, neck_mask=person.neck_mask * window, hair_mask=person.hair_mask * window)
+        for person in scene.people
+    ]
+    cropped = replace(scene, coverage=window, subject=scene.subject * window, people=people)
+    return Illustration(cropped, config, window)
+
+
+def crop_to_cutout(scene: Scene, config: StyleConfig) -> Illustration:
+    """An illustration of the subject alone, whose regions end at its rounded cut edges."""
+    return crop_to_window(scene, config, np.maximum(compute_cut_area(scene), scene.face_mask))

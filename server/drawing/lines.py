@@ -1,0 +1,137 @@
+"""Selects the lines worth drawing: silhouette, jaw, hairline and the best ridges."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from drawing.fields import FloatArray, blur_field, sample_field
+from drawing.flow import compute_flow
+from drawing.geometry import close_path, measure_length, resample_path, smooth_path, split_path
+from drawing.raster import grow_mask, trace_contours
+from drawing.ridges import Ridge, compute_line_response, trace_ridges
+from drawing.scene import Person, Scene
+
+SILHOUETTE_WEIGHT = 1.45
+FACE_OUTLINE_WEIGHT = 1.0
+MIN_SILHOUETTE_AREA = 900
+MIN_RIDGE_SCORE = 7.5
+BACKGROUND_IMPORTANCE = 0.3
+# Half-size pixels that are kept free of ridges around the silhouette and the face outline.
+OUTLINE_CLEARANCE = 6
+
+
+@dataclass(frozen=True)
+class Line:
+    points: FloatArray
+    weight: float
+    """Relative pen width; 1 is a main interior line."""
+
+
+def trace_silhouette(scene: Scene, smoothing: float) -> list[Line]:
+    """The subject's outline, except where the photo's edge cuts it."""
+    interior = cv2.erode(scene.coverage, np.ones((7, 7)), borderValue=(0,))
+    lines = []
+    for contour in trace_contours(scene.subject, MIN_SILHOUETTE_AREA, includes_holes=True):
+        points = close_path(smooth_path(contour, smoothing, is_closed=True))
+        parts = split_path(points, sample_field(interior, points) > 0.5)
+        lines += [Line(part, SILHOUETTE_WEIGHT) for part in parts]
+    return lines
+
+
+def trace_face_outline(person: Person) -> list[Line]:
+    """The jaw and the hairline, thinner on a small face."""
+    weight = FACE_OUTLINE_WEIGHT * float(np.interp(person.size, (60, 220), (0.55, 1)))
+    contours = trace_contours(grow_mask(person.face_mask, 1), person.size**2 / 8)
+    return [
+        Line(close_path(smooth_path(contour, min(6, person.size / 40), is_closed=True)), weight)
+        for contour in contours
+    ]
+
+
+def compute_ridge_gain(scene: Scene, visibility: FloatArray, outlines: list[Line]) -> FloatArray:
+    """Zero where a ridge would double an outline or wrinkle the skin, and lower in hair."""
+    blocked = grow_mask(scene.face_mask, 4) + grow_mask(scene.skin_mask, -4)
+    blocked += grow_mask(scene.subject, 10) - scene.subject
+    paths = [(line.points / 2).astype(np.int32) for line in outlines]
+    cv2.polylines(blocked, paths, False, (1,), 2 * OUTLINE_CLEARANCE)
+    is_allowed = (blocked < 0.5) & (visibility > 0.5) & (grow_mask(scene.coverage, -2) > 0.5)
+    gain: FloatArray = is_allowed * (1 - 0.5 * grow_mask(scene.hair_mask, -4))
+    return gain
+
+
+def find_ridges(scene: Scene, gain: FloatArray) -> list[Ridge]:
+    lab = (scene.smooth_lab if scene.has_subject else scene.lab).copy()
+    # The square root expands the contrast in dark clothes and fur.
+    lab[..., 0] = 0.5 * lab[..., 0] + 5 * np.sqrt(np.maximum(lab[..., 0], 0) + 2)
+    flow = compute_flow(lab, 2.2)
+    response = compute_line_response(lab, flow)
+    clutter = blur_field(np.maximum(response, 0) * (1.3 - flow.coherence), 9)
+    suppression = 0.9 if scene.is_portrait else 0.6
+    return trace_ridges(response * gain / (1 + suppression * clutter), flow)
+
+
+def select_ridges(
+    scene: Scene, ridges: list[Ridge], length_budget: float, smoothing: float
+) -> list[Line]:
+    """Rank by strength, length and importance, and keep length_budget pixels of the best."""
+    importance_map = scene.importance + 0.4 * scene.focus + 0.1
+    candidates = []
+    for ridge in ridges:
+        length = measure_length(ridge.points)
+        importance = float(sample_field(importance_map, ridge.points).mean())
+        is_background = scene.has_subject and importance < BACKGROUND_IMPORTANCE + 0.1
+        if is_background and (length < 80 or ridge.strength < 0.9):  # Grass or fabric texture.
+            continue
+        score = ridge.strength * min(length, 220) ** 0.75 * importance**0.8
+        candidates.append((score, length, importance, ridge))
+    lines = []
+    for score, length, importance, ridge in sorted(candidates, key=lambda item: -item[0]):
+        if length_budget <= 0 or score < MIN_RIDGE_SCORE:
+            break
+        length_budget -= length
+        weight = np.interp(ridge.strength, (0.5, 3.5), (0.55, 1.05))
+        weight *= np.interp(importance, (0.25, 0.7), (0.72, 1))
+        lines.append(Line(smooth_path(ridge.points, smoothing), float(weight)))
+    return lines
+
+
+def extract_lines(
+    scene: Scene,
+    visibility: FloatArray,
+    *,
+    length_budget: float,
+    smoothing: float = 5.0,
+    includes_silhouette: bool = True,
+) -> list[Line]:
+    """Lines where the HALF_SIZE visibility exceeds 0.5; length_budget limits the interior ones."""
+    silhouette = trace_silhouette(scene, smoothing + 3)
+    faces = [line for person in scene.people for line in trace_face_outline(person)]
+    ridges = find_ridges(scene, compute_ridge_gain(scene, visibility, silhouette + faces))
+    outlines = silhouette + faces if includes_silhouette else faces
+    interior = select_ridges(scene, ridges, length_budget, smoothing)
+    return clip_lines(outlines, grow_mask(visibility, 4)) + interior
+
+
+def clip_lines(lines: list[Line], mask: FloatArray, min_count: int = 4) -> list[Line]:
+    return [
+        Line(part, line.weight)
+        for line in lines
+        for part in split_path(line.points, sample_field(mask, line.points) > 0.5, min_count)
+    ]
+
+
+def split_into_strokes(
+    lines: list[Line], max_length: float, rng: np.random.Generator
+) -> list[Line]:
+    """Lift the pen at least every max_length pixels, so that pieces overlap or leave a gap."""
+    spacing, min_tail_count = 3, 12
+    strokes = []
+    for line in lines:
+        points, start = resample_path(line.points, spacing), 0
+        while start < len(points):
+            end = start + int(rng.uniform(0.5, 1) * max_length / spacing)
+            end = len(points) if end > len(points) - min_tail_count else end
+            strokes.append(Line(points[start:end], line.weight))
+            start = end + int(rng.integers(-5, 2)) if end < len(points) else end
+    return strokes

@@ -1,0 +1,146 @@
+"""Collage: every region is a torn, cut or sewn piece with its own texture and shadow."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+import numpy as np
+
+from drawing.backgrounds import build_backdrop
+from drawing.config import StyleConfig
+from drawing.decorations import build_decorations
+from drawing.fields import FloatArray
+from drawing.geometry import CARD_CENTER, build_rectangle
+from drawing.illustration import Illustration, crop_to_cutout, crop_to_window
+from drawing.illustration.marks import paint_tinted_lines
+from drawing.illustration.materials import Material, Piece
+from drawing.illustration.relief import shade_stack
+from drawing.lines import FACE_OUTLINE_WEIGHT
+from drawing.media.collage import backdrops
+from drawing.media.collage.board import Board
+from drawing.media.collage.mosaic import paste_mosaic
+from drawing.media.collage.pieces import choose_material, paste_regions, sew_pieces
+from drawing.options import Background
+from drawing.paper import apply_grain, create_paper
+from drawing.pen import Pen
+from drawing.raster import paint_shapes, rasterize_mask
+from drawing.scene import Framing, Scene
+
+CUT_OUT_BOX = (550, 755, 920, 1070)
+MARGIN = 40
+
+
+@dataclass(frozen=True)
+class Technique:
+    materials: tuple[Material, ...]
+    """The first is plain, for skin, hair and small pieces."""
+    cut_error: float = 4.5
+    core_width: float = 0.0
+    thickness: int = 4
+    """Length of a piece's shadow in pixels."""
+    shadow_opacity: float = 0.3
+    paste_wash: Callable[[Board, Illustration, Material], None] = backdrops.paste_disc
+    has_strips: bool = False
+    is_sewn: bool = False
+    is_tiled: bool = False
+
+
+TECHNIQUES = {
+    "torn": Technique((Material.WASHI,), core_width=5.5, has_strips=True),
+    "painted": Technique((Material.PAINTED,), thickness=3, shadow_opacity=0.2, has_strips=True),
+    "scrapbook": Technique(
+        (Material.WASHI, Material.DOTS, Material.GINGHAM, Material.STRIPES, Material.NEWSPRINT),
+        core_width=3.5,
+        shadow_opacity=0.38,
+        paste_wash=backdrops.paste_scrapbook_sheets,
+    ),
+    "cut_out": Technique(
+        (Material.CARD,),
+        cut_error=13,
+        thickness=3,
+        shadow_opacity=0.16,
+        paste_wash=backdrops.paste_color_blocks,
+    ),
+    "felt": Technique(
+        (Material.FELT,),
+        cut_error=0.5,
+        thickness=7,
+        shadow_opacity=0.4,
+        paste_wash=backdrops.paste_scalloped_mat,
+        is_sewn=True,
+    ),
+    "layered": Technique(
+        (Material.CARD,),
+        cut_error=0.5,
+        thickness=15,
+        shadow_opacity=0.42,
+        paste_wash=backdrops.paste_apertures,
+    ),
+    "mosaic": Technique((Material.CARD,), is_tiled=True),
+}
+
+
+def get_framing(config: StyleConfig) -> Framing:
+    fills_card = config.background in (Background.SCENE, Background.FADED)
+    return Framing() if fills_card else Framing(CUT_OUT_BOX)
+
+
+def create_illustration(scene: Scene, config: StyleConfig) -> Illustration:
+    """Crop before the regions are traced, so that pieces end in whole edges of their own."""
+    if scene.has_subject and get_framing(config).subject_box:
+        return crop_to_cutout(scene, config)
+    margin = MARGIN if get_framing(config).subject_box is None else 2.6 * MARGIN
+    return crop_to_window(
+        scene, config, rasterize_mask([build_rectangle(CARD_CENTER, *(CARD_CENTER - margin))])
+    )
+
+
+def paste_backdrop(board: Board, illustration: Illustration, technique: Technique) -> None:
+    material = technique.materials[0]
+    if illustration.config.background is Background.WASH:
+        technique.paste_wash(board, illustration, material)
+        return
+    for shape in build_backdrop(illustration.scene, illustration.config):
+        board.paste_torn(
+            Piece(shape.points, 1 - (1 - shape.color) * shape.opacity**0.5, material), 0.5
+        )
+
+
+def paste_picture(board: Board, illustration: Illustration, technique: Technique) -> None:
+    if not technique.is_tiled:
+        paste_regions(board, illustration, technique.materials, has_strips=technique.has_strips)
+        return
+    paste_mosaic(board.canvas, illustration)
+    for region in illustration.regions:
+        if region.is_skin:
+            board.paste(choose_material(region, illustration, technique.materials))
+
+
+def draw_lines(canvas: FloatArray, illustration: Illustration) -> None:
+    """Thin slivers for what pieces cannot show, such as fingers and folds."""
+    weight = illustration.config.line_weight
+    if weight == 0:
+        return
+    lines = illustration.extract_lines(3500 * weight, smoothing=7)
+    if weight <= 1:  # Above 1 the user asked for outlines.
+        lines = [line for line in lines if line.weight != FACE_OUTLINE_WEIGHT and line.weight < 1.1]
+    pen, rng = Pen(4.2 * weight, taper=0.9), illustration.create_rng("lines")
+    paint_tinted_lines(canvas, lines, pen, rng, depth=float(np.clip(0.42 * weight, 0.3, 0.9)))
+
+
+def render(scene: Scene, config: StyleConfig) -> FloatArray:
+    technique, illustration = TECHNIQUES[config.technique], create_illustration(scene, config)
+    canvas, rng = create_paper(config.paper), illustration.create_rng("pieces")
+    board = Board(canvas, rng, technique.cut_error, technique.core_width)
+    paste_backdrop(board, illustration, technique)
+    paste_picture(board, illustration, technique)
+    draw_lines(canvas, illustration)
+    for shape in build_decorations(illustration.scene, config, count=7, max_radius=80):
+        board.paste(Piece(shape.points, shape.color, technique.materials[0]))
+    shade_stack(
+        canvas, board.levels, thickness=technique.thickness, opacity=technique.shadow_opacity
+    )
+    if technique.is_sewn:
+        sew_pieces(board, np.maximum(scene.skin_mask, scene.focus), width=4.6)
+    paint_shapes(canvas, illustration.build_features())
+    apply_grain(canvas, 0.012)
+    return canvas

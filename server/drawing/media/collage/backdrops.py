@@ -1,0 +1,116 @@
+"""What each collage technique pastes behind a cut-out subject for Background.WASH."""
+
+import numpy as np
+
+from drawing.backgrounds import build_wash, loosen_outline
+from drawing.color_reduction import mix_colors, shade_color
+from drawing.fields import FloatArray
+from drawing.geometry import (
+    CARD_CENTER,
+    build_ellipse,
+    build_rectangle,
+    build_scallop,
+    perturb_path,
+    resample_path,
+    smooth_path,
+    transform_points,
+)
+from drawing.illustration import Illustration
+from drawing.illustration.materials import Material, Piece
+from drawing.illustration.relief import build_tape
+from drawing.media.collage.board import Board
+from drawing.paper import get_paper_color
+
+# Center, half width, half height and angle of each sheet.
+SCRAPBOOK_SHEETS = (
+    ((420, 510), 340, 430, -0.1),
+    ((750, 660), 290, 440, 0.08),
+    ((480, 1080), 400, 240, 0.05),
+)
+SCRAPBOOK_MATERIALS = (Material.NEWSPRINT, Material.GINGHAM, Material.DOTS)
+SCRAPBOOK_TAPES = (((170, 130), -0.6), ((940, 240), 0.65), ((870, 1290), -0.5))
+COLOR_BLOCKS = (
+    ((300, 360), 262, 322),
+    ((815, 270), 250, 230),
+    ((265, 1020), 228, 338),
+    ((780, 930), 285, 430),
+)
+# Base, angle and scale of each frond.
+FRONDS = (((215, 470), -0.25, 1.0), ((900, 420), 0.3, 0.85), ((150, 1280), 0.05, 0.8))
+APERTURE_COUNT = 5
+
+
+def paste_disc(board: Board, illustration: Illustration, material: Material) -> None:
+    """One large disc in a color that contrasts with the subject's."""
+    scene = illustration.scene
+    is_warm = float((scene.lab[..., 2] * scene.subject).sum()) > 7 * float(scene.subject.sum())
+    disc = build_wash(illustration.choose_colors("7fc8d4" if is_warm else "fbc94a")[0], board.rng)[
+        0
+    ]
+    board.paste_torn(Piece(disc.points, disc.color, material))
+
+
+def paste_scrapbook_sheets(board: Board, illustration: Illustration, material: Material) -> None:
+    colors = illustration.choose_colors("f3ead6 8fbfb4 eea398 e9b949 e58585 8fb4dc")
+    sheets = zip(SCRAPBOOK_SHEETS, colors[:3], SCRAPBOOK_MATERIALS, strict=True)
+    for (center, half_width, half_height, angle), color, sheet_material in sheets:
+        outline = build_rectangle(center, half_width, half_height, angle=angle)
+        board.paste_torn(Piece(outline, color, sheet_material), core_scale=1.6)
+    for (center, angle), color in zip(SCRAPBOOK_TAPES, colors[3:], strict=True):
+        board.paste(Piece(build_tape(center, angle), color, Material.STRIPES))
+
+
+def build_frond(rng: np.random.Generator) -> FloatArray:
+    """A lobed seaweed shape that grows upward from the origin."""
+    sides = []
+    for side in (1, -1):
+        points = [[8.0 * side, 0.0]]
+        for height, reach in ((50, 95), (140, 115), (230, 80)):
+            tip = np.array([side * reach, -height - 65]) + rng.normal(0, 8, 2)
+            points += [
+                [10 * side, -height],
+                list(tip + (side * 14, 26)),
+                list(tip - (side * 18, 22)),
+            ]
+            points.append([12 * side, -height - 58])
+        sides.append([*points, [24 * side, -375]])
+    return smooth_path(np.array(sides[0] + sides[1][::-1]), 13, is_closed=True)
+
+
+def paste_color_blocks(board: Board, illustration: Illustration, material: Material) -> None:
+    colors = illustration.choose_colors("1f4fb5 f7c81e ee6f9c 1f9a62 fffaf0 e23d28 1f4fb5")
+    for (center, half_width, half_height), color in zip(COLOR_BLOCKS, colors[:4], strict=True):
+        corners = build_rectangle(center, half_width, half_height) + board.rng.normal(0, 9, (4, 2))
+        board.paste(Piece(corners, color, material))
+    for (base, angle, scale), color in zip(FRONDS, np.roll(colors, -4, 0), strict=False):
+        frond = transform_points(build_frond(board.rng), base, scale=scale, angle=angle)
+        board.paste(Piece(frond, color, material))
+
+
+def paste_scalloped_mat(board: Board, illustration: Illustration, material: Material) -> None:
+    outer_color, inner_color = illustration.choose_colors("d9695f f3d68e")
+    scallop = build_scallop(CARD_CENTER, 520, 660, lobe_count=22, depth=0.07)
+    board.paste(Piece(scallop, outer_color, material))
+    inner = loosen_outline(build_ellipse(CARD_CENTER, 440, 575), board.rng)
+    board.paste(Piece(inner, inner_color, material))
+
+
+def paste_apertures(board: Board, illustration: Illustration, material: Material) -> None:
+    """Sheets with wavy holes of growing size, darkest at the back, as in a shadow box."""
+    color = illustration.choose_colors("4fa3ad")[0]
+    paper_color = get_paper_color(illustration.config.paper)
+    card = build_rectangle(CARD_CENTER, 560, 710)
+    board.paste(Piece(card, shade_color(color, 0.55), material))
+    for depth in np.linspace(0, 1, APERTURE_COUNT):
+        hole = build_ellipse(
+            (550, 640 + 60 * depth), 290 + 225 * depth, 370 + 290 * depth, exponent=2 + 1.5 * depth
+        )
+        hole = perturb_path(
+            resample_path(hole, 5, is_closed=True),
+            board.rng,
+            amplitude=19 - 8 * depth,
+            wavelength=34,
+        )
+        sheet = np.vstack([card, card[:1], hole[:1], hole[::-1]])
+        tint = mix_colors(shade_color(color, 0.25), 1, 0.95 * depth)
+        board.paste(Piece(sheet, tint if depth < 1 else paper_color, material))

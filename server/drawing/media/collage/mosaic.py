@@ -1,0 +1,71 @@
+"""Small paper tiles in rows that follow the outlines (Di Blasi and Gallo 2005)."""
+
+import cv2
+import numpy as np
+
+from drawing.color_reduction import mix_colors
+from drawing.fields import FloatArray, blur_field, sample_field
+from drawing.geometry import compute_normals, smooth_path
+from drawing.illustration import Illustration
+from drawing.paper import get_paper_color
+from drawing.raster import blend_layer, grow_mask, paint_polygons, trace_contours
+
+TILE_SIZE = 27.0
+GAP = 3.4
+MIN_GUIDE_AREA = 9000
+
+
+def lay_tiles(
+    guides: FloatArray, mask: FloatArray, size: float, rng: np.random.Generator
+) -> FloatArray:
+    """(count, 4, 2) tiles inside mask, along the level lines of the distance to guides."""
+    is_free = ((guides < 0.5) & (mask > 0.5)).view(np.uint8)
+    distance = 2 * blur_field(
+        cv2.distanceTransform(np.pad(is_free, 1), cv2.DIST_L2, 5)[1:-1, 1:-1], 1
+    )
+    rows = [np.zeros((0, 4, 2))]
+    for level in np.arange(size / 2 - 1, distance.max(), size):
+        for contour in trace_contours(distance > level, includes_holes=True):
+            path = smooth_path(np.vstack([contour, contour[:1]]), 5, spacing=size / 4)[::4]
+            if len(path) < 3:
+                continue
+            centers, along = (path[1:] + path[:-1]) / 2, np.diff(path, axis=0)
+            along *= np.maximum(
+                0.5 - GAP / 2 / (np.linalg.norm(along, axis=1, keepdims=True) + 0.1), 0.2
+            )
+            across = compute_normals(np.stack([path[:-1], path[1:]], 1))[:, 0] * (size - GAP) / 2
+            corners = np.stack([-along - across, along - across, along + across, across - along], 1)
+            rows.append(centers[:, None] + corners)
+    tiles = np.concatenate(rows)
+    jittered: FloatArray = tiles + rng.normal(0, 0.035 * size, tiles.shape)
+    return jittered
+
+
+def draw_guides(illustration: Illustration) -> FloatArray:
+    guides = np.zeros_like(illustration.area)
+    outlines = [region.points for region in illustration.regions if region.area > MIN_GUIDE_AREA]
+    cv2.polylines(guides, [(points / 2).astype(np.int32) for points in outlines], True, (1,))
+    return guides
+
+
+def paste_mosaic(canvas: FloatArray, illustration: Illustration) -> None:
+    """Tiles on grout that is tinted like them, smaller on the subject. Skin is left untiled."""
+    scene, rng, colors = (
+        illustration.scene,
+        illustration.create_rng("tiles"),
+        illustration.flat_colors,
+    )
+    paper = get_paper_color(illustration.config.paper)
+    blend_layer(canvas, mix_colors(colors, paper, 0.6), illustration.alpha)
+    figure = scene.subject if scene.has_subject else grow_mask(scene.importance, -4) > 0.45
+    area, guides = illustration.area * (1 - scene.skin_mask), draw_guides(illustration)
+    size = TILE_SIZE * illustration.mark_scale
+    for mask, scale in (
+        (area * (1 - figure), 1.35 if scene.has_subject else 0.85),
+        (area * figure, 0.68),
+    ):
+        tiles = lay_tiles(guides, mask, scale * size, rng)
+        tile_colors = sample_field(colors, tiles.mean(1)) * rng.normal(1.03, 0.055, (len(tiles), 1))
+        paint_polygons(
+            canvas, tiles, np.clip(tile_colors + rng.normal(0, 0.014, tile_colors.shape), 0, 1)
+        )

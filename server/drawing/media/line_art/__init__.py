@@ -1,0 +1,169 @@
+"""Line art: traced lines redrawn with a pen, a brush, a pencil or chalk, over color or tone."""
+
+from collections.abc import Callable
+from dataclasses import dataclass, replace
+from functools import partial
+
+import numpy as np
+
+from drawing.color_reduction import measure_luma
+from drawing.config import StyleConfig
+from drawing.decorations import build_decorations, outline_shapes
+from drawing.face_features import FEATURE_INK
+from drawing.fields import FloatArray, blur_field, parse_color, smoothstep
+from drawing.illustration import Illustration
+from drawing.illustration.marks import build_line_strokes, convert_to_single_ink
+from drawing.lines import split_into_strokes
+from drawing.media.line_art import colors, shading
+from drawing.media.line_art.continuous_line import join_lines
+from drawing.options import Background, Paper
+from drawing.paper import apply_grain, create_paper, get_paper_color, get_tooth, roughen_coverage
+from drawing.pen import Pen
+from drawing.raster import blend_layer, grow_mask, paint_polygons, paint_shapes, sharpen_mask
+from drawing.scene import Framing, Scene
+
+MIN_LINE_WEIGHT = 0.4
+CUT_OUT_BOX = (550, 735, 950, 1130)
+LIGHT_PRIMER, DARK_PRIMER = parse_color("f7f2e6"), parse_color("25302d")
+# Difference in luma below which ink does not show on the paper.
+MIN_INK_CONTRAST = 0.52
+
+
+@dataclass(frozen=True)
+class Technique:
+    pen: Pen
+    ink: str
+    line_length: float = 14000
+    """Pixels of interior lines for a simple subject."""
+    stroke_length: float | None = 340
+    """Longest stroke before the pen lifts; None joins the lines into a continuous one."""
+    is_sketched: bool = False
+    """Whether each line is drawn lightly twice."""
+    paint_color: Callable[[FloatArray, Illustration, FloatArray], None] | None = None
+    """None makes a drawing in the ink alone."""
+    shade: Callable[[Illustration], FloatArray] | None = None
+    apply_texture: Callable[[FloatArray], FloatArray] = partial(roughen_coverage, amount=0.2)
+
+
+TECHNIQUES = {
+    "fineliner": Technique(
+        Pen(4.3, taper=0.45, wobble=1.0, overshoot=6),
+        ink="3b2f2c",
+        paint_color=colors.paint_marker,
+        shade=shading.shade_with_pen,
+    ),
+    "brush": Technique(
+        Pen(6.8, taper=0.9, wobble=0.6, overshoot=6),
+        ink="201e28",
+        line_length=11000,
+        paint_color=colors.paint_marker,
+        shade=shading.shade_with_brush,
+    ),
+    "graphite": Technique(
+        Pen(3.3, taper=0.7, wobble=1.2, overshoot=10),
+        ink="2c2b30",
+        line_length=20000,
+        stroke_length=160,
+        is_sketched=True,
+        shade=shading.shade_with_graphite,
+        apply_texture=shading.apply_dry_texture,
+    ),
+    "stipple": Technique(
+        Pen(4.4, taper=0.5, wobble=0.5),
+        ink="141416",
+        line_length=13000,
+        shade=shading.shade_with_dots,
+        apply_texture=partial(smoothstep, 0.1, 0.9),
+    ),
+    "ballpoint": Technique(
+        Pen(2.9, taper=0.4, wobble=1.5, overshoot=14),
+        ink="1d349c",
+        line_length=18000,
+        stroke_length=230,
+        is_sketched=True,
+        shade=shading.shade_with_ballpoint,
+        apply_texture=shading.apply_ballpoint_texture,
+    ),
+    "chalk": Technique(
+        Pen(5.6, taper=0.5, wobble=1.3, overshoot=8),
+        ink="f8f6ee",
+        line_length=9000,
+        stroke_length=240,
+        paint_color=colors.paint_chalk,
+        apply_texture=lambda coverage: shading.apply_dry_texture(0.8 * coverage),
+    ),
+    "comic": Technique(
+        Pen(7.5, taper=0.65),
+        ink="18161f",
+        line_length=10000,
+        stroke_length=900,
+        paint_color=colors.paint_comic_colors,
+    ),
+    "continuous": Technique(
+        Pen(3.8, taper=0.3, wobble=1.4, overshoot=14),
+        ink="2e2624",
+        line_length=7500,
+        stroke_length=None,
+        paint_color=colors.paint_color_shapes,
+    ),
+}
+
+
+def get_framing(config: StyleConfig) -> Framing:
+    fills_card = config.background in (Background.SCENE, Background.FADED)
+    return Framing() if fills_card else Framing(CUT_OUT_BOX)
+
+
+def prepare_paper(illustration: Illustration, ink: FloatArray) -> tuple[FloatArray, FloatArray]:
+    """Return the canvas and its color under the drawing, primed if ink would not show on it."""
+    paper: Paper = illustration.config.paper
+    canvas, ground = create_paper(paper), get_paper_color(paper)
+    if abs(measure_luma(ground) - measure_luma(ink)) > MIN_INK_CONTRAST:
+        return canvas, ground
+    primer = DARK_PRIMER if measure_luma(ink) > 0.5 else LIGHT_PRIMER
+    patch = sharpen_mask(blur_field(grow_mask(illustration.area, 12), 8))
+    blend_layer(canvas, primer, np.clip(patch * (0.97 + 0.03 * get_tooth()), 0, 1))
+    return canvas, primer
+
+
+def draw_lines(
+    coverage: FloatArray, illustration: Illustration, technique: Technique, pen: Pen
+) -> None:
+    rng = illustration.create_rng("lines")
+    if technique.stroke_length is None:
+        lines = join_lines(
+            illustration.extract_lines(technique.line_length, 9), illustration.scene.face_mask
+        )
+        paint_polygons(coverage, build_line_strokes(lines, pen, rng), 1)
+        return
+    lines = illustration.extract_lines(technique.line_length)
+    strokes = build_line_strokes(split_into_strokes(lines, technique.stroke_length, rng), pen, rng)
+    paint_polygons(coverage, strokes, 1, 0.85 if technique.is_sketched else 1)
+    if technique.is_sketched:
+        main_lines = [line for line in lines if line.weight > 0.8]
+        loose_pen = Pen(0.7 * pen.width, pen.taper, 2.2 * pen.wobble, 2 * pen.overshoot)
+        repeated = split_into_strokes(main_lines, technique.stroke_length, rng)
+        paint_polygons(coverage, build_line_strokes(repeated, loose_pen, rng), 1, 0.5)
+
+
+def render(scene: Scene, config: StyleConfig) -> FloatArray:
+    technique, illustration = TECHNIQUES[config.technique], Illustration(scene, config)
+    ink = illustration.choose_ink(technique.ink)
+    line_weight = max(config.line_weight, MIN_LINE_WEIGHT)
+    pen = replace(technique.pen, width=technique.pen.width * line_weight)
+    canvas, ground = prepare_paper(illustration, ink)
+    if technique.paint_color:
+        technique.paint_color(canvas, illustration, ink)
+    coverage = technique.shade(illustration) if technique.shade else np.zeros_like(canvas[..., 0])
+    draw_lines(coverage, illustration, technique, pen)
+    blend_layer(canvas, ink, technique.apply_texture(coverage))
+
+    features = illustration.build_features(np.minimum(ink, FEATURE_INK), line_weight**0.4)
+    doodle_pen, rng = Pen(0.75 * pen.width, taper=0.15), illustration.create_rng("doodles")
+    doodles = outline_shapes(build_decorations(scene, config, max_radius=50), doodle_pen, ink, rng)
+    shapes = features + doodles
+    paint_shapes(
+        canvas, shapes if technique.paint_color else convert_to_single_ink(shapes, ink, ground)
+    )
+    apply_grain(canvas, 0.01)
+    return canvas

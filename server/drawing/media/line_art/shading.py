@@ -1,0 +1,209 @@
+"""Tone in a single ink: hatching, solid blacks, graphite, stipple and ballpoint scribble."""
+
+import cv2
+import numpy as np
+from PIL import Image
+
+from drawing.backgrounds import build_backdrop
+from drawing.fields import (
+    FULL_SIZE,
+    HEIGHT,
+    WIDTH,
+    FloatArray,
+    blur_field,
+    convert_to_bytes,
+    resize_field,
+    sample_field,
+    smoothstep,
+)
+from drawing.geometry import compute_directions
+from drawing.hatching import trace_hair, trace_hatching
+from drawing.illustration import Illustration
+from drawing.illustration.marks import measure_sheen
+from drawing.lines import clip_lines
+from drawing.media.line_art.colors import find_warm_parts
+from drawing.noise import get_noise
+from drawing.paper import get_tooth
+from drawing.pen import build_dots, build_marks
+from drawing.raster import (
+    grow_mask,
+    paint_polygons,
+    rasterize_mask,
+    rasterize_polygons,
+    sharpen_mask,
+)
+
+BACKDROP_DARKNESS = 0.24
+SPOT_BLACK_DARKNESS = 0.74
+# Pairs of the darkness from which a layer of hatching is drawn and its angle in radians.
+HATCH_LAYERS = ((0.14, -1.0), (0.36, -0.6), (0.56, 0.7), (0.76, -1.4))
+STIPPLE_SPACING = 4.6
+LOOP_POINT_COUNT = 70
+
+
+def compute_tone(illustration: Illustration) -> FloatArray:
+    """The illustration's darkness at the config's intensity, with the backdrop as a light tone."""
+    shapes = build_backdrop(illustration.scene, illustration.config)
+    backdrop = rasterize_mask(
+        [shape.points for shape in shapes], [shape.opacity for shape in shapes]
+    )
+    backdrop *= 1 - grow_mask(illustration.area, 5)
+    strength = illustration.strength + (1 - illustration.strength) * illustration.scene.skin_mask
+    tone: FloatArray = (illustration.darkness + BACKDROP_DARKNESS * backdrop) * strength
+    return tone
+
+
+def build_hair_marks(
+    illustration: Illustration, mask: FloatArray, *, spacing: float, width: float
+) -> FloatArray:
+    density, rng = 0.25 + 0.75 * illustration.darkness, illustration.create_rng("hair")
+    spacing *= illustration.mark_scale
+    return build_marks(
+        trace_hair(illustration.scene.lab, mask, density, rng, spacing=spacing), width
+    )
+
+
+def find_shadable_area(illustration: Illustration) -> FloatArray:
+    """Everything but skin, hair and a pet's face, where hatching would look like dirt."""
+    scene = illustration.scene
+    excluded = np.maximum(np.maximum(find_warm_parts(illustration), scene.hair_mask), scene.focus)
+    return 1 - grow_mask(excluded, 2)
+
+
+def shade_with_pen(illustration: Illustration) -> FloatArray:
+    """Hair strands, and one layer of hatching in the deepest shadows."""
+    mask = (
+        blur_field(illustration.darkness * find_shadable_area(illustration), 3)
+        * illustration.strength
+    )
+    rng, spacing = illustration.create_rng("hatching"), 14 * illustration.mark_scale
+    paths = trace_hatching(mask > 0.72, rng, angle=-1.0, spacing=spacing)
+    coverage = rasterize_polygons(build_marks(paths, 2.1), 0.8)
+    paint_polygons(
+        coverage, build_hair_marks(illustration, illustration.hair, spacing=32, width=2.8), 1
+    )
+    return coverage
+
+
+def shade_with_brush(illustration: Illustration) -> FloatArray:
+    """Solid black in the darks, with folds and shine left as paper, and bold hatching."""
+    scene, rng, hair = illustration.scene, illustration.create_rng("hatching"), illustration.hair
+    darkness = blur_field(illustration.darkness * (1 - find_warm_parts(illustration)), 2.5)
+    darkness *= illustration.strength**0.5
+    is_black = (darkness + 0.1 * hair > SPOT_BLACK_DARKNESS).astype(np.float32)
+    black = smoothstep(0.4, 0.6, blur_field(is_black, 3.5)) * (1 - scene.skin_mask)
+    coverage = sharpen_mask(black)
+    shine = 0.12 + smoothstep(0, 5, measure_sheen(illustration))
+    strands = trace_hair(scene.lab, grow_mask(black * hair, -2), shine, rng, spacing=27)
+    paint_polygons(coverage, build_marks(strands, 4.2), 0)
+    folds = clip_lines(illustration.extract_lines(6000), grow_mask(black * (1 - hair), -3), 10)
+    paint_polygons(coverage, [build_marks(fold.points[None], 4.5)[0] for fold in folds], 0)
+    mask = (darkness > 0.52) * (1 - black) * find_shadable_area(illustration)
+    paths = trace_hatching(mask, rng, angle=-1.0, spacing=15 * illustration.mark_scale)
+    paint_polygons(coverage, build_marks(paths, 3.4), 1)
+    paint_polygons(
+        coverage, build_hair_marks(illustration, hair * (1 - black), spacing=26, width=4.5), 1
+    )
+    return coverage
+
+
+def shade_with_graphite(illustration: Illustration) -> FloatArray:
+    """A smudged base tone under up to four layers of hatching."""
+    scene, rng, tone = (
+        illustration.scene,
+        illustration.create_rng("hatching"),
+        compute_tone(illustration),
+    )
+    smudge = 0.42 * tone + tone * (
+        0.4 * scene.skin_mask + 0.3 * scene.focus + 0.1 * scene.hair_mask
+    )
+    coverage = resize_field(blur_field(smudge, 1), FULL_SIZE)
+    hatched = blur_field(tone, 1.5) * (1 - 0.75 * illustration.hair) * (1 - scene.skin_mask)
+    for threshold, angle in HATCH_LAYERS:
+        paths = trace_hatching(
+            hatched > threshold, rng, angle=angle, spacing=8.5 * illustration.mark_scale
+        )
+        paint_polygons(coverage, build_marks(paths, 3.0), 1, rng.uniform(0.18, 0.42, len(paths)))
+    paths = trace_hatching(scene.skin_mask * (tone > 0.12), rng, angle=-1.0, spacing=6, length=70)
+    paint_polygons(coverage, build_marks(paths, 2.6), 1, rng.uniform(0.04, 0.13, len(paths)))
+    strands = build_hair_marks(illustration, illustration.hair, spacing=11, width=2.8)
+    paint_polygons(coverage, strands, 1, rng.uniform(0.3, 0.8, len(strands)))
+    return coverage
+
+
+def shade_with_dots(illustration: Illustration) -> FloatArray:
+    """Stipple placed by error diffusion (Floyd and Steinberg 1976), then jittered."""
+    rng, tone = illustration.create_rng("stipple"), compute_tone(illustration)
+    spacing = STIPPLE_SPACING * illustration.mark_scale**0.6
+    grid_size = round(WIDTH / spacing), round(HEIGHT / spacing)
+    density = convert_to_bytes(resize_field(np.maximum(tone - 0.03, 0) ** 1.25, grid_size))
+    cells = np.argwhere(np.asarray(Image.fromarray(density).convert("1")))[:, ::-1]
+    centers = (cells + rng.normal(0.5, 0.2, cells.shape)) * (np.array(FULL_SIZE) / grid_size)
+    radii = (
+        spacing * (0.3 + 0.26 * sample_field(tone, centers)) * rng.uniform(0.85, 1.15, len(cells))
+    )
+    coverage = rasterize_polygons(build_dots(centers, radii))
+    paint_polygons(
+        coverage, build_hair_marks(illustration, illustration.hair, spacing=17, width=2.6), 1
+    )
+    return coverage
+
+
+def coil_paths(paths: FloatArray, radius: float, rng: np.random.Generator) -> FloatArray:
+    """Turn straight paths into runs of loops (trochoids) of about radius pixels."""
+    lengths = np.linalg.norm(paths[:, -1] - paths[:, 0], axis=1, keepdims=True)
+    spine = cv2.resize(paths, (LOOP_POINT_COUNT, len(paths)))
+    position = np.linspace(0, 1, LOOP_POINT_COUNT)
+    angles = rng.uniform(0, 6, lengths.shape) + position * (3 + 2.9 * lengths / radius)
+    radii = radius * (1 + 0.35 * np.sin(angles * 0.37 + rng.uniform(0, 6, lengths.shape)))
+    coils: FloatArray = spine + compute_directions(angles) * radii[..., None]
+    return coils
+
+
+def shade_with_ballpoint(illustration: Illustration) -> FloatArray:
+    """Long quick hatching, looping scribbles in the darks and fine even hatching on skin."""
+    scene, rng, tone = (
+        illustration.scene,
+        illustration.create_rng("hatching"),
+        compute_tone(illustration),
+    )
+    scale, coverage = (
+        illustration.mark_scale,
+        resize_field(
+            0.16 * tone + 0.3 * tone * np.maximum(scene.focus, scene.skin_mask), FULL_SIZE
+        ),
+    )
+    hatched = blur_field(tone, 1.5) * (1 - scene.skin_mask) * (1 - 0.5 * illustration.hair)
+    for threshold, angle in HATCH_LAYERS[:3]:
+        paths = trace_hatching(
+            hatched > 1.1 * threshold, rng, angle=angle + 0.25, spacing=8 * scale, length=130
+        )
+        paint_polygons(
+            coverage, build_marks(paths, 2.0, taper=0.6), 1, rng.uniform(0.5, 0.9, len(paths))
+        )
+    paths = trace_hatching(
+        grow_mask(hatched * (1 - scene.focus), -3) > 0.6, rng, angle=0.2, spacing=15 * scale
+    )
+    if len(paths):
+        paint_polygons(coverage, build_marks(coil_paths(paths, 9, rng), 1.9, taper=0.2), 1, 0.85)
+    for threshold, angle in ((0.16, -0.8), (0.36, 0.6)):
+        paths = trace_hatching(scene.skin_mask * (tone > threshold), rng, angle=angle, spacing=5.5)
+        paint_polygons(coverage, build_marks(paths, 1.5, taper=0.6), 1, 0.45)
+    paint_polygons(
+        coverage, build_hair_marks(illustration, illustration.hair, spacing=10, width=2.2), 1, 0.85
+    )
+    return coverage
+
+
+def apply_dry_texture(coverage: FloatArray) -> FloatArray:
+    """Graphite and chalk catch on the paper's tooth, most of all at middle pressure."""
+    textured: FloatArray = coverage + 0.3 * get_tooth() * coverage * (1.25 - coverage)
+    return np.clip(textured, 0, 0.95)
+
+
+def apply_ballpoint_texture(coverage: FloatArray) -> FloatArray:
+    """A ballpoint's flow varies along the line."""
+    textured: FloatArray = coverage * (
+        0.92 + 0.09 * get_noise(12, 160, variant=5) + 0.06 * get_tooth()
+    )
+    return np.clip(textured, 0, 1)

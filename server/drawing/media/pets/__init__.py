@@ -1,0 +1,133 @@
+"""Pets: a mounted portrait whose marks follow the coat. People and scenes are drawn as well."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+import numpy as np
+
+from drawing.backgrounds import build_backdrop
+from drawing.config import StyleConfig
+from drawing.decorations import build_decorations
+from drawing.fields import FloatArray
+from drawing.geometry import build_ellipse
+from drawing.illustration import Illustration, crop_to_window
+from drawing.media.pets import brushwork, crafts, grounds, mounts, prints
+from drawing.media.pets.portrait import Portrait
+from drawing.options import Background
+from drawing.paper import apply_grain, create_paper
+from drawing.raster import blend_layer, grow_mask, paint_shapes, rasterize_mask, rasterize_polygons
+from drawing.scene import Framing, Scene
+
+Painter = Callable[[FloatArray, Illustration], None]
+HEADROOM = build_ellipse((550, 400), 525, 375, exponent=4)
+
+
+@dataclass(frozen=True)
+class Technique:
+    paint_portrait: Callable[[FloatArray, Portrait], None]
+    paint_wash: Painter
+    window: FloatArray
+    """The outline that the mount leaves open."""
+    subject_box: tuple[float, float, float, float]
+    paint_mount: Painter | None = None
+    """Painted before the portrait."""
+    paint_ornament: Painter | None = None
+    """Painted over the portrait."""
+    has_headroom: bool = False
+    """Whether ears and heads may rise above window."""
+
+
+TECHNIQUES = {
+    "gouache": Technique(
+        brushwork.paint_gouache,
+        grounds.paint_gouache_oval,
+        mounts.OVAL,
+        subject_box=(550, 650, 850, 980),
+        paint_ornament=mounts.paint_wreath,
+        has_headroom=True,
+    ),
+    "oil": Technique(
+        brushwork.paint_oil,
+        grounds.paint_dark_ground,
+        mounts.FRAME_WINDOW,
+        subject_box=(550, 760, 760, 960),
+        paint_ornament=mounts.paint_gilt_frame,
+    ),
+    "engraving": Technique(
+        prints.print_engraving,
+        grounds.paint_ruled_ground,
+        mounts.STAMP_WINDOW,
+        subject_box=(550, 745, 730, 920),
+        paint_mount=mounts.paint_stamp,
+        paint_ornament=mounts.paint_postmark,
+    ),
+    "linocut": Technique(
+        prints.print_linocut,
+        grounds.paint_carved_ground,
+        mounts.PRINT_WINDOW,
+        subject_box=(550, 765, 840, 1050),
+    ),
+    "screen_print": Technique(
+        prints.print_screens,
+        grounds.paint_quadrants,
+        mounts.PRINT_WINDOW,
+        subject_box=(550, 750, 860, 1080),
+    ),
+    "ink_wash": Technique(
+        brushwork.paint_ink_wash,
+        grounds.paint_red_sun,
+        build_ellipse((550, 690), 510, 640, exponent=4),
+        subject_box=(530, 770, 820, 980),
+        paint_ornament=mounts.paint_seal,
+    ),
+    "cross_stitch": Technique(
+        crafts.stitch_crosses,
+        grounds.paint_dyed_cloth,
+        mounts.HOOP_WINDOW,
+        subject_box=(550, 790, 720, 940),
+        paint_ornament=mounts.paint_hoop,
+    ),
+    "stained_glass": Technique(
+        crafts.assemble_glass,
+        grounds.paint_glass_rays,
+        mounts.ARCH_WINDOW,
+        subject_box=(550, 790, 780, 980),
+    ),
+}
+
+
+def get_framing(config: StyleConfig) -> Framing:
+    if config.background in (Background.SCENE, Background.FADED):
+        return Framing()
+    return Framing(TECHNIQUES[config.technique].subject_box, aligns_cut_edge=True)
+
+
+def paint_ground(canvas: FloatArray, illustration: Illustration, technique: Technique) -> None:
+    """The config's background, inside the technique's window."""
+    ground = canvas.copy()
+    if illustration.config.background is Background.WASH:
+        technique.paint_wash(ground, illustration)
+    else:
+        paint_shapes(ground, build_backdrop(illustration.scene, illustration.config))
+    blend_layer(canvas, ground, rasterize_polygons([technique.window]))
+
+
+def render(scene: Scene, config: StyleConfig) -> FloatArray:
+    technique, canvas = TECHNIQUES[config.technique], create_paper(config.paper)
+    has_headroom = technique.has_headroom and scene.has_subject and get_framing(config).subject_box
+    window = rasterize_mask([technique.window, HEADROOM] if has_headroom else [technique.window])
+    illustration = crop_to_window(scene, config, window)
+    if technique.paint_mount:
+        technique.paint_mount(canvas, illustration)
+    paint_ground(canvas, illustration, technique)
+    technique.paint_portrait(canvas, Portrait(illustration))
+    if technique.paint_ornament:
+        technique.paint_ornament(canvas, illustration)
+    occupied = np.maximum(illustration.area, grow_mask(rasterize_mask([technique.window]), 25))
+    if not technique.has_headroom:
+        occupied = np.maximum(
+            illustration.scene.subject if scene.has_subject else window, 1 - window
+        )
+    paint_shapes(canvas, build_decorations(illustration.scene, config, occupied, max_radius=44))
+    apply_grain(canvas, 0.014)
+    return canvas

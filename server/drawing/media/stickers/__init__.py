@@ -1,0 +1,135 @@
+"""Stickers: the subject as a die-cut sticker, a pin or a patch on a decorated backing."""
+
+from collections.abc import Callable
+from dataclasses import dataclass, replace
+
+import numpy as np
+
+from drawing.backgrounds import build_backdrop, build_wash
+from drawing.color_reduction import mix_colors
+from drawing.config import StyleConfig
+from drawing.decorations import build_decorations, outline_shapes
+from drawing.fields import FloatArray
+from drawing.geometry import CARD_CENTER, build_ellipse
+from drawing.illustration import Illustration, crop_to_cutout, crop_to_window
+from drawing.illustration.materials import Material, Piece, paste_piece
+from drawing.media.stickers import artwork, borders
+from drawing.media.stickers.badges import build_badge_outlines, paste_badges
+from drawing.media.stickers.borders import Sticker
+from drawing.options import Background
+from drawing.paper import apply_grain, create_paper
+from drawing.pen import Pen
+from drawing.raster import blend_layer, grow_mask, paint_shapes, rasterize_mask
+from drawing.scene import Framing, Scene
+
+Box = tuple[float, float, float, float]
+BACKING_CARD = build_ellipse(CARD_CENTER, 515, 665, exponent=14)
+SURROUNDINGS_OPACITY = 0.8
+
+
+@dataclass(frozen=True)
+class Technique:
+    draw_art: Callable[[Illustration, FloatArray], FloatArray]
+    paste_sticker: Callable[[FloatArray, Sticker], None]
+    ink: str
+    backdrop_color: str
+    backing: Material | None = None
+    """What the card of Background.WASH is made of; None paints a disc."""
+    subject_box: Box = (550, 715, 900, 1080)
+    has_badges: bool = False
+    has_doodle_borders: bool = True
+
+
+TECHNIQUES = {
+    "die_cut": Technique(artwork.draw_cel_art, borders.paste_vinyl, "45302c", "f7a9a4"),
+    "sheet": Technique(
+        artwork.draw_soft_art,
+        borders.paste_vinyl,
+        "6b4a42",
+        "bfe3d2",
+        backing=Material.CARD,
+        subject_box=(520, 890, 800, 800),
+        has_badges=True,
+    ),
+    "holographic": Technique(artwork.draw_foil_art, borders.paste_foil, "2b2547", "4a4494"),
+    "puffy": Technique(artwork.draw_puffy_art, borders.paste_puffy, "7a5560", "cdbcf2"),
+    "enamel": Technique(
+        artwork.draw_enamel_art,
+        borders.paste_pin,
+        "dcb04e",
+        "1f5a52",
+        backing=Material.FELT,
+        subject_box=(550, 715, 840, 1020),
+        has_doodle_borders=False,
+    ),
+    "embroidered": Technique(
+        artwork.draw_embroidered_art,
+        borders.paste_patch,
+        "2f2a33",
+        "41658f",
+        backing=Material.DENIM,
+        subject_box=(550, 710, 840, 1020),
+    ),
+    "pixel": Technique(artwork.draw_soft_art, borders.paste_pixels, "2a2440", "8fdcf0"),
+}
+
+
+def get_framing(config: StyleConfig) -> Framing:
+    return Framing(TECHNIQUES[config.technique].subject_box)
+
+
+def cut_out_subject(scene: Scene, config: StyleConfig, box: Box) -> Illustration:
+    """The subject alone, or a rounded tile of a photo that has none."""
+    if scene.has_subject:
+        return crop_to_cutout(scene, replace(config, background=Background.PLAIN))
+    top, bottom = box[1] - box[3] / 2, max(box[1] + box[3] / 2, 1240)
+    tile = build_ellipse((CARD_CENTER[0], (top + bottom) / 2), 440, (bottom - top) / 2, exponent=7)
+    return crop_to_window(scene, config, rasterize_mask([tile]))
+
+
+def paint_backing(
+    canvas: FloatArray, scene: Scene, config: StyleConfig, technique: Technique
+) -> None:
+    surroundings = Illustration(scene, config)
+    color, rng = (
+        surroundings.choose_colors(technique.backdrop_color)[0],
+        surroundings.create_rng("backing"),
+    )
+    if config.background in (Background.SCENE, Background.FADED):
+        blend_layer(canvas, surroundings.flat_colors, SURROUNDINGS_OPACITY * surroundings.alpha)
+    elif config.background is Background.WASH and technique.backing:
+        paste_piece(canvas, Piece(BACKING_CARD, color, technique.backing), rng)
+    else:
+        paint_shapes(canvas, build_backdrop(scene, config, color))
+
+
+def paste_doodles(canvas: FloatArray, sticker: Sticker, technique: Technique) -> None:
+    illustration = sticker.illustration
+    occupied = grow_mask(illustration.area, 17)
+    if technique.has_badges:
+        occupied = np.maximum(occupied, grow_mask(rasterize_mask(build_badge_outlines()), 8))
+    doodles = build_decorations(
+        illustration.scene, illustration.config, occupied, count=9, max_radius=72
+    )
+    if doodles and technique.has_doodle_borders:
+        borders.paste_backing(
+            canvas, rasterize_mask([shape.points for shape in doodles]), 13, height=5
+        )
+    pen = Pen(5 * illustration.config.line_weight, taper=0.15)
+    paint_shapes(
+        canvas, outline_shapes(doodles, pen, sticker.ink, illustration.create_rng("doodles"))
+    )
+
+
+def render(scene: Scene, config: StyleConfig) -> FloatArray:
+    technique, canvas = TECHNIQUES[config.technique], create_paper(config.paper)
+    illustration = cut_out_subject(scene, config, technique.subject_box)
+    ink = illustration.choose_ink(technique.ink)
+    sticker = Sticker(illustration, technique.draw_art(illustration, ink), ink)
+    paint_backing(canvas, scene, config, technique)
+    technique.paste_sticker(canvas, sticker)
+    if technique.has_badges:
+        paste_badges(canvas, sticker)
+    paste_doodles(canvas, sticker, technique)
+    apply_grain(canvas, 0.007)
+    return canvas
