@@ -12,6 +12,7 @@ from drawing.fields import (
     convert_to_rgb,
     parse_colors,
     resize_field,
+    smoothstep,
 )
 from drawing.options import SINGLE_COLOR_PALETTES, Hue, Palette
 from drawing.palettes import HUE_RANGES, SCHEMES
@@ -23,6 +24,8 @@ SWATCH_ATTRACTION_WIDTH = 22  # Degrees.
 # How much of its own colors the subject keeps.
 SUBJECT_PROTECTION = 0.4
 BOOSTED_SUBJECT_PROTECTION = 0.7
+DARK_PROTECTION = 0.85  # A pale palette would otherwise turn black fur and loose hair gray.
+DARK_LIGHTNESS_RANGE = (48, 28)
 
 WARMTH_TINT = np.array([7, 20], np.float32)
 SATURATION_OCTAVES = (-2.2, 0.8)  # Of chroma, at saturation -1 and 1.
@@ -39,15 +42,17 @@ SEPIA_DIRECTION = np.array([0.33, 0.94], np.float32)
 
 
 def grade_scene(
-    lab: FloatArray, config: StyleConfig, subject: FloatArray, skin: FloatArray
+    lab: FloatArray, config: StyleConfig, subject: FloatArray, protected: FloatArray
 ) -> FloatArray:
-    """Return the Lab image in the config's colors, except under the mask skin."""
+    """Return the Lab image in the config's colors, except under the mask protected: skin and hair."""
     if has_color_settings(config):
         retention = BOOSTED_SUBJECT_PROTECTION if config.boosted_hues else SUBJECT_PROTECTION
-        protection = np.maximum(skin, retention * subject)
+        is_dark = smoothstep(*DARK_LIGHTNESS_RANGE, lab[..., 0])
+        subject_protection = subject * np.maximum(retention, DARK_PROTECTION * is_dark)
+        protection = np.maximum(protected, subject_protection)
         lab = blend_fields(apply_adjustments(apply_palette(lab, config), config), lab, protection)
     if config.reduced_hues:
-        lab = blend_fields(reduce_hues(lab, config.reduced_hues), lab, skin)
+        lab = blend_fields(reduce_hues(lab, config.reduced_hues), lab, protected)
     if config.palette in SINGLE_COLOR_PALETTES:
         lab = convert_to_single_color(lab, config.palette)
     return lab

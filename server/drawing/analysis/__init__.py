@@ -18,7 +18,8 @@ def analyze_photo(rgb: FloatArray) -> PhotoAnalysis:
     small = limit_long_side(rgb, ANALYSIS_LONG_SIDE)
     faces, uncertain_face_boxes = find_faces(rgb, small)
     matte = predict_subject_matte(small)
-    people_matte = predict_people_matte(small) if faces else np.zeros_like(matte)
+    may_show_people = faces or uncertain_face_boxes
+    people_matte = predict_people_matte(small) if may_show_people else np.zeros_like(matte)
     scale = small.shape[1] / rgb.shape[1]
     subject_matte = select_subject(matte, people_matte, [face.mesh * scale for face in faces])
     return PhotoAnalysis(rgb, subject_matte, people_matte, faces, uncertain_face_boxes)

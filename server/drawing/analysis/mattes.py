@@ -1,5 +1,7 @@
 """Separates the subject from its surroundings."""
 
+from itertools import compress
+
 import cv2
 import numpy as np
 
@@ -22,7 +24,7 @@ MIN_PRINCIPAL_FACE_RATIO = 0.5
 
 def predict_subject_matte(rgb: FloatArray) -> FloatArray:
     (matte,) = run_network("subject_matte", shrink_image(rgb, SUBJECT_INPUT_SIZE))
-    return cv2.resize(matte[0], (rgb.shape[1], rgb.shape[0]))
+    return cv2.resize(np.asarray(matte[0]), (rgb.shape[1], rgb.shape[0]))
 
 
 def predict_people_matte(rgb: FloatArray) -> FloatArray:
@@ -37,7 +39,7 @@ def select_subject(
 
     meshes are in the pixels of matte, largest first.
     """
-    combined = np.maximum(matte, people_matte)
+    combined = np.maximum(matte, people_matte) if meshes else matte
     subject = combined > 0.5
     is_usable = covers_faces(subject, meshes) if meshes else is_confident(combined)
     if not is_usable or not MIN_AREA_FRACTION <= subject.mean() <= MAX_AREA_FRACTION:
@@ -65,5 +67,5 @@ def remove_specks(subject: FloatArray) -> FloatArray:
     areas = np.array([cv2.contourArea(contour) for contour in contours])
     is_hole = hierarchy[0, :, 3] >= 0
     is_kept = areas >= np.where(is_hole, MIN_HOLE_AREA, MIN_COMPONENT_AREA) * areas.max()
-    kept = [contours[index] for index in np.flatnonzero(is_kept)]
+    kept = list(compress(contours, is_kept))
     return cv2.fillPoly(np.zeros(subject.shape, np.float32), kept, (1,))

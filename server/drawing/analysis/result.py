@@ -31,7 +31,7 @@ class PhotoAnalysis:
     subject_matte: FloatArray
     """All zero when the photo has no usable subject."""
     people_matte: FloatArray
-    """All zero when faces is empty."""
+    """All zero when the photo has neither faces nor uncertain_face_boxes."""
     faces: list[Face]
     """Human faces, largest first."""
     uncertain_face_boxes: list[FloatArray] = field(default_factory=list)

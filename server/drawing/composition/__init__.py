@@ -46,22 +46,23 @@ def compose_scene(analysis: PhotoAnalysis, config: StyleConfig, framing: Framing
 
     has_subject = bool((layers.subject * layers.coverage > 0.5).any())
     subject = snap_matte(layers.subject, rgb) * layers.coverage if has_subject else layers.subject
-    bodies = merge_masks([])
-    if layers.faces:
-        bodies = subject if has_subject else layers.people_matte * layers.coverage
+    bodies = subject if has_subject and layers.faces else layers.people_matte * layers.coverage
     heads = segment_heads(layers.faces, exposed, bodies)
     faces = merge_masks([head.face for head in heads])
     subject = np.maximum(subject, faces) if has_subject else subject
-    uncertain_faces = rasterize_face_boxes(layers.uncertain_face_boxes)
+    uncertain_faces = rasterize_face_boxes(layers.uncertain_face_boxes) * layers.coverage
 
     lab = map_tones(exposed, subject, bodies)
-    skin = merge_masks([])
-    if layers.faces:
+    protected = merge_masks([])
+    if layers.faces or layers.uncertain_face_boxes:
         source = convert_to_lab(expose_image(rgb, gains, level, WELL_EXPOSED_LEVEL))
-        skin = find_possible_skin(source, np.maximum(bodies, uncertain_faces), faces)
-        darkest_cheek = min(measure_cheek_color(source, face.mesh)[0] for face in layers.faces)
-        lab = restore_skin(lab, source, np.maximum(skin, NEUTRAL_RETENTION * bodies), darkest_cheek)
-    lab = grade_scene(lab, config, subject, restrict_to_skin_hues(lab, skin, faces))
+        skin = find_possible_skin(source, bodies, faces)
+        cheeks = [measure_cheek_color(source, face.mesh)[0] for face in layers.faces]
+        retention = np.maximum(skin, NEUTRAL_RETENTION * bodies)
+        lab = restore_skin(lab, source, retention, min(cheeks, default=100))
+        hair = merge_masks([head.hair for head in heads])
+        protected = merge_masks([select_skin_hues(lab) * skin, faces, blur_field(hair, 2)])
+    lab = grade_scene(lab, config, subject, protected)
 
     focus = find_focus(exposed, layers, subject, uncertain_faces)
     return Scene(
@@ -82,7 +83,7 @@ def snap_matte(matte: FloatArray, rgb: FloatArray) -> FloatArray:
     inside = (matte > 0.5).astype(np.uint8)
     core = cv2.erode(inside, SNAP_KERNEL)
     thin_parts = inside > cv2.dilate(core, THIN_PART_KERNEL)
-    markers = (2 * (core | thin_parts) + (inside == 0)).astype(np.int32)
+    markers = (2 * np.logical_or(core, thin_parts) + (inside == 0)).astype(np.int32)
     labels = cv2.watershed(cv2.GaussianBlur(rgb, (3, 3), 0), markers)
     # Watershed marks the image's outermost pixels as boundary.
     snapped = np.pad(labels[1:-1, 1:-1] == 2, 1, mode="edge")
@@ -95,12 +96,11 @@ def find_possible_skin(lab: FloatArray, bodies: FloatArray, faces: FloatArray) -
     return np.asarray(np.maximum(bodies * is_warm, smoothstep(0, 0.6, blur_field(faces, 4))))
 
 
-def restrict_to_skin_hues(lab: FloatArray, skin: FloatArray, faces: FloatArray) -> FloatArray:
-    """Drop red, pink and purple clothes from skin, so that color settings apply to them."""
-    if not faces.any():
-        return skin
-    has_skin_hue = smoothstep(-6, 0, lab[..., 2] - 0.6 * lab[..., 1])
-    return np.asarray(np.maximum(skin * has_skin_hue * smoothstep(42, 32, lab[..., 1]), faces))
+def select_skin_hues(lab: FloatArray) -> FloatArray:
+    """0 on red, pink and purple, so that color settings apply to clothes of those colors."""
+    green_red, blue_yellow = lab[..., 1], lab[..., 2]
+    is_yellow_enough = smoothstep(-6, 0, blue_yellow - 0.6 * green_red)
+    return np.asarray(is_yellow_enough * smoothstep(42, 32, green_red))
 
 
 def find_focus(

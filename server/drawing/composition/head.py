@@ -34,6 +34,7 @@ SKIN_HUE_RANGE = (0.35, 1.35)  # Radians.
 MIN_SKIN_SATURATION = 0.13
 MAX_SKIN_DISTANCE = 0.14
 MAX_FOREHEAD_DISTANCE = 0.1
+MIN_HAIR_CONTRAST = 0.1
 MAX_CLOTHES_DISTANCE = 0.24
 # The only area below the chin that can be skin: half width, center height and half height.
 NECK_ELLIPSE = (0.42, -0.55, 0.5)
@@ -51,10 +52,13 @@ class HeadMasks:
 
 def select_connected(mask: Mask, seeds: Mask) -> Mask:
     """Return the components of mask that contain a pixel of seeds."""
-    label_count, labels = cv2.connectedComponents(mask.astype(np.uint8))
-    is_selected = np.zeros(label_count, bool)
-    is_selected[labels[seeds & mask]] = True
-    return np.asarray(is_selected[labels])
+    _, labels = cv2.connectedComponents(mask.astype(np.uint8))
+    return np.isin(labels, labels[seeds & mask], kind="table")
+
+
+def fill_gaps(mask: Mask, radius: float) -> Mask:
+    kernel = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (2 * int(radius) + 1,) * 2)
+    return cv2.morphologyEx(mask.astype(np.uint8), cv2.MORPH_CLOSE, kernel) > 0
 
 
 class HeadSegmenter:
@@ -89,7 +93,7 @@ class HeadSegmenter:
 
     def segment(self) -> HeadMasks:
         face = self.find_face()
-        neck = self.find_neck() & ~face
+        neck = fill_gaps(self.find_neck() | face, self.size / 16 / CELL_SIZE) & ~face
         hair = self.find_hair(face | neck)
         face_mask = self.enlarge_mask(face, self.size / 55)
         neck_mask, hair_mask = (
@@ -139,10 +143,17 @@ class HeadSegmenter:
         return np.asarray(self.body & (self.oval_gap < 0.2) & ~face & is_above_brows)
 
     @cached_property
+    def cheek_features(self) -> FloatArray:
+        return np.asarray(self.features[self.rasterize_hull(self.mesh[CHEEKS])])
+
+    @cached_property
+    def cheek_lightness(self) -> float:
+        return float(np.median(self.cheek_features[:, 0])) if len(self.cheek_features) else 0
+
+    @cached_property
     def skin_distance(self) -> FloatArray:
         """Distance to the cheeks' colors, without their texture, as lit and as shaded."""
-        cheeks = self.features[self.rasterize_hull(self.mesh[CHEEKS])]
-        lit = fit_centers(cheeks * np.array([1, 1, 1, 0.6]), 4)
+        lit = fit_centers(self.cheek_features * np.array([1, 1, 1, 0.6]), 4)
         shaded = lit * np.array([1, 1.1, 1.2, 0.8]) - np.array([0.13, 0, 0, 0])
         return measure_distance(self.features, np.vstack([lit, shaded]).astype(np.float32))
 
@@ -171,9 +182,18 @@ class HeadSegmenter:
 
     def measure_forehead_distance(self) -> FloatArray:
         """Distance to the colors of the lower forehead's highlights. A fringe is darker."""
-        cheek_lightness = np.median(self.features[self.rasterize_hull(self.mesh[CHEEKS])][:, 0])
         forehead = self.rasterize_hull(self.mesh[LOWER_FOREHEAD])
-        return self.fit_distance(forehead & (self.features[..., 0] > cheek_lightness - 0.03), 3)
+        return self.fit_distance(
+            forehead & (self.features[..., 0] > self.cheek_lightness - 0.03), 3
+        )
+
+    def find_lighter_than_hair(self) -> Mask:
+        """Under hair that is darker than the skin, return the pixels that are nearly as light."""
+        lightness = self.features[..., 0]
+        hair_lightness = np.percentile(lightness[self.scalp], 25) if self.scalp.any() else np.inf
+        is_hair_darker = hair_lightness < self.cheek_lightness - MIN_HAIR_CONTRAST
+        threshold = 0.75 * self.cheek_lightness + 0.25 * hair_lightness
+        return np.asarray(is_hair_darker & (lightness > threshold) & self.body)
 
     def find_face(self) -> Mask:
         skin_distance = np.minimum(self.skin_distance, self.measure_forehead_distance())
@@ -183,6 +203,7 @@ class HeadSegmenter:
         )
         # A high or shiny forehead puts skin among the scalp's samples, so it matches both models.
         score += 0.5 * (self.rasterize_hull(self.mesh) & (skin_distance < MAX_FOREHEAD_DISTANCE))
+        score += 0.7 * self.find_lighter_than_hair()
         is_skin = blur_field(score, max(self.size / 110, 0.8)) > 0
         inner_face = self.rasterize_hull(self.mesh[INNER_FACE])
         return select_connected((self.oval & is_skin) | inner_face, inner_face)

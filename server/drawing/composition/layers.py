@@ -23,6 +23,8 @@ from drawing.fields import (
 MIN_FACE_HEIGHT = 36
 ANTIALIASING_SCALE = 0.7
 SHOULDER_HEIGHT = -0.7  # In face heights above the chin.
+SIDE_FADE = (2.6, 1.2)  # In face heights from the face's axis.
+HEAD_MARGIN = 24
 # Fraction by which the card zooms out per unit of head enlargement.
 HEADROOM_ZOOM = 0.5
 
@@ -44,7 +46,7 @@ def build_layers(
     analysis: PhotoAnalysis, companion: FloatArray, crop: Crop, head_scale: float
 ) -> Layers:
     is_caricature = head_scale > 1 and len(analysis.faces) == 1 and analysis.subject_matte.any()
-    if not is_caricature:
+    if not is_caricature or companion.any():
         return apply_crop(analysis, companion, crop)
     zoom = 1 / (1 + HEADROOM_ZOOM * (head_scale - 1))
     bottom_center = np.array([WIDTH / 2, HEIGHT])
@@ -89,17 +91,29 @@ def is_drawable(mesh: FloatArray) -> bool:
     return bool(is_on_card and np.ptp(mesh[:, 1]) >= MIN_FACE_HEIGHT)
 
 
+def limit_head_scale(head_scale: float, mesh: FloatArray, subject: FloatArray) -> float:
+    """Reduce head_scale until the face and the top of the hair stay on the card."""
+    chin = mesh[CHIN]
+    hair_top = 2 * np.argmax(subject.max(1) > 0.5)
+    extents = [chin[0] - mesh[:, 0].min(), mesh[:, 0].max() - chin[0], chin[1] - hair_top]
+    distances = np.array([chin[0], WIDTH - chin[0], chin[1]]) - HEAD_MARGIN
+    return float(np.clip((distances / np.maximum(extents, 1)).min(), 1, head_scale))
+
+
 def enlarge_head(layers: Layers, head_scale: float) -> Layers:
-    """Scale everything above the chin, fading to no change at the shoulders."""
+    """Scale the head about the chin, fading to no change at the shoulders and to the sides."""
     if not layers.faces:
         return layers
     face = layers.faces[0]
+    head_scale = limit_head_scale(head_scale, face.mesh, layers.subject)
     chin = face.mesh[CHIN].astype(np.float32)
     up = (face.mesh[FOREHEAD] - chin).astype(np.float32)
     x, y = (2 * grid + 0.5 for grid in create_pixel_grid(HALF_SIZE))
     x, y = x - chin[0], y - chin[1]
     heights = (x * up[0] + y * up[1]) / (up @ up)
-    scales = 1 + (head_scale - 1) * smoothstep(SHOULDER_HEIGHT, 0, heights)
+    side_distances = np.abs(y * up[0] - x * up[1]) / (up @ up)
+    weights = smoothstep(SHOULDER_HEIGHT, 0, heights) * smoothstep(*SIDE_FADE, side_distances)
+    scales = 1 + (head_scale - 1) * weights
     source = (chin[0] + x / scales, chin[1] + y / scales)
 
     def warp_layer(layer: FloatArray) -> FloatArray:
@@ -109,7 +123,7 @@ def enlarge_head(layers: Layers, head_scale: float) -> Layers:
 
     return Layers(
         rgb=warp_layer(layers.rgb),
-        coverage=warp_layer(layers.coverage),
+        coverage=np.maximum(layers.coverage, warp_layer(layers.coverage * layers.subject)),
         subject=warp_layer(layers.subject),
         companion=warp_layer(layers.companion),
         people_matte=warp_layer(layers.people_matte),

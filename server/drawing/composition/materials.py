@@ -7,7 +7,7 @@ from drawing.fields import HALF_SIZE, FloatArray, blur_field, resize_field
 
 QUARTER_SIZE = (HALF_SIZE[0] // 2, HALF_SIZE[1] // 2)
 FEATURE_COUNT = 4
-FEATURE_WEIGHTS = (0.42, 1.3, 1.0, 1.1)
+FEATURE_WEIGHTS = np.array([0.42, 1.3, 1.0, 1.1], np.float32)
 MAX_TEXTURE = 0.06
 MAX_SAMPLE_COUNT = 600
 MIN_CLUSTER_FRACTION = 0.1
@@ -27,7 +27,7 @@ def compute_material_features(lab: FloatArray) -> FloatArray:
         blue_yellow / lightness,
         np.sqrt(texture.clip(0, MAX_TEXTURE)),
     )
-    return cv2.merge([c * weight for c, weight in zip(channels, FEATURE_WEIGHTS, strict=True)])
+    return np.asarray(np.dstack(channels) * FEATURE_WEIGHTS)
 
 
 def fit_centers(samples: FloatArray, count: int) -> FloatArray:
