@@ -77,7 +77,6 @@ STYLES = (
         description="Broad, grainy sweeps with the side of a crayon, and falling leaves.",
         config=create_config(
             technique="rubbing",
-            paper=Paper.ROUGH,
             face_treatment=FaceTreatment.LIKENESS,
             decorations=(Decoration.LEAVES,),
             palette=Palette.AUTUMN,

@@ -2,7 +2,7 @@ from functools import partial
 
 from drawing.catalog.style import BuiltInStyle
 from drawing.config import StyleConfig
-from drawing.options import Background, Decoration, FaceTreatment, Family, Palette, Paper
+from drawing.options import Background, Decoration, FaceTreatment, Family, Hue, Palette, Paper
 
 create_config = partial(StyleConfig, family=Family.OIL_PASTEL)
 
@@ -34,6 +34,9 @@ STYLES = (
             paper=Paper.CANVAS,
             face_treatment=FaceTreatment.LIKENESS,
             palette=Palette.VIVID,
+            warmth=-0.4,
+            brightness=-0.3,
+            boosted_hues=(Hue.BLUE, Hue.YELLOW),
         ),
     ),
     BuiltInStyle(
@@ -62,13 +65,18 @@ STYLES = (
         name="Garden Dots",
         description="Hundreds of impressionist dots in fresh spring colors.",
         config=create_config(
-            technique="dots", face_treatment=FaceTreatment.LIKENESS, palette=Palette.SPRING
+            technique="dots",
+            face_treatment=FaceTreatment.LIKENESS,
+            palette=Palette.SPRING,
+            line_weight=0,
         ),
     ),
     BuiltInStyle(
         id="neon_night",
         name="Neon Night",
         description="Glowing neon lines and electric color on black paper.",
-        config=create_config(technique="neon", paper=Paper.BLACK, palette=Palette.CANDY),
+        config=create_config(
+            technique="neon", paper=Paper.BLACK, background=Background.FADED, palette=Palette.CANDY
+        ),
     ),
 )

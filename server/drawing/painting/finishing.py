@@ -1,5 +1,7 @@
 """The last steps of every painted medium: skin tone, drawn features and decorations."""
 
+from dataclasses import dataclass
+
 import numpy as np
 
 from drawing.accents import build_accents
@@ -15,13 +17,25 @@ from drawing.fields import (
     resize_field,
 )
 from drawing.geometry import Role, Shape, compute_hull
+from drawing.painting.overlay import Grain, paint_grainy_shapes
+from drawing.painting.portrait_accents import build_likeness_accents
 from drawing.painting.reference import Reference
 from drawing.painting.skin import is_drawn_from_mesh
+from drawing.paper import get_paper_height
 from drawing.randomness import create_rng
 from drawing.raster import rasterize_mask
 
 ACCENT_INK = parse_color("2f2429")
 SKIN_GAIN_RANGE = (0.55, 1.35)
+
+
+@dataclass(frozen=True)
+class FeatureStyle:
+    line_grain: Grain
+    tint_grain: Grain
+    tint_softness: float
+    """Blur of the blush and other tints, in face heights."""
+    line_scale: float
 
 
 def match_skin_tones(canvas: FloatArray, reference: Reference) -> None:
@@ -40,14 +54,26 @@ def match_skin_tones(canvas: FloatArray, reference: Reference) -> None:
         patch *= 1 + weight[..., None] * (gain - 1)
 
 
-def build_drawn_features(reference: Reference) -> list[Shape]:
-    """Faces drawn from the mesh, and the eyes and nose of a pet."""
-    scene, config = reference.scene, reference.config
-    rng, treatment = create_rng(config, "features"), config.face_treatment
-    shapes = build_accents(scene, ACCENT_INK)
-    if not reference.layout.is_flat:
-        shapes = [shape for shape in shapes if shape.role is Role.WHITE]
+def build_face_shapes(reference: Reference, line_scale: float) -> list[Shape]:
+    scene, treatment = reference.scene, reference.config.face_treatment
+    rng, shapes = create_rng(reference.config, "features"), []
     for person in reversed(scene.people):
         if is_drawn_from_mesh(person, treatment):
-            shapes += build_features(person, scene, treatment, rng)
+            shapes += build_features(person, scene, treatment, rng, line_scale=line_scale)
+        else:
+            shapes += build_likeness_accents(person)
     return shapes
+
+
+def draw_features(canvas: FloatArray, reference: Reference, style: FeatureStyle) -> None:
+    """Draw the faces' features, and the eyes and nose of a pet."""
+    scene, height = reference.scene, get_paper_height(reference.config.paper)
+    accents = build_accents(scene, ACCENT_INK)
+    if not reference.layout.is_flat:
+        accents = [shape for shape in accents if shape.role is Role.WHITE]
+    shapes = accents + build_face_shapes(reference, style.line_scale)
+    tints = [shape for shape in shapes if shape.role is Role.TINT]
+    softness = style.tint_softness * (scene.people[-1].size if scene.people else 0)
+    paint_grainy_shapes(canvas, tints, height, style.tint_grain, softness=softness)
+    lines = [shape for shape in shapes if shape.role is not Role.TINT]
+    paint_grainy_shapes(canvas, lines, height, style.line_grain)

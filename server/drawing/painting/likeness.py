@@ -19,13 +19,15 @@ from drawing.fields import (
     smoothstep,
 )
 from drawing.geometry import build_ellipse, compute_hull
-from drawing.raster import grow_mask, rasterize_mask
+from drawing.raster import grow_mask, rasterize_mask, shift_field
 from drawing.scene import Person
 
 SHADING_GAIN = 0.6
 HIGHLIGHT_GAIN = 0.35
 MIN_EYE_CONTRAST = 0.62
-MAX_EYE_CONTRAST_GAIN = 2.8
+MAX_EYE_CONTRAST_GAIN = 2.2
+CHIN_SHADOW_DEPTH = 6
+MIN_LIGHTNESS = 14
 # Change of Lab a and b per unit of lightness: shadows on skin are warmer than lit skin.
 SHADOW_WARMTH = np.array([-0.22, -0.2], np.float32)
 BLUSH = np.array([-2, 11, -1], np.float32)
@@ -82,6 +84,12 @@ def find_face_parts(person: Person, window: Window) -> FaceParts:
     )
 
 
+def find_chin_shadow(person: Person, window: Window) -> FloatArray:
+    face = person.face_mask[window]
+    shadow: FloatArray = shift_field(face, 0, 0.045 * person.size) * (1 - face)
+    return shadow * person.neck_mask[window]
+
+
 def smooth_skin(lab: FloatArray, parts: FaceParts, size: float) -> FloatArray:
     """Remove pores and the gaps between teeth; size is the face's height in pixels of lab."""
     filtered = cv2.bilateralFilter(lab, 7, 12, 0.011 * size + 0.5)
@@ -97,7 +105,7 @@ def restore_eye_contrast(contrast: FloatArray, parts: FaceParts) -> FloatArray:
     eye_samples = contrast[parts.eyes > 0.3]
     eye_contrast = -np.percentile(eye_samples, 6) if eye_samples.size else MIN_EYE_CONTRAST
     gain = float(np.clip(MIN_EYE_CONTRAST / max(eye_contrast, 0.01), 1, MAX_EYE_CONTRAST_GAIN))
-    amplified: FloatArray = np.minimum(contrast, 0) * (gain - 1) * (0.2 + 0.8 * parts.features)
+    amplified: FloatArray = np.minimum(contrast, 0) * (gain - 1) * parts.features
     return contrast + amplified
 
 
@@ -113,7 +121,7 @@ def compute_chroma(
     is_dark = smoothstep(0.25, 0.6, -contrast)
     eye_whites = parts.eyes * smoothstep(0.05, 0.3, contrast)
     neutral_weight = np.maximum(0.55 * parts.eyes * is_dark, 0.6 * eye_whites)
-    photographed = smooth[..., 1:] + 0.25 * parts.lips[..., None] * (
+    photographed = smooth[..., 1:] + 0.4 * parts.lips[..., None] * (
         skin[1:] * (1.6, 0.6) - smooth[..., 1:]
     )
     photographed = blend_fields(
@@ -123,12 +131,13 @@ def compute_chroma(
     return blend_fields(even, photographed, photo_weight)
 
 
-def whiten_teeth(lab: FloatArray, contrast: FloatArray, parts: FaceParts, skin: FloatArray) -> None:
+def whiten_teeth(lab: FloatArray, parts: FaceParts, skin: FloatArray) -> None:
     """Only an open mouth has an opening in the mesh, so gloss on closed lips stays colored."""
-    is_bright = smoothstep(-0.25, 0.05, contrast) * smoothstep(2, -6, lab[..., 1] - skin[1])
-    teeth = smoothstep(0.5, 0.9, parts.mouth_opening) * is_bright
+    opening = smoothstep(0.55, 0.9, parts.mouth_opening)
+    is_bright = smoothstep(0.72, 0.95, lab[..., 0] / float(skin[0]))
+    is_neutral = smoothstep(8, -1, lab[..., 1] - float(skin[1]))
     white = np.array([min(skin[0] + 45, 96), 1, 6], np.float32)
-    lab += 0.8 * teeth[..., None] * (white - lab)
+    lab += (0.85 * opening * is_bright * is_neutral)[..., None] * (white - lab)
 
 
 def simplify_face(lab: FloatArray, person: Person, window: Window) -> SimplifiedFace:
@@ -143,13 +152,17 @@ def simplify_face(lab: FloatArray, person: Person, window: Window) -> Simplified
     contrast = restore_eye_contrast((lightness - base) / contrast_unit, parts)
 
     is_dark = smoothstep(0.08, 0.45, -contrast)
-    light_gain = HIGHLIGHT_GAIN + 0.7 * np.maximum(parts.eyes, parts.mouth_opening)
+    light_gain = HIGHLIGHT_GAIN + np.maximum(0.45 * parts.eyes, 0.7 * parts.mouth_opening)
     detail = contrast * contrast_unit * np.where(contrast > 0, light_gain, 0.7 + 0.3 * is_dark)
     shading_gain = SHADING_GAIN + (1 - SHADING_GAIN) * is_dark
-    shading = (base - float(person.skin_lab[0])) * shading_gain + detail
+    shading = (
+        (base - float(person.skin_lab[0])) * shading_gain
+        + detail
+        - CHIN_SHADOW_DEPTH * find_chin_shadow(person, window)
+    )
     chroma = compute_chroma(smooth, shading, contrast, parts, skin)
-    result = np.dstack([np.clip(skin[0] + shading, 8, 99), chroma])
-    whiten_teeth(result, contrast, parts, skin)
+    result = np.dstack([np.clip(skin[0] + shading, MIN_LIGHTNESS, 99), chroma])
+    whiten_teeth(result, parts, skin)
     result += (parts.blush * (1 - parts.features))[..., None] * BLUSH
     return SimplifiedFace(
         lab=blend_fields(lab[window], result, parts.skin),

@@ -4,11 +4,14 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from drawing.face_mesh import NOSE_TIP
 from drawing.fields import FloatArray, parse_color, sample_field
 from drawing.geometry import compute_normals, perturb_path
-from drawing.lines import Line, extract_lines, split_into_strokes
+from drawing.lines import Line, clip_lines, extract_lines, split_into_strokes
 from drawing.options import Background
 from drawing.painting.reference import Reference, find_faded_area
+from drawing.painting.skin import is_drawn_from_mesh
+from drawing.raster import grow_mask
 
 SIDE_OFFSET = 7.0
 # Gains on the Lab color of a shape that give the color of its outline.
@@ -30,6 +33,16 @@ class Outline:
     smoothing: float = 5.0
 
 
+def find_soft_hairlines(reference: Reference) -> FloatArray:
+    """The upper edge of each face painted from the photo, where a line would look like a mask."""
+    hairlines = np.zeros_like(reference.skin)
+    for person in reference.scene.people:
+        if not is_drawn_from_mesh(person, reference.config.face_treatment):
+            rows = slice(0, max(int(person.mesh[NOSE_TIP, 1] / 2), 1))
+            hairlines[rows] += grow_mask(person.face_mask[rows], 4)
+    return hairlines * grow_mask(reference.scene.subject, -4)
+
+
 def trace_outlines(reference: Reference, outline: Outline, rng: np.random.Generator) -> list[Line]:
     """Hand-drawn strokes, whose weight is their width in pixels."""
     scene, config = reference.scene, reference.config
@@ -40,6 +53,7 @@ def trace_outlines(reference: Reference, outline: Outline, rng: np.random.Genera
         visibility *= find_faded_area(scene) < 0.7
     budget = outline.length * 2 ** (2.4 * (config.detail - 0.5))
     lines = extract_lines(scene, visibility, length_budget=budget, smoothing=outline.smoothing)
+    lines = clip_lines(lines, 1 - find_soft_hairlines(reference))
     strokes = []
     for line in split_into_strokes(lines, outline.stroke_length, rng):
         face = float(sample_field(reference.skin, line.points).max())

@@ -1,12 +1,13 @@
 """What the painter looks at: the scene with simplified skin, less detail and a painted area."""
 
 from dataclasses import dataclass, field
+from functools import cached_property
 
 import cv2
 import numpy as np
 
 from drawing.backgrounds import shows_surroundings
-from drawing.color_reduction import apply_intensity
+from drawing.color_reduction import apply_intensity, mix_colors
 from drawing.config import StyleConfig
 from drawing.fields import (
     HALF_SIZE,
@@ -21,7 +22,7 @@ from drawing.fields import (
     smoothstep,
 )
 from drawing.flow import Flow, compute_flow, smooth_along_flow
-from drawing.options import Background
+from drawing.options import Background, Paper
 from drawing.painting.border import Border, compute_scene_distance
 from drawing.painting.skin import PreparedSkin, find_skin_tones, prepare_skin
 from drawing.paper import get_paper_color
@@ -70,6 +71,16 @@ class Reference:
     protected: FloatArray
     """Skin and whatever resembles it. A medium keeps these colors as they are."""
 
+    @cached_property
+    def head(self) -> FloatArray:
+        """Skin and hair."""
+        return np.minimum(self.skin + self.scene.hair_mask, 1)
+
+    @cached_property
+    def color_freedom(self) -> FloatArray:
+        """How far a medium may exaggerate or vary a color: not on skin, and little on hair."""
+        return 1 - np.maximum(self.protected, 0.75 * self.scene.hair_mask)
+
 
 def filter_median(lab: FloatArray, diameter: int) -> FloatArray:
     quantized = cv2.convertScaleAbs(cv2.transform(lab, LAB_TO_BYTES))
@@ -106,7 +117,8 @@ def label_regions(regions: list[Region]) -> FloatArray:
 def fade_surroundings(lab: FloatArray, background: FloatArray, config: StyleConfig) -> FloatArray:
     paper = convert_to_lab(get_paper_color(config.paper))
     soft = blur_masked(lab, background, 5)
-    faded = soft * (1 - FADED_PAPER_FRACTION) + paper * FADED_PAPER_FRACTION
+    fraction = 0.72 if config.paper is Paper.BLACK else FADED_PAPER_FRACTION
+    faded = mix_colors(soft, paper, fraction)
     return blend_fields(lab, faded, background)
 
 

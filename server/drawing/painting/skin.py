@@ -15,8 +15,7 @@ from drawing.fields import (
     smoothstep,
 )
 from drawing.options import FaceTreatment
-from drawing.painting.likeness import SHADOW_WARMTH, SimplifiedFace, simplify_face
-from drawing.raster import shift_field
+from drawing.painting.likeness import SHADOW_WARMTH, SimplifiedFace, find_chin_shadow, simplify_face
 from drawing.scene import Person, Scene
 
 WINDOW_MARGIN = 12
@@ -49,8 +48,7 @@ def flatten_face(
     skin = np.maximum(face, neck)
     light = blur_masked(np.ascontiguousarray(lab[window][..., 0]), skin, 0.04 * person.size)
     shading = np.clip(light - float(person.skin_lab[0]), -22, 10) * shading_gain
-    chin_shadow = shift_field(face, 0, 0.045 * person.size) * (1 - face)
-    shading -= CHIN_SHADOW_DEPTH * chin_shadow
+    shading -= CHIN_SHADOW_DEPTH * find_chin_shadow(person, window)
     shift = shading[..., None] * np.array([1, *SHADOW_WARMTH], np.float32)
     flat = convert_to_lab(person.skin_color) + shift
     coverage = np.minimum(face + neck, 1)

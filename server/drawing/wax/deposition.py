@@ -8,14 +8,17 @@ import math
 from typing import NamedTuple
 
 import numpy as np
+from numpy import uintp
 
-from drawing.fields import FloatArray
+from drawing.fields import HEIGHT, WIDTH, FloatArray
 from drawing.jit import compile_kernel
 
 # Size of Surface.tip_texture. Both are powers of two, so that a bit mask wraps an index.
 TIP_ROW_COUNT = 512
 TIP_COLUMN_COUNT = 512
 TIP_SAMPLES_PER_PIXEL = 2.0
+
+EPSILON = 1e-6
 
 GUIDE_COLOR_WEIGHT = 3
 GUIDE_PRESSURE_GAIN = 4
@@ -78,6 +81,20 @@ class Vertex(NamedTuple):
     arc_length: float
 
 
+class Segment(NamedTuple):
+    start: Vertex
+    end: Vertex
+    direction_x: float
+    direction_y: float
+    length: float
+    reach: float
+
+
+@compile_kernel
+def compute_tip_radius(stick: Stick, envelope: float) -> float:
+    return stick.radius * (0.35 + 0.65 * envelope) + 0.7
+
+
 @compile_kernel
 def mix_channel(below: float, pigment: float, shade: float, alpha: float, clarity: float) -> float:
     shaded = pigment + 2 * shade * (1.08 - pigment) * (pigment + 0.25)
@@ -87,55 +104,84 @@ def mix_channel(below: float, pigment: float, shade: float, alpha: float, clarit
 @compile_kernel
 def compute_coverage(contact: float, height: float, drag: float, transition: float) -> float:
     tooth = 0.5 + 0.85 * (height - 0.5) + 0.13 * drag
-    coverage = min(max((contact - 1 + tooth) / transition + 0.5, 0.0), 1.0)
+    coverage = min(max((contact - 1 + tooth) * (1 / transition) + 0.5, 0.0), 1.0)
     return coverage * min(max(contact * 5, 0.0), 1.0)
 
 
 @compile_kernel
-def draw_segment(
-    surface: Surface, material: Material, stick: Stick, start: Vertex, end: Vertex
-) -> None:
-    """Deposit wax on the pixels between the planes of start and end, so none is drawn twice."""
+def clip_span(span: tuple[float, float], slope: float, offset: float) -> tuple[float, float]:
+    """The part of span, a range of x, where slope * x + offset is not negative."""
+    if slope > EPSILON:
+        return max(span[0], -offset / slope), span[1]
+    if slope < -EPSILON:
+        return span[0], min(span[1], -offset / slope)
+    return span if offset >= 0 else (0.0, 0.0)
+
+
+@compile_kernel
+def find_span(segment: Segment, y: int) -> tuple[int, int]:
+    """Columns of row y within reach of segment and between the planes of its two vertices."""
+    start, end, dx, dy, _, reach = segment
+    span = max(min(start.x, end.x) - reach, 0.0), min(max(start.x, end.x) + reach, float(WIDTH))
+    across = -start.x * dy - (y - start.y) * dx
+    span = clip_span(clip_span(span, dy, reach + across), -dy, reach - across)
+    for vertex, sign in ((start, 1), (end, -1)):
+        offset = (y - vertex.y) * vertex.tangent_y - vertex.x * vertex.tangent_x
+        span = clip_span(span, sign * vertex.tangent_x, sign * offset)
+    return math.ceil(min(span[0], WIDTH)), math.ceil(max(span[1], 0.0))
+
+
+@compile_kernel
+def compute_contact(segment: Segment, stick: Stick, along: float, across: float) -> float:
+    """Pressure of the rounded tip at a point in the coordinates of segment."""
+    clamped = min(max(along, 0.0), segment.length)
+    slope = (segment.end.envelope - segment.start.envelope) / segment.length
+    envelope = segment.start.envelope + slope * clamped
+    radius = compute_tip_radius(stick, envelope)
+    offset = (across * across + (along - clamped) ** 2) / (radius * radius)
+    return (1 - offset * offset) * envelope * stick.pressure
+
+
+@compile_kernel
+def draw_segment(surface: Surface, material: Material, stick: Stick, segment: Segment) -> None:
     canvas, tooth, thickness, guide, tip_texture = surface
-    dx, dy = end.x - start.x, end.y - start.y
-    length = math.sqrt(dx * dx + dy * dy) + 1e-3
-    dx, dy = dx / length, dy / length
-    reach = stick.radius * (0.35 + 0.65 * max(start.envelope, end.envelope)) + 0.7
-    left, right = int(min(start.x, end.x) - reach), int(max(start.x, end.x) + reach) + 1
+    start, end, dx, dy, _, reach = segment
     top, bottom = int(min(start.y, end.y) - reach), int(max(start.y, end.y) + reach) + 1
-    for y in range(max(top, 0), min(bottom, canvas.shape[0])):
-        for x in range(max(left, 0), min(right, canvas.shape[1])):
-            across = (x - start.x) * dy - (y - start.y) * dx
-            if (
-                abs(across) > reach
-                or (x - start.x) * start.tangent_x + (y - start.y) * start.tangent_y < 0
-                or (x - end.x) * end.tangent_x + (y - end.y) * end.tangent_y > 0
-            ):
+    for row in range(max(top, 0), min(bottom, HEIGHT)):
+        left, right = find_span(segment, row)
+        for column in range(left, right):
+            # Unsigned indices spare Numba the check for negative ones.
+            y, x, half_y, half_x = uintp(row), uintp(column), uintp(row >> 1), uintp(column >> 1)
+            along = (column - start.x) * dx + (row - start.y) * dy
+            across = (column - start.x) * dy - (row - start.y) * dx
+            contact = compute_contact(segment, stick, along, across)
+            contact *= guide[half_y, half_x, GUIDE_PRESSURE_GAIN]
+            if contact <= 0:
                 continue
-            along = (x - start.x) * dx + (y - start.y) * dy
-            clamped = min(max(along, 0.0), length)
-            envelope = start.envelope + (end.envelope - start.envelope) * clamped / length
-            radius = stick.radius * (0.35 + 0.65 * envelope) + 0.7
-            offset = (across * across + (along - clamped) ** 2) / (radius * radius)
-            gain = guide[y >> 1, x >> 1, GUIDE_PRESSURE_GAIN]
-            if offset >= 1 or gain <= 0:
-                continue
-            row = int(stick.texture_row + across * TIP_SAMPLES_PER_PIXEL) & (TIP_ROW_COUNT - 1)
-            column = int(start.arc_length + along) & (TIP_COLUMN_COUNT - 1)
-            ridge, drag = tip_texture[row, column, 0], tip_texture[row, column, 1]
-            contact = (1 - offset * offset) * envelope * stick.pressure * gain
-            contact *= 1 + material.streak * ridge + stick.tilt * across / radius
+            lane = int(stick.texture_row + across * TIP_SAMPLES_PER_PIXEL) & (TIP_ROW_COUNT - 1)
+            step = int(start.arc_length + along) & (TIP_COLUMN_COUNT - 1)
+            ridge, drag = tip_texture[lane, step, 0], tip_texture[lane, step, 1]
+            contact *= 1 + material.streak * ridge + stick.tilt * across
             alpha = compute_coverage(contact, tooth[y, x], drag, material.transition)
             thickness[y, x] += alpha * (1 + 0.3 * ridge - 0.8 * thickness[y, x])
             alpha *= min(material.opacity + 0.8 * material.streak * ridge, 1.0)
-            weight = guide[y >> 1, x >> 1, GUIDE_COLOR_WEIGHT]
+            weight = guide[half_y, half_x, GUIDE_COLOR_WEIGHT]
             shade = (stick.shade + 0.6 * ridge * material.shade_jitter) * (1 - 0.5 * weight)
             for channel in range(3):
                 pigment = stick.color[channel]
-                pigment += (guide[y >> 1, x >> 1, channel] - pigment) * weight
+                pigment += (guide[half_y, half_x, channel] - pigment) * weight
                 canvas[y, x, channel] = mix_channel(
                     canvas[y, x, channel], pigment, shade, alpha, material.transparency
                 )
+
+
+@compile_kernel
+def build_segment(start: Vertex, end: Vertex, stick: Stick) -> Segment:
+    length = end.arc_length - start.arc_length + 1e-3
+    reach = compute_tip_radius(stick, max(start.envelope, end.envelope))
+    return Segment(
+        start, end, (end.x - start.x) / length, (end.y - start.y) / length, length, reach
+    )
 
 
 @compile_kernel
@@ -163,7 +209,7 @@ def deposit_strokes(
             color=(red, green, blue),
             radius=strokes.radii[index],
             pressure=strokes.pressures[index],
-            tilt=rng.uniform(-0.18, 0.18),
+            tilt=rng.uniform(-0.18, 0.18) / strokes.radii[index],
             shade=rng.normal(0, material.shade_jitter),
             texture_row=rng.uniform(TIP_ROW_COUNT, 2 * TIP_ROW_COUNT),
         )
@@ -172,5 +218,5 @@ def deposit_strokes(
         for vertex_index in range(1, len(points)):
             step = math.hypot(points[vertex_index, 0] - start.x, points[vertex_index, 1] - start.y)
             end = build_vertex(points, vertex_index, start.arc_length + step, phase)
-            draw_segment(surface, material, stick, start, end)
+            draw_segment(surface, material, stick, build_segment(start, end, stick))
             start = end

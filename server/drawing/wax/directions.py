@@ -8,15 +8,19 @@ from drawing.fields import (
     QUARTER_SIZE,
     FloatArray,
     blur_field,
+    create_pixel_grid,
     resize_field,
     scale_channels,
 )
+from drawing.flow import sample_seeds
 from drawing.noise import generate_noise
 from drawing.painting.reference import Reference
 
 # A right-handed person hatches from the lower left to the upper right.
 HATCHING_ANGLE = -0.92
 DEFAULT_WEIGHT = 0.3
+VORTEX_SPACING = 370
+VORTEX_RADIUS = 170
 
 
 def generate_hatching_angles(angle: float, rng: np.random.Generator) -> FloatArray:
@@ -25,13 +29,20 @@ def generate_hatching_angles(angle: float, rng: np.random.Generator) -> FloatArr
 
 
 def generate_swirl_angles(rng: np.random.Generator) -> FloatArray:
-    """QUARTER_SIZE angles of curl noise (Bridson, Hourihan and Nordenstam 2007)."""
-    potential = blur_field(generate_noise(rng, 48, size=QUARTER_SIZE), 5)
-    return cv2.phase(cv2.Sobel(potential, -1, 0, 1), -cv2.Sobel(potential, -1, 1, 0))
+    """QUARTER_SIZE angles of vortices in a level current (Zhang, Hays and Turk 2007)."""
+    x, y = create_pixel_grid(QUARTER_SIZE)
+    positions = 4 * (x + 1j * y)
+    doubled = np.exp(1j * np.sin(positions.real / 70)) * np.float32(0.08)
+    for center_x, center_y in sample_seeds(np.ones_like(x), VORTEX_SPACING, rng).tolist():
+        offsets = positions - complex(center_x, center_y)
+        squared_distance = offsets.real**2 + offsets.imag**2 + 1
+        weight = 1 / (1 + squared_distance / VORTEX_RADIUS**2) ** 3
+        doubled -= offsets * offsets * (weight / squared_distance)
+    return np.angle(doubled * np.exp(0.3j)).astype(np.float32) / 2
 
 
 def follow_forms(
-    reference: Reference, default_angles: FloatArray, flow_weight: float
+    reference: Reference, default_angles: FloatArray, flow_weight: FloatArray | float
 ) -> FloatArray:
     """The edge tangent where the flow is coherent, and QUARTER_SIZE default_angles elsewhere.
 

@@ -81,7 +81,7 @@ def compute_uniform_tooth(paper: Paper) -> FloatArray:
 
 def curl_path(points: FloatArray, radius: float, rng: np.random.Generator) -> FloatArray:
     """Turn a path into a prolate trochoid: a chain of uneven loops."""
-    path = resample_path(points, 1.25 * radius / POINTS_PER_LOOP)
+    path = resample_path(points, 1.45 * radius / POINTS_PER_LOOP)
     phase = rng.uniform(0, 2 * np.pi) + np.arange(len(path)) * (2 * np.pi / POINTS_PER_LOOP)
     radii = radius * (1 + 0.2 * generate_curve_noise(rng, len(path), POINTS_PER_LOOP))
     loops: FloatArray = path + compute_directions(phase) * radii[:, None]

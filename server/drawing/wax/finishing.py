@@ -19,9 +19,9 @@ from drawing.jit import compile_kernel
 from drawing.options import Paper
 from drawing.painting.backdrop import build_backdrop_areas
 from drawing.painting.fine_details import find_dark_details, find_light_details
-from drawing.painting.finishing import build_drawn_features
 from drawing.painting.outlines import OUTLINE_SHADE, Outline, measure_shape_color, trace_outlines
 from drawing.painting.overlay import Grain, paint_grainy_shapes
+from drawing.painting.portrait_accents import trace_hair_strands
 from drawing.paper import get_paper_height
 from drawing.randomness import create_rng
 from drawing.wax.deposition import Material
@@ -30,8 +30,7 @@ from drawing.wax.scribbles import Scribble
 
 DARK_STICKS = parse_colors("4f2e22 8f4a2a c0332f 7f2446 21613f 25489c 2b2a45 5f4294 cf7a24")
 BRIGHT_STICKS = parse_colors("ff6fa8 ffd93b 5ee6d0 8fe05a 62b8ff ff8f45 c89bff")
-FEATURE_GRAIN = Grain(dropout=0.3, edge_roughness=0.55)
-DECORATION_GRAIN = Grain(dropout=0.75, edge_roughness=1.2)
+DECORATION_GRAIN = Grain(dropout=0.5, edge_roughness=1.2)
 BACKDROP_ANGLES = (-0.35, -1.05)
 OUTLINE_PRESSURE = 1.15
 # Gains on the photographed Lab color of a small detail, and the offset of a light one.
@@ -87,8 +86,8 @@ def draw_outlines(drawing: WaxDrawing, outline: Outline, material: Material) -> 
         [line.points for line in lines],
         colors=choose_outline_colors(drawing, shape_lab, outline),
         radii=[line.weight / 2 for line in lines],
-        pressure=OUTLINE_PRESSURE * outline.opacity,
-        material=material._replace(transparency=0, opacity=0.95),
+        pressure=OUTLINE_PRESSURE,
+        material=material._replace(transparency=0, opacity=0.95 * outline.opacity),
     )
 
 
@@ -117,11 +116,9 @@ def draw_fine_details(drawing: WaxDrawing) -> None:
     press_details(canvas, tooth, find_dark_details(reference), dark_rgb, -1.0)
 
 
-def draw_features(drawing: WaxDrawing) -> None:
-    height = get_paper_height(drawing.reference.config.paper)
-    paint_grainy_shapes(
-        drawing.canvas, build_drawn_features(drawing.reference), height, FEATURE_GRAIN
-    )
+def draw_hair_strands(drawing: WaxDrawing, material: Material, *, radius: float) -> None:
+    paths, colors = trace_hair_strands(drawing.reference, spacing=12 * radius)
+    drawing.draw_paths(list(paths), colors=colors, radii=radius, pressure=0.9, material=material)
 
 
 def draw_decorations(drawing: WaxDrawing, material: Material) -> None:

@@ -68,7 +68,7 @@ def trace_row(
     rng: np.random.Generator,
 ) -> FloatArray:
     """Trace lengths[0] backward and lengths[1] forward from center, until the region ends."""
-    step = max(min(scribble.radius * 1.3, scribble.half_length, 12.0), 3.5)
+    step = max(min(scribble.radius * 1.8, scribble.half_length, 14.0), 3.5)
     middle = int(max(lengths) / step) + 1
     points = np.empty((2 * middle + 1, 2), np.float32)
     points[middle] = center
@@ -91,7 +91,7 @@ def trace_row(
 
 @compile_kernel
 def find_cell(x: float, y: float, scribble: Scribble) -> tuple[int, int]:
-    cell_size = max(scribble.radius * max(scribble.spacing * 0.7, 1.1), 3.5)
+    cell_size = max(scribble.radius * max(scribble.spacing * 0.7, 1.3), 3.5)
     return int(y / cell_size + GRID_PADDING), int(x / cell_size + GRID_PADDING)
 
 

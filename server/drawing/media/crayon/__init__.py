@@ -18,7 +18,8 @@ from drawing.fields import (
 from drawing.geometry import transform_points
 from drawing.media.crayon.sticks import STICKS, choose_sticks
 from drawing.media.crayon.technique import TECHNIQUES, CrayonTechnique
-from drawing.painting.finishing import match_skin_tones
+from drawing.painting.finishing import FeatureStyle, draw_features, match_skin_tones
+from drawing.painting.overlay import Grain
 from drawing.painting.reference import Reference, label_regions, prepare_reference
 from drawing.paper import is_toned_paper
 from drawing.raster import grow_mask
@@ -29,20 +30,34 @@ from drawing.wax.drawing import Layer, WaxDrawing
 from drawing.wax.finishing import (
     draw_backdrop,
     draw_decorations,
-    draw_features,
     draw_fine_details,
+    draw_hair_strands,
     draw_outlines,
 )
 from drawing.wax.scribbles import Scribble
-from drawing.wax.skin import draw_skin
+from drawing.wax.skin import SkinStrokes, draw_skin
 
 __all__ = ["TECHNIQUES", "render"]
 
 # The directions that a hand falls into, one for each stick in turn.
 HAND_ANGLES = np.array([-0.95, -0.3, -1.25, -0.65, 0.75, -1.05, -0.1], np.float32)
-BARE_PAPER_LIGHTNESS = 94
-BARE_PAPER_CHROMA = 9
-SKIN_STROKE_RADIUS = 8.0
+BARE_PAPER_LIGHTNESS = 90
+NEUTRAL_CHROMA = 8
+BACKGROUND_CHROMA = 22
+SKY_BLUE = (-10, -22)
+SKIN = SkinStrokes(
+    Scribble(radius=9, half_length=110, row_count=30, spacing=1.6, flow_gain=0, max_overlap=0.6),
+    pressure=0.72,
+    color_jitter=0.8,
+    tone_split=9,
+    flow_weight=0,
+)
+FEATURE_STYLE = FeatureStyle(
+    Grain(dropout=0.3, edge_roughness=0.9),
+    Grain(dropout=0.9, edge_roughness=2.5),
+    tint_softness=0.008,
+    line_scale=1.7,
+)
 SHADOW_DEPTH = 7
 
 
@@ -56,22 +71,29 @@ class Coloring:
     angles: FloatArray
 
 
+def brighten_colors(lab: FloatArray, subject: FloatArray, saturation: float) -> FloatArray:
+    """Exaggerate (n, 3) colors. A child turns a pale gray background into a clear color."""
+    chroma = np.hypot(lab[:, 1], lab[:, 2]) + 1e-3
+    background = (1 - subject) * smoothstep(45, 65, lab[:, 0])
+    gain = saturation + background * np.minimum(BACKGROUND_CHROMA / chroma, 2.0)
+    brightened = np.column_stack([0.95 * lab[:, 0] + 4, lab[:, 1:] * gain[:, None]])
+    brightened[(background > 0.5) & (chroma < NEUTRAL_CHROMA), 1:] = SKY_BLUE
+    return brightened
+
+
 def plan_coloring(reference: Reference, saturation: float) -> Coloring:
-    labels = label_regions(reference.regions)
-    channels = cv2.merge(
-        [reference.abstract_lab, reference.protected, np.ones_like(reference.skin)]
-    )
-    sums = sum_by_label(labels, channels)
-    means = sums[:, :4] / np.maximum(sums[:, 4:], 1)
-    lab, is_skin_tone = means[:, :3], means[:, 3] > 0.4
-    sticks, coverage = choose_sticks(lab * (0.95, saturation, saturation) + (4, 0, 0))
-    rgb = np.where(is_skin_tone[:, None], convert_to_rgb(lab * (0.96, 1.1, 1.1)), STICKS[sticks])
-    coverage[is_skin_tone] = 1.1
+    scene, labels = reference.scene, label_regions(reference.regions)
+    is_subject = scene.subject if scene.has_subject else np.full_like(scene.subject, 0.6)
+    maps = [reference.abstract_lab, reference.color_freedom, is_subject, np.ones_like(is_subject)]
+    sums = sum_by_label(labels, cv2.merge(maps))
+    means = sums / np.maximum(sums[:, -1:], 1)
+    lab, is_natural = means[:, :3], means[:, 3] < 0.6
+    sticks, coverage = choose_sticks(brighten_colors(lab, means[:, 4], saturation))
+    rgb = np.where(is_natural[:, None], convert_to_rgb(lab * (0.95, 1.15, 1.15)), STICKS[sticks])
+    coverage[is_natural] = 1.15
     if not is_toned_paper(reference.config.paper):
-        is_white = (lab[:, 0] > BARE_PAPER_LIGHTNESS) & (
-            np.hypot(*lab[:, 1:].T) < BARE_PAPER_CHROMA
-        )
-        coverage[is_white] = 0
+        is_white = (lab[:, 0] > BARE_PAPER_LIGHTNESS) & (np.hypot(*lab[:, 1:].T) < NEUTRAL_CHROMA)
+        coverage[is_white & (means[:, 4] > 0.5)] = 0
     coverage[0] = 0
     angles = HAND_ANGLES[sticks % len(HAND_ANGLES)]
     return Coloring(
@@ -182,22 +204,19 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
         pressure=technique.background_pressure,
         loop_radius=technique.loop_radius * scale,
     )
-    underlayer = 0.55 * np.maximum(
-        reference.protected, 0.7 * np.maximum(scene.hair_mask, scene.focus)
-    )
+    underlayer = np.maximum(0.8 * (1 - reference.color_freedom), 0.45 * scene.focus)
     drawing.rub_in(
         convert_to_rgb(reference.abstract_lab), underlayer * smoothstep(0, 30, reference.border)
     )
     color_shapes(drawing, coloring, technique)
     if technique.has_shading:
         draw_shading(drawing, technique)
-    draw_skin(
-        drawing, material._replace(shade_jitter=0.07), radius=SKIN_STROKE_RADIUS, color_jitter=1.5
-    )
+    draw_hair_strands(drawing, material, radius=4)
+    draw_skin(drawing, SKIN, material)
     match_skin_tones(drawing.canvas, reference)
     draw_fine_details(drawing)
     draw_outlines(drawing, technique.outline, material)
-    draw_features(drawing)
+    draw_features(drawing.canvas, reference, FEATURE_STYLE)
     draw_decorations(drawing, material)
     drawing.add_relief(0.045)
     return drawing.canvas

@@ -18,9 +18,9 @@ class CrayonTechnique:
     outline: Outline
     layout: Layout
     material: Material = WAX
-    pressure: float = 0.9
+    pressure: float = 0.96
     background_scale: float = 1.25
-    background_pressure: float = 0.74
+    background_pressure: float = 0.84
     saturation: float = 1.4
     overshoot: float = 4.0
     """How far the coloring strays over the subject's edge, in pixels."""
@@ -33,8 +33,8 @@ class CrayonTechnique:
 
 TECHNIQUES = {
     "classic": CrayonTechnique(
-        scribble=Scribble(radius=10, half_length=120, row_count=30, spacing=1.5),
-        outline=Outline(width=13, length=4500, wobble=2.6, stroke_length=380, smoothing=9),
+        scribble=Scribble(radius=12, half_length=130, row_count=30, spacing=1.6),
+        outline=Outline(width=15, length=4500, wobble=2.6, stroke_length=380, smoothing=9),
         layout=Layout(Border(margin=50), is_flat=True, backdrop_colors="66b9ec"),
     ),
     "zigzag": CrayonTechnique(
@@ -53,7 +53,6 @@ TECHNIQUES = {
             width=10,
             length=9000,
             color="17151a",
-            opacity=1.6,
             wobble=0.3,
             stroke_length=2000,
             smoothing=8,
@@ -74,23 +73,23 @@ TECHNIQUES = {
         overshoot=9,
     ),
     "loops": CrayonTechnique(
-        scribble=Scribble(radius=5.5, half_length=130, row_count=14, spacing=4.2),
+        scribble=Scribble(radius=5, half_length=200, row_count=30, spacing=7),
         outline=Outline(width=11, length=3500, color="6a3a9c", wobble=2.5, smoothing=9),
         layout=Layout(Border(margin=75, roundness=3), is_flat=True, backdrop_colors="59c4b4"),
         pressure=0.92,
-        background_scale=1.55,
+        background_scale=1.35,
         background_pressure=0.9,
         saturation=1.7,
-        loop_radius=15,
+        loop_radius=21,
     ),
     "rubbing": CrayonTechnique(
-        scribble=Scribble(radius=26, half_length=170, row_count=14, spacing=1.2),
+        scribble=Scribble(radius=27, half_length=170, row_count=14, spacing=1.55),
         outline=Outline(width=7, length=2500, opacity=0.62),
         layout=Layout(Border(margin=75, roundness=0.4), is_flat=True, backdrop_colors="f2a03d"),
-        material=WAX._replace(transition=0.6, streak=0.1),
-        pressure=0.66,
-        background_scale=1.7,
-        background_pressure=0.52,
+        material=WAX._replace(transition=0.9, streak=0.1, opacity=0.8, transparency=0.5),
+        pressure=0.8,
+        background_scale=1.6,
+        background_pressure=0.68,
         overshoot=0,
         has_shading=True,
     ),
@@ -103,13 +102,12 @@ TECHNIQUES = {
         saturation=1.7,
     ),
     "cross_hatch": CrayonTechnique(
-        scribble=Scribble(radius=7.5, half_length=130, row_count=30, spacing=2.3),
+        scribble=Scribble(radius=7, half_length=220, row_count=50, spacing=3.3),
         outline=Outline(width=10, length=7000, color="4a2c22", wobble=1.8, smoothing=6),
         layout=Layout(Border(margin=40, roundness=0.5), is_flat=True, backdrop_colors="e88a2e"),
         pressure=0.95,
         background_scale=1.35,
         background_pressure=0.85,
         has_cross_hatching=True,
-        has_shading=True,
     ),
 }

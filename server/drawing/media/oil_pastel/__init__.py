@@ -24,7 +24,8 @@ from drawing.fields import (
     smoothstep,
 )
 from drawing.media.oil_pastel.technique import TECHNIQUES, PastelTechnique
-from drawing.painting.finishing import match_skin_tones
+from drawing.painting.finishing import FeatureStyle, draw_features, match_skin_tones
+from drawing.painting.overlay import Grain
 from drawing.painting.reference import Reference, prepare_reference
 from drawing.raster import blend_layer
 from drawing.scene import Scene
@@ -38,8 +39,8 @@ from drawing.wax.drawing import Layer, WaxDrawing
 from drawing.wax.finishing import (
     draw_backdrop,
     draw_decorations,
-    draw_features,
     draw_fine_details,
+    draw_hair_strands,
     draw_outlines,
 )
 from drawing.wax.scribbles import Scribble
@@ -54,13 +55,18 @@ STICKS = parse_colors(
 )
 STICKS_AND_TINTS = convert_to_lab(np.concatenate([STICKS, mix_colors(STICKS, 1.0, 0.45)]))
 JITTER_AXES = np.array([0.7, 1, 1], np.float32)
-SKIN_STROKE_RADIUS = 6.0
+FEATURE_STYLE = FeatureStyle(
+    Grain(dropout=0.25, edge_roughness=0.55),
+    Grain(dropout=0.6, edge_roughness=1.5),
+    tint_softness=0.012,
+    line_scale=1.35,
+)
 
 
 def compute_target(reference: Reference, saturation: float) -> FloatArray:
     gains = np.array([[0.93, 0, 0, 7], [0, saturation, 0, 0], [0, 0, saturation, 0]], np.float32)
     saturated = cv2.transform(reference.abstract_lab, gains)
-    return blend_fields(saturated, reference.abstract_lab, reference.protected)
+    return blend_fields(reference.abstract_lab, saturated, reference.color_freedom)
 
 
 def choose_sticks(
@@ -68,10 +74,10 @@ def choose_sticks(
 ) -> FloatArray:
     """RGB for each seed: the target color, jittered and pulled toward the nearest stick."""
     reference = drawing.reference
-    freedom = 1 - sample_field(reference.protected, seeds)[:, None]
+    freedom = sample_field(reference.color_freedom, seeds)[:, None]
     restraint = 1 - 0.75 * sample_field(reference.importance, seeds)[:, None]
     noise = drawing.rng.standard_normal((len(seeds), 3)) * JITTER_AXES * technique.color_jitter
-    lab = sample_field(target, seeds) + noise * (0.4 + 0.6 * freedom) * restraint
+    lab = sample_field(target, seeds) + noise * (0.3 + 0.7 * freedom) * restraint
     sticks = STICKS_AND_TINTS[find_nearest_colors(lab, STICKS_AND_TINTS)]
     return convert_to_rgb(lab + (sticks - lab) * technique.stick_weight * freedom)
 
@@ -100,10 +106,11 @@ def scale_scribble(scribble: Scribble, detail: float) -> Scribble:
 def draw_layers(drawing: WaxDrawing, target: FloatArray, technique: PastelTechnique) -> None:
     reference, rng = drawing.reference, drawing.rng
     if technique.has_swirls:
-        default_angles = generate_swirl_angles(rng)
+        flow_weight = technique.flow_weight * smoothstep(0.3, 0.6, reference.importance)
+        angles = follow_forms(reference, generate_swirl_angles(rng), flow_weight)
     else:
-        default_angles = generate_hatching_angles(HATCHING_ANGLE, rng)
-    angles = follow_forms(reference, default_angles, technique.flow_weight)
+        hatching_angles = generate_hatching_angles(HATCHING_ANGLE, rng)
+        angles = follow_forms(reference, hatching_angles, technique.flow_weight)
     is_drawable = reference.skin < 0.6
     for index, scribble in enumerate(technique.scribbles):
         scribble = scale_scribble(scribble, reference.config.detail)
@@ -111,7 +118,7 @@ def draw_layers(drawing: WaxDrawing, target: FloatArray, technique: PastelTechni
         is_needed = is_drawable & (reference.border > 0)
         if index > 0:
             is_needed &= find_errors(drawing, layer_target, scribble.radius)
-        seeds = drawing.sample_seeds(is_needed, scribble.radius * 1.25 * scribble.spacing)
+        seeds = drawing.sample_seeds(is_needed, scribble.radius * technique.seed_spacing)
         layer = Layer(is_drawable, layer_target, angles, scribble, technique.material)
         colors = choose_sticks(drawing, layer_target, seeds, technique)
         drawing.fill(layer, seeds, colors, technique.pressure)
@@ -142,21 +149,23 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
     target = compute_target(reference, technique.saturation)
 
     draw_backdrop(drawing, technique.scribbles[0], material, pressure=technique.pressure)
-    underlayer = np.maximum(technique.underlayer, 0.45 * scene.subject)
+    underlayer = np.maximum(
+        technique.underlayer, 0.4 * scene.subject + 0.45 * (1 - reference.color_freedom)
+    )
     drawing.rub_in(convert_to_rgb(target), underlayer * smoothstep(0, 40, reference.border))
     draw_layers(drawing, target, technique)
-    draw_skin(
-        drawing, material, radius=SKIN_STROKE_RADIUS, color_jitter=0.3 * technique.color_jitter + 1
-    )
+    draw_skin(drawing, technique.skin, material)
     if technique.smudging:
         smudge(drawing, technique.smudging)
+    if technique.layout.is_flat:
+        draw_hair_strands(drawing, material, radius=3.2)
     match_skin_tones(drawing.canvas, reference)
     draw_fine_details(drawing)
     if technique.glow:
         draw_glowing_outlines(drawing, technique)
     else:
         draw_outlines(drawing, technique.outline, material)
-    draw_features(drawing)
+    draw_features(drawing.canvas, reference, FEATURE_STYLE)
     draw_decorations(drawing, material)
     drawing.add_relief(technique.relief)
     return drawing.canvas

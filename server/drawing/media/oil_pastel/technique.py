@@ -7,8 +7,10 @@ from drawing.painting.outlines import Outline
 from drawing.painting.reference import Layout
 from drawing.wax.deposition import Material
 from drawing.wax.scribbles import Scribble
+from drawing.wax.skin import SkinStrokes
 
 PASTEL = Material(opacity=0.9, transparency=0, streak=0.12, transition=0.36, shade_jitter=0.06)
+SKIN = SkinStrokes(Scribble(radius=6, half_length=36, row_count=4, tolerance=9))
 
 
 @dataclass(frozen=True)
@@ -18,6 +20,9 @@ class PastelTechnique:
     outline: Outline
     layout: Layout = field(default_factory=Layout)
     material: Material = PASTEL
+    skin: SkinStrokes = SKIN
+    seed_spacing: float = 1.9
+    """Distance between the starting points of scribbles, in radii."""
     pressure: float = 0.86
     underlayer: float = 0.1
     """Opacity of the color that is rubbed into the background before the first stroke."""
@@ -48,14 +53,28 @@ TECHNIQUES = {
     ),
     "swirls": PastelTechnique(
         scribbles=(
-            Scribble(radius=8.5, half_length=46, row_count=1, flow_gain=0.9, angle_jitter=0.04),
-            Scribble(radius=6, half_length=30, row_count=1, flow_gain=0.9, angle_jitter=0.04),
+            Scribble(
+                radius=8.5,
+                half_length=44,
+                row_count=0,
+                tolerance=28,
+                flow_gain=1,
+                angle_jitter=0.04,
+            ),
+            Scribble(radius=6, half_length=30, row_count=0, flow_gain=1, angle_jitter=0.04),
             Scribble(radius=3.6, half_length=15, row_count=1, flow_gain=0.7),
         ),
         outline=Outline(width=9, length=5000, color="1f2c66", stroke_length=150),
         layout=Layout(Border(margin=-30)),
         material=PASTEL._replace(opacity=1, shade_jitter=0.1),
         pressure=1.2,
+        skin=SkinStrokes(
+            Scribble(radius=5, half_length=20, row_count=0, flow_gain=0.8),
+            1.2,
+            color_jitter=4.5,
+            flow_weight=6,
+        ),
+        seed_spacing=2.3,
         underlayer=0.9,
         stick_weight=0.9,
         color_jitter=13,
@@ -97,11 +116,13 @@ TECHNIQUES = {
             Scribble(radius=6, half_length=2, row_count=0, angle_jitter=0.6),
             Scribble(radius=3.6, half_length=2, row_count=0, angle_jitter=0.6),
         ),
-        outline=Outline(width=5, length=1500, opacity=0.6, stroke_length=70),
+        outline=Outline(width=6, length=3000, stroke_length=70),
         layout=Layout(Border(margin=50, roundness=0.3, irregularity=0.02)),
         material=PASTEL._replace(opacity=1),
         pressure=1.35,
-        underlayer=0.3,
+        skin=SkinStrokes(Scribble(radius=5.5, half_length=2, row_count=0), 1.35, color_jitter=4.5),
+        seed_spacing=1.45,
+        underlayer=0.4,
         stick_weight=0.9,
         color_jitter=13,
         saturation=1.35,

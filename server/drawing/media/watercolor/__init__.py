@@ -25,13 +25,13 @@ from drawing.media.watercolor.technique import TECHNIQUES
 from drawing.media.watercolor.washes import (
     compute_wash_border,
     paint_backdrop,
+    paint_head_wash,
     paint_region_washes,
-    paint_skin_wash,
 )
 from drawing.options import Paper
 from drawing.painting.backdrop import build_backdrop_areas
 from drawing.painting.fine_details import find_dark_details
-from drawing.painting.finishing import build_drawn_features, match_skin_tones
+from drawing.painting.finishing import FeatureStyle, draw_features, match_skin_tones
 from drawing.painting.outlines import (
     OUTLINE_SHADE,
     get_fixed_color,
@@ -39,9 +39,10 @@ from drawing.painting.outlines import (
     trace_outlines,
 )
 from drawing.painting.overlay import Grain, paint_grainy_shapes
+from drawing.painting.portrait_accents import trace_hair_strands
 from drawing.painting.reference import prepare_reference
 from drawing.paper import create_paper, is_toned_paper
-from drawing.pen import Pen, build_stroke
+from drawing.pen import Pen, build_marks, build_stroke
 from drawing.randomness import create_rng
 from drawing.raster import blend_layer
 from drawing.scene import Scene
@@ -49,7 +50,13 @@ from drawing.scene import Scene
 __all__ = ["TECHNIQUES", "render"]
 
 LINE_GRAIN = Grain(dropout=0.55, edge_roughness=0.35)
-FEATURE_GRAIN = Grain(dropout=0.14, edge_roughness=0.0)
+STRAND_SPACING = 34
+FEATURE_STYLE = FeatureStyle(
+    Grain(dropout=0.14, edge_roughness=0),
+    Grain(dropout=0.3, edge_roughness=0),
+    tint_softness=0.022,
+    line_scale=1.05,
+)
 DECORATION_GRAIN = Grain(dropout=0.3, edge_roughness=0.5)
 
 
@@ -122,6 +129,12 @@ def build_outline_shapes(painting: Painting) -> list[Shape]:
     return shapes
 
 
+def build_strand_shapes(painting: Painting) -> list[Shape]:
+    paths, colors = trace_hair_strands(painting.reference, STRAND_SPACING)
+    marks = build_marks(paths, painting.rng.uniform(3, 9, len(paths)))
+    return [Shape(mark, color, opacity=0.55) for mark, color in zip(marks, colors, strict=True)]
+
+
 def build_decoration_shapes(painting: Painting) -> list[Shape]:
     """Doodles, each with the darker rim of a dried wash."""
     scene, config = painting.reference.scene, painting.reference.config
@@ -142,7 +155,7 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
         paint_dabs(painting, border)
     else:
         paint_region_washes(painting, border)
-    paint_skin_wash(painting, border)
+    paint_head_wash(painting, border)
     paint_glazes(painting, border)
     paint_skin_glazes(painting)
     paint_dark_details(painting)
@@ -152,7 +165,8 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
 
     canvas, height = dry_painting(painting, border), painting.sheet.height
     match_skin_tones(canvas, reference)
-    paint_grainy_shapes(canvas, build_outline_shapes(painting), height, LINE_GRAIN)
-    paint_grainy_shapes(canvas, build_drawn_features(reference), height, FEATURE_GRAIN)
+    lines = build_strand_shapes(painting) + build_outline_shapes(painting)
+    paint_grainy_shapes(canvas, lines, height, LINE_GRAIN)
+    draw_features(canvas, reference, FEATURE_STYLE)
     paint_grainy_shapes(canvas, build_decoration_shapes(painting), height, DECORATION_GRAIN)
     return canvas

@@ -44,6 +44,8 @@ class Brush(NamedTuple):
     """Variation of the density inside a wash."""
     dryness: float = 1.0
     """How far the paper's tooth breaks up a boundary."""
+    merging: float = 0.0
+    """0 glazes over dry pigment; 1 merges with it, so that an overlap is no darker."""
 
 
 def generate_backruns(rng: np.random.Generator, size: tuple[int, int]) -> FloatArray:
@@ -103,12 +105,15 @@ def deposit_wash(
             displacement = control[LOOSENESS] * (texture[WOBBLE] * brush.wobble + roughness)
             distance = distances[row, column] + displacement
             wetness = ease((texture[WETNESS] + 3 * brush.wetness - 1.25) / 1.3)
-            # Dark pigment bleeds less, because a feathered dark edge looks like dirt.
-            bleed = wetness * control[BLEED_WIDTH] / (1 + 3 * color[1] * color[1])
+            # Dark pigment bleeds and pools less, because its edges would look like dirt.
+            clarity = 1 / (1 + 1.5 * color[1] * color[1])
+            bleed = wetness * control[BLEED_WIDTH] * clarity * clarity
             width = HARD_EDGE_WIDTH + bleed + control[SOFTNESS]
             feathering = texture[FEATHERING] * min(0.01 * width, 0.12) * control[LOOSENESS]
             coverage = ease(distance / width + feathering + 0.5)
-            amount = 0.95 + compute_rim(distance, width) * brush.edge_darkening
+            amount = 0.95 + compute_rim(distance, width) * brush.edge_darkening * clarity
             amount += texture[TURBULENCE] * (0.3 + 0.7 * control[LOOSENESS]) * brush.turbulence
+            amount = max(amount, 0.15) * coverage
+            merged = brush.merging * min(density[y, x, 1] / (color[1] * amount + 1e-3), 1.0)
             for channel in range(3):
-                density[y, x, channel] += color[channel] * max(amount, 0.15) * coverage
+                density[y, x, channel] += color[channel] * amount * (1 - merged)

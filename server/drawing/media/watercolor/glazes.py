@@ -123,13 +123,13 @@ def paint_dabs(painting: Painting, border: FloatArray) -> None:
         radius = base_radius * scale
         missing = blur_field(painting.measure_missing_density(), radius / 6)
         is_needed = compute_gray(missing) > threshold * (2.2 - 2 * reference.importance).clip(0.8)
-        is_needed &= (border > 0) & (reference.skin < 0.5) & (reference.importance >= 0.12 * index)
+        is_needed &= (border > 0) & (reference.head < 0.5) & (reference.importance >= 0.12 * index)
         centers = sample_seeds(is_needed, 2.15 * radius, rng)
         angles = compute_mark_angles(reference.flow, centers, rng)
         marks = build_brush_marks(centers, angles, rng, radius=radius, elongation=1.5)
         colors = sample_field(missing, centers) * rng.uniform(0.6, 0.95, (len(centers), 1))
         drift = rng.normal(0, 0.16, (len(centers), 2)) @ HUE_DRIFT_AXES.T
-        drift *= (1 - sample_field(reference.protected, centers))[:, None]
+        drift *= sample_field(reference.color_freedom, centers)[:, None]
         colors = np.maximum(
             colors + drift * np.minimum(colors.mean(1, keepdims=True) + 0.15, 0.6), 0
         )

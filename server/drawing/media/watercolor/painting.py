@@ -85,9 +85,9 @@ def generate_hue_drift(rng: np.random.Generator) -> FloatArray:
 def compute_target_density(reference: Reference, technique: WashTechnique) -> FloatArray:
     rng, protected = create_rng(reference.config, "pigment"), reference.protected
     lifted = cv2.transform(reference.abstract_lab, TRANSPARENT_DARKS)
-    density = convert_to_density(
-        convert_to_rgb(blend_fields(lifted, reference.abstract_lab, protected))
-    )
+    is_kept = protected * (1 - reference.skin) + np.maximum(reference.bare_skin, reference.features)
+    lab = blend_fields(lifted, reference.abstract_lab, np.minimum(is_kept, 1))
+    density = convert_to_density(convert_to_rgb(lab))
     if technique.melting:
         area = technique.melting * smoothstep(
             0.5, 0.2, np.maximum(reference.importance, reference.scene.subject)
@@ -95,9 +95,9 @@ def compute_target_density(reference: Reference, technique: WashTechnique) -> Fl
         density = melt_colors(density, area, rng)
     subject = smoothstep(0.1, 0.55, reference.importance)
     strength = technique.background_density * (1 - subject) + technique.subject_density * subject
-    strength += (1 - strength) * protected
+    strength += (1 - strength) * (1 - reference.color_freedom)
     density = scale_channels(density, strength)
-    amplitude = np.minimum(compute_gray(density), 0.7) * (1 - 0.9 * protected)
+    amplitude = np.minimum(compute_gray(density), 0.7) * (0.1 + 0.9 * reference.color_freedom)
     amplitude *= 1.3 * technique.hue_variation * (1 - 0.35 * reference.scene.subject)
     return np.maximum(density + scale_channels(generate_hue_drift(rng), amplitude), 0)
 

@@ -33,6 +33,8 @@ from drawing.segmentation import segment_image
 WINDOW_MARGIN = 13
 MIN_PIGMENT_DENSITY = 0.07
 EDGE_MARK_RADIUS = 27
+HEAD_GAP = -2.5
+MERGING = 0.85
 
 
 def compute_wash_border(painting: Painting) -> FloatArray:
@@ -65,7 +67,7 @@ def segment_washes(reference: Reference, wash_count: int) -> FloatArray:
 def find_highlights(reference: Reference, threshold: float) -> Mask:
     lightness = np.ascontiguousarray(reference.abstract_lab[..., 0])
     excess = (blur_field(lightness, 1) - blur_field(lightness, 5)) * smoothstep(35, 70, lightness)
-    return excess * (1 - reference.protected) * (1 - reference.scene.hair_mask * 0.5) > threshold
+    return excess * (1 - np.maximum(reference.protected, reference.head)) > threshold
 
 
 def mix_pigment(target: FloatArray, mask: Mask, has_glazes: bool) -> FloatArray:
@@ -96,46 +98,69 @@ def grow_window(window: Window) -> Window:
     return rows, columns
 
 
+def compute_gaps(reference: Reference, gap: float) -> FloatArray:
+    """Inset of the washes. They overlap around a head, where bare paper would look like cracks."""
+    head = np.maximum(reference.protected, reference.scene.hair_mask)
+    closeness = smoothstep(0, 0.3, blur_field(head, 4))
+    gaps: FloatArray = gap + (HEAD_GAP - gap) * closeness
+    return gaps
+
+
 def paint_region_washes(painting: Painting, border: FloatArray) -> None:
     reference, technique, rng = painting.reference, painting.technique, painting.rng
     labels = segment_washes(reference, technique.wash_count)
-    labels[(reference.skin > 0.5) | (border < -8)] = 0
+    labels[(reference.head > 0.5) | (border < -8)] = 0
     limit = border
     if not reference.layout.is_flat:
         highlights = find_highlights(reference, technique.highlight_threshold)
         limit = np.minimum(border, -compute_shape_distance(highlights))
-    gap = technique.gap * (1 - reference.protected)
+    gaps, brush = compute_gaps(reference, technique.gap), technique.brush._replace(merging=MERGING)
     for label, bounds in enumerate(find_objects(labels), 1):
         if bounds is None:
             continue
         window = grow_window(bounds)
         mask = cv2.GaussianBlur((labels[window] == label).view(np.uint8) * 255, (7, 7), 1.8) > 127
         target = painting.target[window]
-        if not mask.any() or max(cv2.mean(target, mask.view(np.uint8))) < MIN_PIGMENT_DENSITY:
+        if max(cv2.mean(target, mask.view(np.uint8))) < MIN_PIGMENT_DENSITY:
             continue
-        distance = compute_shape_distance(mask) + 1 - gap[window] - rng.normal(0, 0.8)
-        distance = np.minimum(distance, limit[window])
-        painting.add_wash(
-            distance, mix_pigment(target, mask, bool(technique.glaze_thresholds)), window
-        )
+        distance = compute_shape_distance(mask) + 1 - gaps[window] - rng.normal(0, 0.8)
+        pigment = mix_pigment(target, mask, bool(technique.glaze_thresholds))
+        painting.add_wash(np.minimum(distance, limit[window]), pigment, window, brush)
 
 
-def paint_skin_wash(painting: Painting, border: FloatArray) -> None:
-    """All skin is one wash at its light tone, because a seam across a face looks like a scar."""
-    reference = painting.reference
-    if reference.skin.max() < 0.5:
-        return
-    window = find_window(reference.skin > 0.5, WINDOW_MARGIN)
-    pigment = blur_field(painting.target[window], 1)
+def mix_head_pigment(painting: Painting, window: Window) -> FloatArray:
+    """Skin at its light tone and hair with its sheen softened, or both as they are when flat."""
+    reference, target = painting.reference, painting.target[window]
+    skin, hair = reference.skin[window], reference.scene.hair_mask[window]
+    skin_pigment, hair_pigment = blur_masked(target, skin, 1), blur_masked(target, hair, 5)
     if painting.technique.glaze_thresholds:
-        gray = compute_gray(pigment)
+        gray = compute_gray(skin_pigment)
         even = blur_masked(gray, reference.bare_skin[window], 4)
-        light_tone = 0.84 * blur_field(cv2.erode(even, np.ones((21, 21), np.uint8)), 16)
-        lightened = scale_channels(pigment, np.minimum(light_tone / (gray + 1e-3), 1))
-        pigment = blend_fields(lightened, pigment, reference.drawn_skin[window])
-    distance = np.minimum(compute_shape_distance(reference.skin[window] > 0.5), border[window])
-    brush = painting.technique.brush._replace(wetness=0.1, edge_darkening=0.45, wobble=1.4)
-    painting.add_wash(distance, pigment, window, brush._replace(turbulence=0.2))
+        light_tone = 0.8 * blur_field(cv2.erode(even, np.ones((21, 21), np.uint8)), 16)
+        lightened = scale_channels(skin_pigment, np.minimum(light_tone / (gray + 1e-3), 1))
+        skin_pigment = blend_fields(lightened, skin_pigment, reference.drawn_skin[window])
+        hair_pigment *= 0.72
+    return blend_fields(
+        hair_pigment, skin_pigment, smoothstep(0.3, 0.7, (skin + 1e-3) / (skin + hair + 2e-3))
+    )
+
+
+def paint_head_wash(painting: Painting, border: FloatArray) -> None:
+    """Skin and hair are one wash, because a seam across a head looks like a scar."""
+    reference = painting.reference
+    is_head = reference.head > 0.4
+    if not is_head.any():
+        return
+    window = find_window(is_head, WINDOW_MARGIN)
+    distance = np.minimum(compute_shape_distance(is_head[window]), border[window])
+    brush = painting.technique.brush
+    brush = brush._replace(
+        wobble=1.5,
+        wetness=min(brush.wetness, 0.4),
+        turbulence=min(brush.turbulence, 0.24),
+        merging=MERGING,
+    )
+    painting.add_wash(distance, mix_head_pigment(painting, window), window, brush)
 
 
 def paint_backdrop(painting: Painting) -> None:
