@@ -12,6 +12,7 @@ from django.utils import timezone
 from kombu.exceptions import OperationalError as BrokerError
 
 from accounts.models import User
+from common.decoding import reserve_decoder
 from common.errors import ApiError
 from common.files import schedule_file_deletion, store_file
 from common.throttling import enforce_rate_limit
@@ -75,7 +76,8 @@ def check_entry_date(date: datetime.date) -> None:
 def store_photo(photo_file: IO[bytes]) -> str:
     """Store the upload as an upright sRGB JPEG without metadata, and return its key."""
     try:
-        photo = load_photo(photo_file)
+        with reserve_decoder():
+            photo = load_photo(photo_file)
     except PhotoError as error:
         raise errors.InvalidPhotoError(error) from error
     key = f"photos/{uuid4()}.jpg"
