@@ -33,7 +33,7 @@ test("a guest's entry follows sign-up", async ({ page }) => {
   await openApp(page, { user: await createUsedGuest("First day"), path: "/account" });
 
   await signUpFromAccountTab(page, email);
-  await expect(getVisibleText(page, email)).toBeVisible();
+  await expect(page.getByRole("button", { name: `Mina, ${email}` })).toBeVisible();
 
   const otherPhone = await signInByApi({ email, password: NEW_PASSWORD });
   const { results } = await callApi(otherPhone, "GET", "/entries");

@@ -10,8 +10,8 @@ import { useState } from "react";
 import { useMeQuery } from "../../api/me";
 import { radii } from "../../constants/theme";
 import { useAllowance } from "../../hooks/useAllowance";
+import { useHasAccount } from "../../hooks/useHasAccount";
 import { useIsOffline } from "../../stores/connectivityStore";
-import { useSessionStore } from "../../stores/sessionStore";
 import { openPrivacyPolicy, openSubscriptionSettings, openTerms } from "../../utils/links";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
@@ -28,7 +28,7 @@ import SignOutDialog from "./SignOutDialog";
 
 export default function AccountScreen() {
   const allowance = useAllowance();
-  const isAccountSession = useSessionStore(({ session }) => session?.isGuest === false);
+  const isAccountSession = useHasAccount();
   const hasAccount = allowance ? !allowance.is_guest : isAccountSession;
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 

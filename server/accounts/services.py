@@ -14,6 +14,11 @@ def sign_up(
     *, email: str, password: str, display_name: str, previous_session: DeviceSession | None
 ) -> TokenPair:
     """Create an account. The guest of previous_session becomes that account, with its entry."""
+    # A repeat, after the reply to the first request was lost.
+    if previous_session and previous_session.user.email == email:
+        verify_password(user=previous_session.user, password=password)
+        return issue_tokens(previous_session)
+
     fields = {"email": email, "password": make_password(password), "display_name": display_name}
     try:
         with transaction.atomic():

@@ -57,12 +57,12 @@ def test_sign_up_does_not_grant_second_free_drawing():
     assert me["remaining_entry_count"] == 0
 
 
-def test_guest_token_is_signed_in_when_sign_up_reply_is_lost():
-    client = create_api_client(create_guest())
-
+def test_sign_up_can_be_repeated_after_lost_reply():
+    guest = create_guest()
+    client = create_api_client(guest)
     post_sign_up(client)
 
-    assert client.get("/api/v1/me").json()["email"] == "new@example.com"
+    assert get_me(post_sign_up(client))["id"] == str(guest.id)
 
 
 def test_sign_up_with_account_token_leaves_that_account_unchanged():
