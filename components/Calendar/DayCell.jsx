@@ -33,7 +33,7 @@ export default function DayCell({ date, day, isToday, shape, background }) {
   const label = [
     isToday && "Today",
     formatDayHeading(date),
-    day ? formatCount(day.entry_count, "entry", "entries") : "no entries"
+    day && formatCount(day.entry_count, "entry", "entries")
   ]
     .filter(Boolean)
     .join(", ");

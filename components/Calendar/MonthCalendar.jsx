@@ -26,29 +26,32 @@ import SwipeArea from "./SwipeArea";
 
 const PANEL_PADDING = spacing.sm;
 
-/** What follows the grid: the poster, or the reason why the month shows no drawings. */
-function MonthFooter({ month, query }) {
+/** Says why a month has no data, so that its blank days are not mistaken for empty ones. */
+function MonthNotice({ query }) {
   const isOffline = useIsOffline();
 
-  if (query.data?.some((day) => day.cover.thumbnail_url)) {
-    return (
-      <Button
-        variant="text"
-        icon={CalendarDays}
-        label="Print this month as a poster"
-        onPress={() => router.push({ pathname: "/poster", params: { month } })}
-      />
-    );
-  }
-  if (query.data) return <FooterText>No drawings this month.</FooterText>;
-  if (isOffline) return <FooterText>This month loads when you&apos;re back online.</FooterText>;
-  if (!query.isError) return null;
+  if (query.data) return null;
+  if (isOffline) return <Note>This month loads when you&apos;re back online.</Note>;
   return (
-    <Notice
-      tone="error"
-      message="Couldn't load this month."
-      actionLabel="Try again"
-      onAction={() => query.refetch()}
+    query.isError && (
+      <Notice
+        tone="error"
+        message="Couldn't load this month."
+        actionLabel="Try again"
+        onAction={() => query.refetch()}
+      />
+    )
+  );
+}
+
+function MonthFooter({ month, days }) {
+  if (!days.some((day) => day.cover.thumbnail_url)) return <Note>No drawings this month.</Note>;
+  return (
+    <Button
+      variant="text"
+      icon={CalendarDays}
+      label="Print this month as a poster"
+      onPress={() => router.push({ pathname: "/poster", params: { month } })}
     />
   );
 }
@@ -84,6 +87,7 @@ export default function MonthCalendar({ today }) {
           <Icon source={ChevronDown} size={16} color="textMuted" />
         </MonthButton>
       </Pager>
+      <MonthNotice query={daysQuery} />
       <SwipeArea width={gridWidth} canStep={canStep} onStep={stepMonth}>
         <MonthGrid
           month={month}
@@ -93,7 +97,7 @@ export default function MonthCalendar({ today }) {
           isLoading={daysQuery.isLoading}
         />
       </SwipeArea>
-      <MonthFooter month={month} query={daysQuery} />
+      {daysQuery.data && <MonthFooter month={month} days={daysQuery.data} />}
       <MonthPickerSheet
         isVisible={isPickerVisible}
         month={month}
@@ -115,6 +119,6 @@ const MonthButton = styled(Touchable)`
   padding: 0 ${spacing.sm}px;
 `;
 
-const FooterText = styled(AppText).attrs({ color: "textMuted", align: "center" })`
+const Note = styled(AppText).attrs({ color: "textMuted", align: "center" })`
   padding: ${spacing.md}px;
 `;

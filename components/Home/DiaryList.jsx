@@ -17,6 +17,13 @@ import MemoryPanel from "./MemoryPanel";
 const COLUMN_COUNT = 2;
 const MEMORY_STYLE = { marginTop: spacing.lg, marginHorizontal: spacing.screen };
 
+function DiaryPlaceholder({ query }) {
+  if (query.data) return <StateView title="No days yet — draw today's photo." />;
+  // HomeNotices offers the retry, because on a small phone the + would cover a button here.
+  if (query.isError) return <StateView pose="error" title="Your cards aren't here yet." />;
+  return <QueryFallback query={query} skeleton={<CardGridSkeleton />} />;
+}
+
 /** The cards of the diary's `query`, under headings by week and month. */
 export default function DiaryList({ query, today, refreshControl }) {
   const entries = query.data;
@@ -33,11 +40,7 @@ export default function DiaryList({ query, today, refreshControl }) {
     return (
       <ScrollingState refreshControl={refreshControl} bottomPadding={sizes.floatingButtonClearance}>
         <HomeNotices query={query} />
-        {entries ? (
-          <StateView title="No days yet — draw today's photo." />
-        ) : (
-          <QueryFallback query={query} skeleton={<CardGridSkeleton />} />
-        )}
+        <DiaryPlaceholder query={query} />
       </ScrollingState>
     );
   }

@@ -13,10 +13,10 @@ export default function HomeNotices({ query }) {
   return (
     <Container>
       <OfflineBanner style={NOTICE_STYLE} />
-      {query.isRefetchError && !isOffline && (
+      {(query.isLoadingError || query.isRefetchError) && !isOffline && (
         <Notice
           tone="error"
-          message="Couldn't refresh your diary."
+          message={`Couldn't ${query.data ? "refresh" : "load"} your diary.`}
           actionLabel="Try again"
           onAction={() => query.refetch()}
           style={NOTICE_STYLE}

@@ -9,12 +9,12 @@ import PrivateImage from "../common/PrivateImage";
 const LINE_EMPHASIS = 2;
 
 /**
- * Draws a page `width` points wide. utils/print/pageHtml.js draws the same page for the PDF.
+ * Draws a page `height` points high. utils/print/pageHtml.js draws the same page for the PDF.
  *
  * @param {{ page: import("../../utils/print/page").Page }} props
  */
-export default function PagePreview({ page, paper, width, label }) {
-  const scale = width / paper.width;
+export default function PagePreview({ page, paper, height, label, style }) {
+  const scale = height / paper.height;
   const getBoxStyle = ({ frame, radius = 0 }) => ({
     position: "absolute",
     left: frame.x * scale,
@@ -36,7 +36,7 @@ export default function PagePreview({ page, paper, width, label }) {
       accessible
       role="img"
       aria-label={label}
-      style={[styles.paper, { width, height: paper.height * scale }]}
+      style={[styles.paper, { width: paper.width * scale, height }, style]}
     >
       {page.images.map((image, index) => (
         <PrivateImage key={index} path={image.source.thumbnailPath} style={getBoxStyle(image)} />
@@ -76,7 +76,7 @@ export default function PagePreview({ page, paper, width, label }) {
 }
 
 const styles = StyleSheet.create({
-  paper: { alignSelf: "center", backgroundColor: paperColors.paper, boxShadow: shadows.card },
+  paper: { backgroundColor: paperColors.paper, boxShadow: shadows.card },
   text: { justifyContent: "center" },
   rotated: { transform: [{ rotate: "-90deg" }] }
 });

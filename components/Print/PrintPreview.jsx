@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+import { styled } from "styled-components/native";
 import { useMeQuery } from "../../api/me";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
 import { choosePaper } from "../../stores/paperStore";
@@ -15,8 +16,8 @@ import PagePreview from "./PagePreview";
 import PrintActions from "./PrintActions";
 
 const PAPER_OPTIONS = Object.values(PAPERS).map(({ id, label }) => ({ value: id, label }));
-/** The share of the window's height that leaves room for the controls around the page. */
-const PAGE_HEIGHT_RATIO = 0.5;
+const MIN_PAGE_HEIGHT = 200;
+const PAGER_WIDTH = 240;
 
 /**
  * The screen of a printable document: the paper choice, its pages, `summary`, `children` and the
@@ -27,11 +28,8 @@ const PAGE_HEIGHT_RATIO = 0.5;
 export default function PrintPreview({ title, pages, paper, fileName, summary, children }) {
   const [requestedPageIndex, setPageIndex] = useState(0);
   const { data: me } = useMeQuery();
-  const { height: windowHeight } = useWindowDimensions();
-  const pageWidth = Math.min(
-    useColumnWidth(1),
-    (windowHeight * PAGE_HEIGHT_RATIO * paper.width) / paper.height
-  );
+  const [pageHeight, setPageHeight] = useState(MIN_PAGE_HEIGHT);
+  const maxPageHeight = (useColumnWidth(1) * paper.height) / paper.width;
   const pageIndex = Math.min(requestedPageIndex, pages.length - 1);
   const pageLabel = `Page ${pageIndex + 1} of ${pages.length}`;
 
@@ -48,15 +46,21 @@ export default function PrintPreview({ title, pages, paper, fileName, summary, c
         value={paper.id}
         onChange={choosePaper}
       />
-      <PagePreview
-        page={pages[pageIndex]}
-        paper={paper}
-        width={pageWidth}
-        label={`Preview on ${paper.label} paper. ${pageLabel}`}
-      />
+      <PageArea
+        $maxHeight={maxPageHeight}
+        onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
+      >
+        <PagePreview
+          page={pages[pageIndex]}
+          paper={paper}
+          height={pageHeight}
+          label={`Preview on ${paper.label} paper. ${pageLabel}`}
+          style={{ position: "absolute" }}
+        />
+      </PageArea>
       <View>
         {pages.length > 1 && (
-          <View style={{ width: pageWidth, alignSelf: "center" }}>
+          <View style={{ width: PAGER_WIDTH, alignSelf: "center" }}>
             <Pager
               unit="page"
               canStep={(step) => pageIndex + step in pages}
@@ -74,3 +78,11 @@ export default function PrintPreview({ title, pages, paper, fileName, summary, c
     </Screen>
   );
 }
+
+// The page takes the height that the controls leave.
+const PageArea = styled.View`
+  flex-grow: 1;
+  align-items: center;
+  min-height: ${MIN_PAGE_HEIGHT}px;
+  max-height: ${({ $maxHeight }) => $maxHeight}px;
+`;

@@ -4,7 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 import { styled } from "styled-components/native";
 import { CARD } from "../../constants/card";
-import { getColor, radii, shadows, sizes } from "../../constants/theme";
+import { getColor } from "../../constants/theme";
 import { describeCard } from "../../utils/cardCaption";
 import { MAX_COPY_COUNT } from "../../utils/print/selection";
 import { formatCount } from "../../utils/text";
@@ -16,7 +16,7 @@ import Touchable from "../common/Touchable";
 
 /** A card that a tap selects. While selected, it shows a stepper for its number of copies. */
 export default function SelectableCard({ card, width, copyCount, onChange }) {
-  const scale = width / CARD.width;
+  const radius = (CARD.cornerRadius * width) / CARD.width;
   const description = describeCard(card);
   const isSelected = copyCount > 0;
 
@@ -34,13 +34,10 @@ export default function SelectableCard({ card, width, copyCount, onChange }) {
         onPress={() => changeCopyCount(isSelected ? 0 : 1)}
       >
         <Card aria-hidden card={{ ...card, thumbnail_url: card.thumbnailPath }} width={width} />
-        {isSelected && <SelectionBadge radius={CARD.cornerRadius * scale} />}
+        {isSelected && <SelectionBadge radius={radius} />}
       </Touchable>
       {isSelected && (
-        <Stepper
-          $top={CARD.drawingHeight * scale - sizes.touchTarget}
-          style={{ boxShadow: shadows.card }}
-        >
+        <Stepper $radius={radius}>
           <IconButton
             icon={Minus}
             label={`Fewer copies of ${description}`}
@@ -65,12 +62,16 @@ export default function SelectableCard({ card, width, copyCount, onChange }) {
   );
 }
 
+// It covers the caption, so the drawing stays in view.
 const Stepper = styled.View`
   position: absolute;
-  top: ${({ $top }) => $top}px;
+  right: 0;
+  bottom: 0;
+  left: 0;
   flex-direction: row;
   align-items: center;
-  align-self: center;
-  border-radius: ${radii.pill}px;
-  background-color: ${getColor("surface")};
+  justify-content: space-between;
+  border-bottom-right-radius: ${({ $radius }) => $radius}px;
+  border-bottom-left-radius: ${({ $radius }) => $radius}px;
+  background-color: ${getColor("accentSoft")};
 `;

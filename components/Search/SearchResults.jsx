@@ -24,6 +24,8 @@ export default function SearchResults({ search, family }) {
   if (entries?.length) {
     return (
       <EntryGrid
+        // New results start at the top.
+        key={entries[0].id}
         query={query}
         entries={entries}
         keyboardDismissMode="on-drag"
