@@ -2,7 +2,7 @@ from functools import partial
 
 from drawing.catalog.style import BuiltInStyle
 from drawing.config import StyleConfig
-from drawing.options import Background, Decoration, FaceTreatment, Family, Palette, Paper
+from drawing.options import Background, Decoration, FaceTreatment, Family, Paper
 
 create_config = partial(
     StyleConfig, family=Family.CRAYON, face_treatment=FaceTreatment.PICTURE_BOOK
@@ -18,13 +18,13 @@ STYLES = (
     BuiltInStyle(
         id="fridge_door",
         name="Fridge Door",
-        description="Wild zigzag scribbles in primary colors that run over the lines.",
+        description="Wild zigzag scribbles in bright colors that run over the lines.",
         config=create_config(
             technique="zigzag",
             paper=Paper.SMOOTH,
             background=Background.WASH,
-            decorations=(Decoration.STARS,),
-            palette=Palette.PRIMARY,
+            decorations=(Decoration.STARS, Decoration.FLOWERS),
+            saturation=0.3,
             detail=0.3,
             head_scale=1.25,
         ),
@@ -57,7 +57,7 @@ STYLES = (
         id="loop_the_loop",
         name="Loop the Loop",
         description="Round and round in curly, candy-colored loops.",
-        config=create_config(technique="loops", palette=Palette.CANDY, detail=0.35),
+        config=create_config(technique="loops", detail=0.35),
     ),
     BuiltInStyle(
         id="lights_out",
@@ -79,7 +79,7 @@ STYLES = (
             technique="rubbing",
             face_treatment=FaceTreatment.LIKENESS,
             decorations=(Decoration.LEAVES,),
-            palette=Palette.AUTUMN,
+            warmth=0.25,
         ),
     ),
     BuiltInStyle(
@@ -90,7 +90,6 @@ STYLES = (
             technique="cross_hatch",
             paper=Paper.CREAM,
             face_treatment=FaceTreatment.ILLUSTRATED,
-            palette=Palette.RETRO,
             detail=0.55,
         ),
     ),

@@ -2,7 +2,7 @@ from functools import partial
 
 from drawing.catalog.style import BuiltInStyle
 from drawing.config import StyleConfig
-from drawing.options import Background, Decoration, FaceTreatment, Family, Hue, Palette, Paper
+from drawing.options import Background, Decoration, FaceTreatment, Family, Paper
 
 create_config = partial(StyleConfig, family=Family.OIL_PASTEL)
 
@@ -33,10 +33,7 @@ STYLES = (
             technique="swirls",
             paper=Paper.CANVAS,
             face_treatment=FaceTreatment.LIKENESS,
-            palette=Palette.VIVID,
-            warmth=-0.4,
-            brightness=-0.3,
-            boosted_hues=(Hue.BLUE, Hue.YELLOW),
+            saturation=0.2,
         ),
     ),
     BuiltInStyle(
@@ -56,7 +53,7 @@ STYLES = (
             face_treatment=FaceTreatment.PICTURE_BOOK,
             background=Background.WASH,
             decorations=(Decoration.CLOUDS,),
-            palette=Palette.PASTEL,
+            brightness=0.3,
             head_scale=1.15,
         ),
     ),
@@ -67,7 +64,7 @@ STYLES = (
         config=create_config(
             technique="dots",
             face_treatment=FaceTreatment.LIKENESS,
-            palette=Palette.SPRING,
+            brightness=0.15,
             line_weight=0,
         ),
     ),
@@ -75,8 +72,6 @@ STYLES = (
         id="neon_night",
         name="Neon Night",
         description="Glowing neon lines and electric color on black paper.",
-        config=create_config(
-            technique="neon", paper=Paper.BLACK, background=Background.FADED, palette=Palette.CANDY
-        ),
+        config=create_config(technique="neon", paper=Paper.BLACK, saturation=0.3),
     ),
 )

@@ -22,7 +22,7 @@ STYLES = (
             face_treatment=FaceTreatment.PICTURE_BOOK,
             background=Background.WASH,
             decorations=(Decoration.FLOWERS, Decoration.LEAVES),
-            palette=Palette.PASTEL,
+            saturation=0.15,
             detail=0.4,
             head_scale=1.15,
         ),
@@ -35,14 +35,17 @@ STYLES = (
             technique="wet_on_wet",
             paper=Paper.ROUGH,
             face_treatment=FaceTreatment.LIKENESS,
-            palette=Palette.VIVID,
+            saturation=0.45,
+            detail=0.4,
         ),
     ),
     BuiltInStyle(
         id="travel_journal",
         name="Travel Journal",
         description="A quick ink sketch with splashes of color, like an urban sketchbook.",
-        config=create_config(technique="ink_and_wash", paper=Paper.CREAM, detail=0.6),
+        config=create_config(
+            technique="ink_and_wash", paper=Paper.CREAM, detail=0.6, saturation=0.3
+        ),
     ),
     BuiltInStyle(
         id="sea_glass",
@@ -52,7 +55,8 @@ STYLES = (
             technique="dabs",
             paper=Paper.SMOOTH,
             face_treatment=FaceTreatment.LIKENESS,
-            palette=Palette.SUMMER,
+            saturation=0.2,
+            line_weight=0,
         ),
     ),
     BuiltInStyle(
@@ -61,7 +65,7 @@ STYLES = (
         description="Flat, cheerful gouache shapes with picture book faces on a gingham cloth.",
         config=create_config(
             technique="gouache",
-            paper=Paper.CREAM,
+            paper=Paper.KRAFT,
             face_treatment=FaceTreatment.PICTURE_BOOK,
             background=Background.GINGHAM,
             saturation=0.3,
@@ -75,7 +79,7 @@ STYLES = (
             technique="salt",
             paper=Paper.ROUGH,
             decorations=(Decoration.SPARKLES,),
-            palette=Palette.NIGHT,
+            warmth=-0.15,
         ),
     ),
     BuiltInStyle(

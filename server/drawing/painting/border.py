@@ -24,6 +24,9 @@ from drawing.scene import Scene
 # A smaller subject would leave the card nearly empty without its surroundings.
 MIN_VIGNETTE_SUBJECT_FRACTION = 0.12
 PHOTO_EDGE_MARGIN = 25
+BORDER_WAVELENGTH = 60
+# Fraction of a photo's edge under the subject from which the subject counts as cut.
+MIN_CUT_FRACTION = 0.08
 
 
 @dataclass(frozen=True)
@@ -49,30 +52,53 @@ def compute_frame_distance(border: Border, half_extent: tuple[float, float]) -> 
     return distance
 
 
-def compute_card_distance(border: Border, rng: np.random.Generator) -> FloatArray:
-    """HALF_SIZE signed distance in output pixels to the edge of a backdrop."""
+def extend_coverage(scene: Scene) -> FloatArray:
+    """scene.coverage, continued to the card's top and bottom unless the subject is cut there."""
+    coverage = scene.coverage.copy()
+    rows = np.flatnonzero(coverage.max(1) > 0.5)
+    top, bottom = rows[0], rows[-1]
+    if scene.has_subject and scene.subject[top : top + 4].mean() < MIN_CUT_FRACTION:
+        coverage[:top] = coverage[top]
+    if scene.has_subject and scene.subject[max(bottom - 4, 0) : bottom].mean() < MIN_CUT_FRACTION:
+        coverage[bottom:] = coverage[bottom]
+    return coverage
+
+
+def compute_area_distance(
+    coverage: FloatArray, border: Border, noise: FloatArray, bulge: FloatArray | float = 0.0
+) -> FloatArray:
+    """QUARTER_SIZE signed distance to the frame and to coverage. A bulge of 1 removes the margin."""
     extent = WIDTH / 2 - border.margin, HEIGHT / 2 - border.margin
-    waves = generate_noise(rng, 60, size=QUARTER_SIZE) * (border.margin * border.irregularity)
-    return resize_field(compute_frame_distance(border, extent) + waves, HALF_SIZE)
+    distance = compute_frame_distance(border, extent) + bulge * max(border.margin, 0)
+    if coverage.min() < 0.5:
+        photo_distance = 4 * compute_signed_distance(resize_field(coverage, QUARTER_SIZE) > 0.5)
+        distance = np.minimum(distance, photo_distance - PHOTO_EDGE_MARGIN * (1 - bulge))
+    wavy: FloatArray = distance + noise * (abs(border.margin) * border.irregularity)
+    return wavy
 
 
-def compute_scene_distance(scene: Scene, border: Border, rng: np.random.Generator) -> FloatArray:
-    """HALF_SIZE signed distance in output pixels to the edge of the drawn photo.
+def compute_backdrop_distance(scene: Scene, border: Border, rng: np.random.Generator) -> FloatArray:
+    """HALF_SIZE signed distance in output pixels to the edge of a backdrop."""
+    noise = generate_noise(rng, BORDER_WAVELENGTH, size=QUARTER_SIZE)
+    return resize_field(compute_area_distance(extend_coverage(scene), border, noise), HALF_SIZE)
+
+
+def compute_scene_distance(
+    scene: Scene, coverage: FloatArray, border: Border, rng: np.random.Generator
+) -> FloatArray:
+    """HALF_SIZE signed distance in output pixels to the edge of the picture within coverage.
 
     The edge bulges around the subject and never cuts a face.
     """
     subject = resize_field(scene.subject, QUARTER_SIZE)
-    extent = WIDTH / 2 - border.margin, HEIGHT / 2 - border.margin
-    noise = generate_noise(rng, 60, size=QUARTER_SIZE)
-    distance = compute_frame_distance(border, extent)
-    heads = resize_field(np.maximum(scene.face_mask, scene.hair_mask * 0.3), QUARTER_SIZE)
-    bulge = 0.3 * blur_field(subject, 2) + smoothstep(0, 0.5, blur_field(heads, 10))
-    distance += bulge * max(border.margin, 0)
-    if scene.coverage.min() < 0.5:
-        is_covered = resize_field(scene.coverage, QUARTER_SIZE) > 0.5
-        photo_distance = 4 * compute_signed_distance(is_covered) - PHOTO_EDGE_MARGIN * (1 - bulge)
-        distance = np.minimum(distance, photo_distance)
-    distance += noise * (abs(border.margin) * border.irregularity)
+    heads = np.maximum(
+        np.maximum(scene.face_mask, 0.3 * scene.hair_mask), scene.focus * scene.subject
+    )
+    bulge = 0.3 * blur_field(subject, 2) + smoothstep(
+        0, 0.5, blur_field(resize_field(heads, QUARTER_SIZE), 10)
+    )
+    noise = generate_noise(rng, BORDER_WAVELENGTH, size=QUARTER_SIZE)
+    distance = compute_area_distance(coverage, border, noise, np.minimum(bulge, 1))
     if math.isfinite(border.background_reach) and subject.mean() > MIN_VIGNETTE_SUBJECT_FRACTION:
         subject_distance = 4 * blur_field(np.maximum(-compute_signed_distance(subject > 0.5), 0), 6)
         reach = border.background_reach * np.clip(1 + 0.3 * noise, 0.5, 2)

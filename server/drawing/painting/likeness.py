@@ -23,12 +23,12 @@ from drawing.raster import grow_mask, rasterize_mask, shift_field
 from drawing.scene import Person
 
 SHADING_GAIN = 0.6
-HIGHLIGHT_GAIN = 0.35
+# The form of dark skin shows in its highlights, and that of light skin in its shadows.
+HIGHLIGHT_GAINS = (32, 60), (0.8, 0.4)
 MIN_EYE_CONTRAST = 0.62
 MAX_EYE_CONTRAST_GAIN = 2.2
 CHIN_SHADOW_DEPTH = 6
 MIN_LIGHTNESS = 14
-# Change of Lab a and b per unit of lightness: shadows on skin are warmer than lit skin.
 SHADOW_WARMTH = np.array([-0.22, -0.2], np.float32)
 BLUSH = np.array([-2, 11, -1], np.float32)
 NEUTRAL_CHROMA = 4
@@ -109,6 +109,18 @@ def restore_eye_contrast(contrast: FloatArray, parts: FaceParts) -> FloatArray:
     return contrast + amplified
 
 
+def get_shading_chroma(skin: FloatArray) -> FloatArray:
+    """Lab a and b per unit of lightness: light skin is warmest in shadow, dark skin in light."""
+    return SHADOW_WARMTH * float(np.interp(skin[0], (32, 62), (-1.6, 1)))
+
+
+def find_dark_features(contrast: FloatArray, shading: FloatArray, skin: FloatArray) -> FloatArray:
+    """Brows, glasses, a beard or a fringe: darker than their surroundings or than any shadow."""
+    return np.maximum(
+        smoothstep(0.25, 0.58, -contrast), smoothstep(0.4, 0.6, -shading / float(skin[0]))
+    )
+
+
 def compute_chroma(
     smooth: FloatArray,
     shading: FloatArray,
@@ -117,8 +129,8 @@ def compute_chroma(
     skin: FloatArray,
 ) -> FloatArray:
     """Even skin color, and the photographed color on the eyes, lips and dark details."""
-    even = skin[1:] + np.clip(shading, -18, 12)[..., None] * SHADOW_WARMTH
-    is_dark = smoothstep(0.25, 0.6, -contrast)
+    even = skin[1:] + np.clip(shading, -18, 14)[..., None] * get_shading_chroma(skin)
+    is_dark = find_dark_features(contrast, shading, skin)
     eye_whites = parts.eyes * smoothstep(0.05, 0.3, contrast)
     neutral_weight = np.maximum(0.55 * parts.eyes * is_dark, 0.6 * eye_whites)
     photographed = smooth[..., 1:] + 0.4 * parts.lips[..., None] * (
@@ -152,7 +164,8 @@ def simplify_face(lab: FloatArray, person: Person, window: Window) -> Simplified
     contrast = restore_eye_contrast((lightness - base) / contrast_unit, parts)
 
     is_dark = smoothstep(0.08, 0.45, -contrast)
-    light_gain = HIGHLIGHT_GAIN + np.maximum(0.45 * parts.eyes, 0.7 * parts.mouth_opening)
+    highlight_gain = float(np.interp(skin[0], *HIGHLIGHT_GAINS))
+    light_gain = np.maximum(np.maximum(0.85 * parts.eyes, parts.mouth_opening), highlight_gain)
     detail = contrast * contrast_unit * np.where(contrast > 0, light_gain, 0.7 + 0.3 * is_dark)
     shading_gain = SHADING_GAIN + (1 - SHADING_GAIN) * is_dark
     shading = (
@@ -166,6 +179,6 @@ def simplify_face(lab: FloatArray, person: Person, window: Window) -> Simplified
     result += (parts.blush * (1 - parts.features))[..., None] * BLUSH
     return SimplifiedFace(
         lab=blend_fields(lab[window], result, parts.skin),
-        bare_skin=parts.skin * smoothstep(0.55, 0.25, -contrast),
+        bare_skin=parts.skin * (1 - find_dark_features(contrast, shading, skin)),
         features=parts.features,
     )

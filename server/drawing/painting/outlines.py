@@ -8,15 +8,18 @@ from drawing.face_mesh import NOSE_TIP
 from drawing.fields import FloatArray, parse_color, sample_field
 from drawing.geometry import compute_normals, perturb_path
 from drawing.lines import Line, clip_lines, extract_lines, split_into_strokes
-from drawing.options import Background
-from drawing.painting.reference import Reference, find_faded_area
+from drawing.options import Background, Paper
+from drawing.painting.reference import Reference
 from drawing.painting.skin import is_drawn_from_mesh
+from drawing.painting.surroundings import find_surroundings
 from drawing.raster import grow_mask
 
 SIDE_OFFSET = 7.0
 # Gains on the Lab color of a shape that give the color of its outline.
 OUTLINE_SHADE = np.array([0.55, 1.3, 1.2], np.float32)
 WOBBLE_WAVELENGTH = 22
+# Extra line length for a photo without a subject, which has no silhouette to carry the drawing.
+SILHOUETTE_LENGTH = 6000
 
 
 @dataclass(frozen=True)
@@ -50,16 +53,25 @@ def trace_outlines(reference: Reference, outline: Outline, rng: np.random.Genera
         return []
     visibility = (reference.border > -8).astype(np.float32)
     if config.background is Background.FADED:
-        visibility *= find_faded_area(scene) < 0.7
+        visibility *= find_surroundings(scene) < 0.7
+    if config.paper is Paper.BLACK:  # A light line around a pet's eye would make it stare.
+        visibility *= scene.focus * grow_mask(scene.subject, -8) < 0.5
     budget = outline.length * 2 ** (2.4 * (config.detail - 0.5))
+    if not scene.has_subject:
+        budget += SILHOUETTE_LENGTH
     lines = extract_lines(scene, visibility, length_budget=budget, smoothing=outline.smoothing)
     lines = clip_lines(lines, 1 - find_soft_hairlines(reference))
-    strokes = []
+    strokes, faces = [], np.maximum(reference.skin, scene.focus)
     for line in split_into_strokes(lines, outline.stroke_length, rng):
-        face = float(sample_field(reference.skin, line.points).max())
+        face = float(sample_field(faces, line.points).max())
         amplitude = outline.wobble * (1 - 0.7 * face)
         points = perturb_path(line.points, rng, amplitude=amplitude, wavelength=WOBBLE_WAVELENGTH)
-        width = outline.width * config.line_weight * min(line.weight, 1.2) * (1 - 0.3 * face)
+        width = (
+            outline.width
+            * config.line_weight
+            * min(line.weight, 1.2)
+            * (1 - (0.12 if reference.layout.is_flat else 0.3) * face)
+        )
         strokes.append(Line(points, width))
     return strokes
 

@@ -7,7 +7,7 @@ import cv2
 import numpy as np
 
 from drawing.backgrounds import shows_surroundings
-from drawing.color_reduction import apply_intensity, mix_colors
+from drawing.color_reduction import apply_intensity
 from drawing.config import StyleConfig
 from drawing.fields import (
     HALF_SIZE,
@@ -15,22 +15,26 @@ from drawing.fields import (
     FloatArray,
     blend_fields,
     blur_field,
-    blur_masked,
     compute_signed_distance,
     convert_to_lab,
     resize_field,
     smoothstep,
 )
 from drawing.flow import Flow, compute_flow, smooth_along_flow
-from drawing.options import Background, Paper
-from drawing.painting.border import Border, compute_scene_distance
+from drawing.options import Background
+from drawing.painting.border import Border, compute_scene_distance, extend_coverage
 from drawing.painting.skin import PreparedSkin, find_skin_tones, prepare_skin
-from drawing.paper import get_paper_color
+from drawing.painting.surroundings import (
+    Tint,
+    fade_surroundings,
+    find_surroundings,
+    remove_surroundings,
+    tint_surroundings,
+)
 from drawing.randomness import create_rng
 from drawing.regions import Region, extract_regions, paint_regions
 from drawing.scene import Scene
 
-FADED_PAPER_FRACTION = 0.55
 # Lab to and from bytes, because OpenCV's fast median filter only takes 8-bit images.
 LAB_TO_BYTES = np.array([[2.5, 0, 0, 0], [0, 1.3, 0, 128], [0, 0, 1.3, 128]], np.float32)
 BYTES_TO_LAB = np.linalg.inv(np.vstack([LAB_TO_BYTES, (0, 0, 0, 1)]))[:3].astype(np.float32)
@@ -43,6 +47,8 @@ class Layout:
     """Whether the scene is reduced to shapes of one color each, as in a picture book."""
     backdrop_colors: str = "a9d3e8"
     """RRGGBB of a backdrop's pattern and optionally its ground, unless the config has a palette."""
+    tint: Tint | None = None
+    """Colors that the photographed surroundings are pulled toward."""
 
 
 @dataclass(frozen=True)
@@ -87,23 +93,21 @@ def filter_median(lab: FloatArray, diameter: int) -> FloatArray:
     return cv2.transform(cv2.medianBlur(quantized, diameter).astype(np.float32), BYTES_TO_LAB)
 
 
-def abstract_colors(
-    lab: FloatArray, flow: Flow, importance: FloatArray, scene: Scene, detail: float
-) -> FloatArray:
+def abstract_colors(lab: FloatArray, flow: Flow, scene: Scene, detail: float) -> FloatArray:
     """Blend three levels of smoothing. Clothes are simplified further when there is a face."""
     medium = filter_median(smooth_along_flow(lab, flow, 5.5 - 4 * detail), 5 if detail < 0.7 else 3)
     small = filter_median(resize_field(medium, QUARTER_SIZE), 5)
     coarse = resize_field(filter_median(small, 5), HALF_SIZE)
     low, high = (0.2, 0.9) if scene.people else (0.1, 0.5)
-    level = smoothstep(low, high, importance + 0.9 * (detail - 0.5))
+    level = smoothstep(low, high, scene.importance + 0.9 * (detail - 0.5))
     return blend_fields(coarse, medium, np.maximum(level, np.maximum(scene.skin_mask, scene.focus)))
 
 
-def flatten_colors(lab: FloatArray, regions: list[Region], scene: Scene) -> FloatArray:
-    """The regions' colors, with some of lab left on a pet's face."""
-    rgb = np.ones((*lab.shape[:2], 3), np.float32)
+def flatten_colors(scene: Scene, regions: list[Region]) -> FloatArray:
+    """The regions' colors, with some of the photo left on a pet's face."""
+    rgb = np.ones(scene.lab.shape, np.float32)
     paint_regions(rgb, regions)
-    return blend_fields(convert_to_lab(rgb), lab, 0.5 * scene.focus)
+    return blend_fields(convert_to_lab(rgb), scene.smooth_lab, 0.5 * scene.focus)
 
 
 def label_regions(regions: list[Region]) -> FloatArray:
@@ -114,69 +118,57 @@ def label_regions(regions: list[Region]) -> FloatArray:
     return labels
 
 
-def fade_surroundings(lab: FloatArray, background: FloatArray, config: StyleConfig) -> FloatArray:
-    paper = convert_to_lab(get_paper_color(config.paper))
-    soft = blur_masked(lab, background, 5)
-    fraction = 0.72 if config.paper is Paper.BLACK else FADED_PAPER_FRACTION
-    faded = mix_colors(soft, paper, fraction)
-    return blend_fields(lab, faded, background)
+def simplify_colors(
+    scene: Scene, config: StyleConfig, layout: Layout, skin: PreparedSkin, flow: Flow
+) -> tuple[FloatArray, list[Region]]:
+    """Return the Lab colors with less detail, and the regions when layout is flat."""
+    has_surroundings = shows_surroundings(scene, config)
+    if layout.is_flat:
+        regions = extract_regions(scene, detail=config.detail, includes_background=has_surroundings)
+        return blend_fields(flatten_colors(scene, regions), skin.lab, scene.skin_mask), regions
+    lab = skin.lab if has_surroundings else remove_surroundings(skin.lab, scene.subject)
+    return blend_fields(abstract_colors(lab, flow, scene, config.detail), lab, skin.features), []
 
 
-def find_faded_area(scene: Scene) -> FloatArray:
-    """The background, or without a subject the outer part of the photo."""
-    if scene.has_subject:
-        return smoothstep(0.6, 0.3, scene.subject)
-    return 0.8 * smoothstep(0.55, 0.2, scene.importance)
-
-
-def extend_subject(lab: FloatArray, subject: FloatArray) -> FloatArray:
-    """Replace the surroundings by the nearest subject colors, so that no halo is painted."""
-    core = smoothstep(0.7, 0.95, subject)
-    return blend_fields(blur_masked(lab, core * 100, 4), lab, core)
-
-
-def choose_target_colors(
-    lab: FloatArray, skin: PreparedSkin, protected: FloatArray, config: StyleConfig
+def adjust_colors(
+    lab: FloatArray, scene: Scene, config: StyleConfig, layout: Layout, protected: FloatArray
 ) -> FloatArray:
-    lab = blend_fields(lab, skin.lab, skin.features)
-    if config.intensity == StyleConfig.intensity:
-        return lab
-    return blend_fields(apply_intensity(lab, config.intensity), lab, protected)
+    if layout.tint is not None:
+        lab = tint_surroundings(lab, scene, config, layout.tint)
+    if config.intensity != StyleConfig.intensity:
+        lab = blend_fields(apply_intensity(lab, config.intensity), lab, protected)
+    if config.background is Background.FADED:
+        lab = fade_surroundings(lab, find_surroundings(scene), config.paper)
+    return lab
+
+
+def compute_painted_area(scene: Scene, config: StyleConfig, layout: Layout) -> FloatArray:
+    # A tint supplies colors beyond the edge of a photo that does not fill the card.
+    coverage = scene.coverage if layout.tint is None else extend_coverage(scene)
+    distance = compute_scene_distance(scene, coverage, layout.border, create_rng(config, "border"))
+    if shows_surroundings(scene, config):
+        return distance
+    return np.minimum(distance, 2 * blur_field(compute_signed_distance(scene.subject > 0.4), 1))
 
 
 def prepare_reference(scene: Scene, config: StyleConfig, layout: Layout) -> Reference:
-    skin, has_surroundings = (
-        prepare_skin(scene, config.face_treatment),
-        shows_surroundings(scene, config),
-    )
+    skin = prepare_skin(scene, config.face_treatment)
     protected = np.maximum(scene.skin_mask, find_skin_tones(scene))
-    lab = skin.lab if has_surroundings else extend_subject(skin.lab, scene.subject)
+    flow = compute_flow(skin.lab, 4)
+    simplified_lab, regions = simplify_colors(scene, config, layout, skin, flow)
     importance = np.maximum(scene.importance, 0.85 * scene.focus)
-    flow = compute_flow(lab, 4)
-    if layout.is_flat:
-        regions = extract_regions(scene, detail=config.detail, includes_background=has_surroundings)
-        flat = flatten_colors(scene.smooth_lab, regions, scene)
-        abstract_lab = blend_fields(flat, lab, scene.skin_mask)
-    else:
-        regions, abstract_lab = [], abstract_colors(lab, flow, importance, scene, config.detail)
-    abstract_lab = choose_target_colors(abstract_lab, skin, protected, config)
     if config.background is Background.FADED:
-        faded_area = find_faded_area(scene)
-        abstract_lab = fade_surroundings(abstract_lab, faded_area, config)
-        importance = importance * (1 - faded_area)
-    border = compute_scene_distance(scene, layout.border, create_rng(config, "border"))
-    if not has_surroundings:
-        border = np.minimum(border, 2 * blur_field(compute_signed_distance(scene.subject > 0.4), 1))
+        importance *= 1 - find_surroundings(scene)
     return Reference(
         scene=scene,
         config=config,
         layout=layout,
-        lab=lab,
-        abstract_lab=abstract_lab,
+        lab=skin.lab,
+        abstract_lab=adjust_colors(simplified_lab, scene, config, layout, protected),
         regions=regions,
         flow=flow,
         importance=importance,
-        border=border,
+        border=compute_painted_area(scene, config, layout),
         skin=scene.skin_mask,
         bare_skin=skin.bare_skin,
         drawn_skin=skin.drawn_skin,

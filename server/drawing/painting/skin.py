@@ -15,7 +15,12 @@ from drawing.fields import (
     smoothstep,
 )
 from drawing.options import FaceTreatment
-from drawing.painting.likeness import SHADOW_WARMTH, SimplifiedFace, find_chin_shadow, simplify_face
+from drawing.painting.likeness import (
+    SimplifiedFace,
+    find_chin_shadow,
+    get_shading_chroma,
+    simplify_face,
+)
 from drawing.scene import Person, Scene
 
 WINDOW_MARGIN = 12
@@ -49,7 +54,7 @@ def flatten_face(
     light = blur_masked(np.ascontiguousarray(lab[window][..., 0]), skin, 0.04 * person.size)
     shading = np.clip(light - float(person.skin_lab[0]), -22, 10) * shading_gain
     shading -= CHIN_SHADOW_DEPTH * find_chin_shadow(person, window)
-    shift = shading[..., None] * np.array([1, *SHADOW_WARMTH], np.float32)
+    shift = shading[..., None] * np.array([1, *get_shading_chroma(person.skin_lab)], np.float32)
     flat = convert_to_lab(person.skin_color) + shift
     coverage = np.minimum(face + neck, 1)
     return SimplifiedFace(blend_fields(lab[window], flat, coverage), coverage, np.zeros_like(skin))

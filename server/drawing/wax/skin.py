@@ -45,7 +45,7 @@ def draw_skin(drawing: WaxDrawing, strokes: SkinStrokes, material: Material) -> 
     lab = reference.abstract_lab
     skin = smoothstep(0.3, 0.7, reference.skin) * smoothstep(-6, 12, reference.border)
     details = np.maximum(reference.features, skin * (1 - reference.bare_skin))
-    split = scale_channels(np.full_like(lab, TONE_AXIS), strokes.tone_split * (1 - details))
+    split = scale_channels(np.full_like(lab, TONE_AXIS), strokes.tone_split * (1 - 0.3 * details))
     drawing.rub_in(convert_to_rgb(lab + split), UNDERLAYER_OPACITY * skin)
     lab = lab - 0.6 * split
     drawing.guide_colors(

@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 import cv2
 import numpy as np
 
+from drawing.color_reduction import mix_colors
 from drawing.config import StyleConfig
 from drawing.fields import (
     FloatArray,
@@ -21,6 +22,7 @@ from drawing.media.crayon.technique import TECHNIQUES, CrayonTechnique
 from drawing.painting.finishing import FeatureStyle, draw_features, match_skin_tones
 from drawing.painting.overlay import Grain
 from drawing.painting.reference import Reference, label_regions, prepare_reference
+from drawing.painting.surroundings import TINT_PATCH_COUNT, find_surroundings, label_tint_patches
 from drawing.paper import is_toned_paper
 from drawing.raster import grow_mask
 from drawing.scene import Scene
@@ -44,6 +46,7 @@ HAND_ANGLES = np.array([-0.95, -0.3, -1.25, -0.65, 0.75, -1.05, -0.1], np.float3
 BARE_PAPER_LIGHTNESS = 90
 NEUTRAL_CHROMA = 8
 BACKGROUND_CHROMA = 22
+DARK_SATURATION = 0.7
 SKY_BLUE = (-10, -22)
 SKIN = SkinStrokes(
     Scribble(radius=9, half_length=110, row_count=30, spacing=1.6, flow_gain=0, max_overlap=0.6),
@@ -75,7 +78,11 @@ def brighten_colors(lab: FloatArray, subject: FloatArray, saturation: float) -> 
     """Exaggerate (n, 3) colors. A child turns a pale gray background into a clear color."""
     chroma = np.hypot(lab[:, 1], lab[:, 2]) + 1e-3
     background = (1 - subject) * smoothstep(45, 65, lab[:, 0])
-    gain = saturation + background * np.minimum(BACKGROUND_CHROMA / chroma, 2.0)
+    # Exaggerating cream or beige on the subject would turn it into a skin tone.
+    is_beige = (lab[:, 2] > 0) * (lab[:, 1] > -4) * smoothstep(45, 25, chroma) * subject
+    gain = saturation + (1 - saturation) * is_beige
+    gain += (DARK_SATURATION - gain) * subject * smoothstep(38, 24, lab[:, 0])
+    gain += background * np.minimum(BACKGROUND_CHROMA / chroma, 2.0)
     brightened = np.column_stack([0.95 * lab[:, 0] + 4, lab[:, 1:] * gain[:, None]])
     brightened[(background > 0.5) & (chroma < NEUTRAL_CHROMA), 1:] = SKY_BLUE
     return brightened
@@ -83,18 +90,23 @@ def brighten_colors(lab: FloatArray, subject: FloatArray, saturation: float) -> 
 
 def plan_coloring(reference: Reference, saturation: float) -> Coloring:
     scene, labels = reference.scene, label_regions(reference.regions)
+    if reference.layout.tint is not None:
+        patches = label_tint_patches(reference.config) * (find_surroundings(scene) > 0.4)
+        labels = labels * TINT_PATCH_COUNT + patches
     is_subject = scene.subject if scene.has_subject else np.full_like(scene.subject, 0.6)
     maps = [reference.abstract_lab, reference.color_freedom, is_subject, np.ones_like(is_subject)]
     sums = sum_by_label(labels, cv2.merge(maps))
     means = sums / np.maximum(sums[:, -1:], 1)
     lab, is_natural = means[:, :3], means[:, 3] < 0.6
     sticks, coverage = choose_sticks(brighten_colors(lab, means[:, 4], saturation))
-    rgb = np.where(is_natural[:, None], convert_to_rgb(lab * (0.95, 1.15, 1.15)), STICKS[sticks])
-    coverage[is_natural] = 1.15
-    if not is_toned_paper(reference.config.paper):
+    rgb = np.where(is_natural[:, None], convert_to_rgb(lab * (0.97, 1.05, 1.05)), STICKS[sticks])
+    if is_toned_paper(reference.config.paper):
+        rgb = np.where(is_natural[:, None], rgb, mix_colors(rgb, 1.0, 1 - coverage[:, None]))
+        coverage[:] = 1
+    else:
+        coverage[is_natural] = 1.15
         is_white = (lab[:, 0] > BARE_PAPER_LIGHTNESS) & (np.hypot(*lab[:, 1:].T) < NEUTRAL_CHROMA)
         coverage[is_white & (means[:, 4] > 0.5)] = 0
-    coverage[0] = 0
     angles = HAND_ANGLES[sticks % len(HAND_ANGLES)]
     return Coloring(
         *(values.astype(np.float32).take(labels, 0) for values in (rgb, coverage, angles))
@@ -163,11 +175,13 @@ def color_shapes(drawing: WaxDrawing, coloring: Coloring, technique: CrayonTechn
         color_in(
             drawing, coloring, ~is_subject, technique, scale=background_scale, pressure=pressure
         )
-    drawing.guide_pressure(grow_mask(subject, round(technique.overshoot / 2) + 1) * off_skin)
+    reach = grow_mask(subject, round(technique.overshoot / 2) + 1)
+    drawing.guide_pressure(reach * off_skin * (1 - 0.5 * scene.focus))
     is_subject &= off_skin > 0.5
     color_in(drawing, coloring, is_subject, technique, scale=scale, pressure=technique.pressure)
+    drawing.guide_pressure(reach * off_skin)
     radius = technique.scribble.radius * scale + technique.loop_radius
-    is_narrow = is_subject & find_narrow_shapes(coloring, radius)
+    is_narrow = is_subject & (find_narrow_shapes(coloring, radius) | (scene.focus > 0.5))
     fine = replace(
         technique, scribble=Scribble(4.5, 50, 12), loop_radius=0, has_cross_hatching=False
     )
@@ -180,7 +194,11 @@ def draw_shading(drawing: WaxDrawing, technique: CrayonTechnique) -> None:
     reference = drawing.reference
     lab = blur_field(reference.scene.smooth_lab, 2)
     depth = blur_field(reference.abstract_lab[..., 0] - lab[..., 0], 1.5)
-    is_shadow = (depth * (0.4 + reference.importance) > SHADOW_DEPTH) & (reference.skin < 0.3)
+    is_shadow = (
+        (depth * (0.4 + reference.importance) > SHADOW_DEPTH)
+        & (reference.skin < 0.3)
+        & (reference.importance > 0.3)
+    )
     seeds = drawing.sample_seeds(is_shadow & (reference.border > 0), 11)
     angles = follow_forms(reference, generate_hatching_angles(HATCHING_ANGLE, drawing.rng), 2.5)
     scribble = Scribble(radius=6, half_length=55, row_count=6, spacing=1.7, tolerance=25)
@@ -204,7 +222,7 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
         pressure=technique.background_pressure,
         loop_radius=technique.loop_radius * scale,
     )
-    underlayer = np.maximum(0.8 * (1 - reference.color_freedom), 0.45 * scene.focus)
+    underlayer = np.maximum(0.8 * (1 - reference.color_freedom), 0.7 * scene.focus)
     drawing.rub_in(
         convert_to_rgb(reference.abstract_lab), underlayer * smoothstep(0, 30, reference.border)
     )

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from drawing.painting.border import Border
 from drawing.painting.outlines import Outline
 from drawing.painting.reference import Layout
+from drawing.painting.surroundings import Tint
 from drawing.wax.deposition import Material
 from drawing.wax.scribbles import Scribble
 
@@ -40,7 +41,7 @@ TECHNIQUES = {
     "zigzag": CrayonTechnique(
         scribble=Scribble(radius=9, half_length=190, row_count=40, spacing=2.5),
         outline=Outline(width=12, length=3000, wobble=4.5, stroke_length=300, smoothing=13),
-        layout=Layout(Border(margin=60, irregularity=0.25), True, backdrop_colors="fbd22e"),
+        layout=Layout(Border(margin=60, irregularity=0.25), True, backdrop_colors="4aa8ec"),
         pressure=1.05,
         background_scale=1.3,
         background_pressure=1.0,
@@ -75,7 +76,12 @@ TECHNIQUES = {
     "loops": CrayonTechnique(
         scribble=Scribble(radius=5, half_length=200, row_count=30, spacing=7),
         outline=Outline(width=11, length=3500, color="6a3a9c", wobble=2.5, smoothing=9),
-        layout=Layout(Border(margin=75, roundness=3), is_flat=True, backdrop_colors="59c4b4"),
+        layout=Layout(
+            Border(margin=75, roundness=3),
+            is_flat=True,
+            backdrop_colors="59c4b4",
+            tint=Tint("f58fb8 6fd0c0 fbd95a b49be8", 0.85, softness=1),
+        ),
         pressure=0.92,
         background_scale=1.35,
         background_pressure=0.9,
@@ -84,8 +90,13 @@ TECHNIQUES = {
     ),
     "rubbing": CrayonTechnique(
         scribble=Scribble(radius=27, half_length=170, row_count=14, spacing=1.55),
-        outline=Outline(width=7, length=2500, opacity=0.62),
-        layout=Layout(Border(margin=75, roundness=0.4), is_flat=True, backdrop_colors="f2a03d"),
+        outline=Outline(width=9, length=2500, opacity=0.75),
+        layout=Layout(
+            Border(margin=75, roundness=0.4),
+            is_flat=True,
+            backdrop_colors="f2a03d",
+            tint=Tint("f0a838 e07a3a d8c050", 0.72, softness=1),
+        ),
         material=WAX._replace(transition=0.9, streak=0.1, opacity=0.8, transparency=0.5),
         pressure=0.8,
         background_scale=1.6,
@@ -94,17 +105,22 @@ TECHNIQUES = {
         has_shading=True,
     ),
     "bright": CrayonTechnique(
-        scribble=Scribble(radius=10, half_length=110, row_count=30, spacing=1.6),
+        scribble=Scribble(radius=10, half_length=110, row_count=30, spacing=1.5),
         outline=Outline(width=12, length=5000, color="fffaf0", wobble=2.4, smoothing=9),
         layout=Layout(Border(margin=70), is_flat=True, backdrop_colors="3556b8"),
-        pressure=0.86,
-        background_pressure=0.6,
+        pressure=1.08,
+        background_pressure=0.7,
         saturation=1.7,
     ),
     "cross_hatch": CrayonTechnique(
         scribble=Scribble(radius=7, half_length=220, row_count=50, spacing=3.3),
         outline=Outline(width=10, length=7000, color="4a2c22", wobble=1.8, smoothing=6),
-        layout=Layout(Border(margin=40, roundness=0.5), is_flat=True, backdrop_colors="e88a2e"),
+        layout=Layout(
+            Border(margin=40, roundness=0.5),
+            is_flat=True,
+            backdrop_colors="e88a2e",
+            tint=Tint("4fb0a8 e8b84a", 0.7, softness=1),
+        ),
         pressure=0.95,
         background_scale=1.35,
         background_pressure=0.85,

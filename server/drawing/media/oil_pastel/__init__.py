@@ -128,10 +128,10 @@ def smudge(drawing: WaxDrawing, opacity: float) -> None:
     """Blend the strokes as a finger does, which leaves the peaks of the paper grainy."""
     reference = drawing.reference
     weight = (
-        opacity * (1 - 0.45 * smoothstep(0.3, 0.6, reference.importance)) * (1 - reference.features)
+        opacity * (1 - 0.5 * smoothstep(0.2, 0.5, reference.importance)) * (1 - reference.features)
     )
     alpha = resize_field(weight, FULL_SIZE) * (1.25 - 0.5 * drawing.surface.tooth)
-    blend_layer(drawing.canvas, blur_field(drawing.canvas, 7), np.minimum(alpha, 1))
+    blend_layer(drawing.canvas, blur_field(drawing.canvas, 6), np.minimum(alpha, 1))
 
 
 def draw_glowing_outlines(drawing: WaxDrawing, technique: PastelTechnique) -> None:

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from drawing.painting.border import Border
 from drawing.painting.outlines import Outline
 from drawing.painting.reference import Layout
+from drawing.painting.surroundings import Tint
 from drawing.wax.deposition import Material
 from drawing.wax.scribbles import Scribble
 from drawing.wax.skin import SkinStrokes
@@ -65,7 +66,11 @@ TECHNIQUES = {
             Scribble(radius=3.6, half_length=15, row_count=1, flow_gain=0.7),
         ),
         outline=Outline(width=9, length=5000, color="1f2c66", stroke_length=150),
-        layout=Layout(Border(margin=-30)),
+        layout=Layout(
+            Border(margin=-30),
+            backdrop_colors="f5c33b 2f62b8",
+            tint=Tint("2f62b8 5b9bd8 274a9c f0cf55", 0.62),
+        ),
         material=PASTEL._replace(opacity=1, shade_jitter=0.1),
         pressure=1.2,
         skin=SkinStrokes(
@@ -102,7 +107,11 @@ TECHNIQUES = {
             Scribble(radius=4.2, half_length=26, row_count=2, spacing=2.4),
         ),
         outline=Outline(width=10, length=12000, color="e8358a", stroke_length=330, smoothing=7),
-        layout=Layout(Border(margin=60, background_reach=160), backdrop_colors="7a3fb8"),
+        layout=Layout(
+            Border(margin=60, background_reach=160),
+            backdrop_colors="7a3fb8",
+            tint=Tint("5a2fa8 1f4fb0 a0288c", 0.85),
+        ),
         pressure=0.74,
         underlayer=0,
         stick_weight=0.9,
@@ -117,7 +126,10 @@ TECHNIQUES = {
             Scribble(radius=3.6, half_length=2, row_count=0, angle_jitter=0.6),
         ),
         outline=Outline(width=6, length=3000, stroke_length=70),
-        layout=Layout(Border(margin=50, roundness=0.3, irregularity=0.02)),
+        layout=Layout(
+            Border(margin=50, roundness=0.3, irregularity=0.02),
+            tint=Tint("a8d47a f6c0d0 9fd0ea", 0.4),
+        ),
         material=PASTEL._replace(opacity=1),
         pressure=1.35,
         skin=SkinStrokes(Scribble(radius=5.5, half_length=2, row_count=0), 1.35, color_jitter=4.5),
@@ -146,13 +158,13 @@ TECHNIQUES = {
             Scribble(radius=15, half_length=90, row_count=10, tolerance=8),
             Scribble(radius=7, half_length=30, row_count=4, tolerance=8),
         ),
-        outline=Outline(width=5, length=2500, opacity=0.62, smoothing=8),
+        outline=Outline(width=6, length=3500, opacity=0.6, smoothing=8),
         layout=Layout(Border(margin=70, roundness=5), is_flat=True, backdrop_colors="c3b5ea"),
         underlayer=0.4,
         stick_weight=0.4,
         color_jitter=4,
         saturation=1.05,
-        smudging=0.8,
+        smudging=0.75,
         relief=0.03,
     ),
 }

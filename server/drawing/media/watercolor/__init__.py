@@ -27,6 +27,7 @@ from drawing.media.watercolor.washes import (
     paint_backdrop,
     paint_head_wash,
     paint_region_washes,
+    paint_subject_wash,
 )
 from drawing.options import Paper
 from drawing.painting.backdrop import build_backdrop_areas
@@ -49,8 +50,8 @@ from drawing.scene import Scene
 
 __all__ = ["TECHNIQUES", "render"]
 
-LINE_GRAIN = Grain(dropout=0.55, edge_roughness=0.35)
-STRAND_SPACING = 34
+LINE_GRAIN = Grain(dropout=0.4, edge_roughness=0.35)
+STRAND_SPACING = 44
 FEATURE_STYLE = FeatureStyle(
     Grain(dropout=0.14, edge_roughness=0),
     Grain(dropout=0.3, edge_roughness=0),
@@ -108,7 +109,7 @@ def create_ground(painting: Painting, border: FloatArray) -> FloatArray:
 
 def dry_painting(painting: Painting, border: FloatArray) -> FloatArray:
     """Return the RGB image of the pigment on its paper."""
-    strength = painting.technique.granulation * (1 - 0.55 * painting.reference.skin)
+    strength = painting.technique.granulation * (1 - 0.3 * painting.reference.skin)
     granulate(painting.sheet.density, painting.sheet.height, strength)
     canvas = create_ground(painting, border)
     canvas *= np.exp(painting.sheet.density)
@@ -124,15 +125,15 @@ def build_outline_shapes(painting: Painting) -> list[Shape]:
         if color is None:
             color = convert_to_rgb(measure_shape_color(reference, line) * OUTLINE_SHADE)
         pen = Pen(width=line.weight, taper=min(0.55 + 0.04 * outline.width, 0.95))
-        opacity = outline.opacity * rng.uniform(0.75, 1)
+        opacity = outline.opacity * rng.uniform(0.85, 1)
         shapes.append(Shape(build_stroke(line.points, pen, rng), color, Role.INK, opacity))
     return shapes
 
 
 def build_strand_shapes(painting: Painting) -> list[Shape]:
     paths, colors = trace_hair_strands(painting.reference, STRAND_SPACING)
-    marks = build_marks(paths, painting.rng.uniform(3, 9, len(paths)))
-    return [Shape(mark, color, opacity=0.55) for mark, color in zip(marks, colors, strict=True)]
+    marks = build_marks(paths, painting.rng.uniform(3, 13, len(paths)))
+    return [Shape(mark, color, opacity=0.45) for mark, color in zip(marks, colors, strict=True)]
 
 
 def build_decoration_shapes(painting: Painting) -> list[Shape]:
@@ -152,6 +153,7 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
     border = compute_wash_border(painting)
     paint_backdrop(painting)
     if technique.dab_radius:
+        paint_subject_wash(painting, border)
         paint_dabs(painting, border)
     else:
         paint_region_washes(painting, border)

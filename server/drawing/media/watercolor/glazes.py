@@ -32,12 +32,12 @@ MARK_RADII = (15, 10, 6)
 # RGB density per unit of gray. A neutral shadow on skin looks dirty.
 SKIN_SHADOW = np.array([0.6, 1.15, 1.3], np.float32)
 SKIN_SHADOW_WEIGHTS = (0.55, 0.3, 0.1)
-SKIN_THRESHOLDS = (0.12, 0.2, 0.32)
+SKIN_THRESHOLDS = np.array([0.12, 0.2, 0.32])
 # Smaller isolated shapes on skin, in half-size pixels, look like blemishes.
 MIN_SKIN_SHAPE_AREA = 260
 FAR_OUTSIDE = -40
 # Each layer of dabs: its radius relative to the technique's, and the missing density it needs.
-DAB_LAYERS = ((1.0, 0.03), (0.72, 0.16), (0.48, 0.2), (0.34, 0.26))
+DAB_LAYERS = ((1.0, 0.03), (0.75, 0.17), (0.45, 0.22))
 
 
 def compute_level_set_distance(level: FloatArray) -> FloatArray:
@@ -63,8 +63,13 @@ def paint_skin_glazes(painting: Painting) -> None:
     bare_skin, features = reference.bare_skin[window], reference.features[window]
     inside = np.minimum(40 * (area[window] - 0.4), reference.border[window])
     painting.sheet.controls[window][..., SOFTNESS] = 2.5 * bare_skin * (1 - features)
-    brush = Brush(wobble=1.8, wetness=0.45, edge_darkening=0.5, turbulence=0.2)
-    for index, threshold in enumerate(SKIN_THRESHOLDS):
+    brush = Brush(wobble=2.2, wetness=0.6, edge_darkening=0.7, turbulence=0.25)
+    # The same step in lightness is a larger step in density on darker skin.
+    skin_density = cv2.mean(
+        compute_gray(painting.target[window]), (bare_skin > 0.5).view(np.uint8)
+    )[0]
+    thresholds = SKIN_THRESHOLDS * np.float32(np.interp(skin_density, (0.3, 1.2), (0.8, 1.35)))
+    for index, threshold in enumerate(thresholds.tolist()):
         missing = painting.measure_missing_density(window)
         gray = compute_gray(missing)
         smooth = blend_fields(blur_field(gray, 1.4), blur_field(gray, 3), bare_skin)
@@ -123,8 +128,11 @@ def paint_dabs(painting: Painting, border: FloatArray) -> None:
         radius = base_radius * scale
         missing = blur_field(painting.measure_missing_density(), radius / 6)
         is_needed = compute_gray(missing) > threshold * (2.2 - 2 * reference.importance).clip(0.8)
-        is_needed &= (border > 0) & (reference.head < 0.5) & (reference.importance >= 0.12 * index)
-        centers = sample_seeds(is_needed, 2.15 * radius, rng)
+        is_needed &= (
+            (border > 0) & (reference.head < 0.5) & (reference.importance >= 0.17 * index - 0.17)
+        )
+        is_needed &= reference.scene.focus < 0.6 + 0.3 * index
+        centers = sample_seeds(is_needed, 2.3 * radius, rng)
         angles = compute_mark_angles(reference.flow, centers, rng)
         marks = build_brush_marks(centers, angles, rng, radius=radius, elongation=1.5)
         colors = sample_field(missing, centers) * rng.uniform(0.6, 0.95, (len(centers), 1))

@@ -32,17 +32,19 @@ from drawing.media.watercolor.deposition import (
 from drawing.media.watercolor.technique import WashTechnique
 from drawing.noise import generate_noise
 from drawing.painting.reference import Reference
+from drawing.painting.surroundings import find_surroundings
 from drawing.paper import get_paper_height
 from drawing.randomness import create_rng
 
 WHOLE_CARD: Window = (slice(0, HALF_SIZE[1]), slice(0, HALF_SIZE[0]))
-MIN_TRANSMITTANCE = 0.08
+MIN_TRANSMITTANCE = 0.06
 GRAY_WEIGHTS = np.array([[0.33, 0.42, 0.25]], np.float32)
 # Pigment drifts between ultramarine and sienna and toward rose. Green would make hair look ill.
 HUE_DRIFT_AXES = np.array([[0.8, -0.6], [0.15, 0.45], [-0.95, -0.1]], np.float32)
 # Outside the skin, darks are lifted and saturated so that they stay transparent.
 TRANSPARENT_DARKS = np.array([[0.93, 0, 0, 7], [0, 1.12, 0, 0], [0, 0, 1.12, 0]], np.float32)
-MELT_DISPLACEMENT = 16
+HAIR_DENSITY = 0.86
+MELT_DISPLACEMENT = 8
 
 
 def convert_to_density(rgb: FloatArray) -> FloatArray:
@@ -69,7 +71,7 @@ def melt_colors(density: FloatArray, area: FloatArray, rng: np.random.Generator)
     """Blur density within area and displace it by turbulence, as on soaked paper."""
     soft = blur_masked(resize_field(density, QUARTER_SIZE), resize_field(area, QUARTER_SIZE), 4)
     x, y = (
-        axis + generate_noise(rng, 30, octave_count=4, size=QUARTER_SIZE) * MELT_DISPLACEMENT / 2
+        axis + generate_noise(rng, 30, octave_count=4, size=QUARTER_SIZE) * MELT_DISPLACEMENT
         for axis in create_pixel_grid(QUARTER_SIZE)
     )
     melted = cv2.remap(soft, x, y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REFLECT)
@@ -89,22 +91,23 @@ def compute_target_density(reference: Reference, technique: WashTechnique) -> Fl
     lab = blend_fields(lifted, reference.abstract_lab, np.minimum(is_kept, 1))
     density = convert_to_density(convert_to_rgb(lab))
     if technique.melting:
-        area = technique.melting * smoothstep(
-            0.5, 0.2, np.maximum(reference.importance, reference.scene.subject)
-        )
-        density = melt_colors(density, area, rng)
+        density = melt_colors(density, technique.melting * find_surroundings(reference.scene), rng)
     subject = smoothstep(0.1, 0.55, reference.importance)
     strength = technique.background_density * (1 - subject) + technique.subject_density * subject
-    strength += (1 - strength) * (1 - reference.color_freedom)
+    strength += (HAIR_DENSITY - strength) * reference.scene.hair_mask
+    strength += (1 - strength) * protected
     density = scale_channels(density, strength)
-    amplitude = np.minimum(compute_gray(density), 0.7) * (0.1 + 0.9 * reference.color_freedom)
+    # The weakest channel limits the drift, because drift would turn a pure color into mud.
+    weakest = np.minimum.reduce(cv2.split(density))
+    amplitude = np.minimum(np.minimum(compute_gray(density), weakest + 0.2), 0.7)
+    amplitude *= 1 - 0.75 * protected - 0.2 * reference.scene.hair_mask
     amplitude *= 1.3 * technique.hue_variation * (1 - 0.35 * reference.scene.subject)
     return np.maximum(density + scale_channels(generate_hue_drift(rng), amplitude), 0)
 
 
 def compute_controls(reference: Reference) -> FloatArray:
     """The hand is loose and wet on the background, and steady on faces."""
-    looseness = 1 - 0.55 * smoothstep(0.3, 1, reference.importance) - 0.25 * reference.features
+    looseness = 1 - 0.4 * smoothstep(0.3, 1, reference.importance) - 0.4 * reference.features
     bleed_width = 7 + 24 * find_background(reference) + 10 * reference.bare_skin
     roughness = 1 - smoothstep(0, 0.4, reference.skin)
     softness = np.zeros_like(roughness)

@@ -6,6 +6,7 @@ from drawing.media.watercolor.deposition import Brush
 from drawing.painting.border import Border
 from drawing.painting.outlines import Outline
 from drawing.painting.reference import Layout
+from drawing.painting.surroundings import Tint
 
 PENCIL = Outline(width=2.2, length=8000, color="4d4650", opacity=0.5, wobble=1.5)
 
@@ -39,13 +40,16 @@ class WashTechnique:
 TECHNIQUES = {
     "classic": WashTechnique(),
     "wet_on_wet": WashTechnique(
-        layout=Layout(Border(margin=95, irregularity=0.3, roundness=3)),
+        layout=Layout(
+            Border(margin=95, irregularity=0.3, roundness=3),
+            tint=Tint("f26a9a 46b8d8 fbc94a 8f7fe0", 0.45),
+        ),
         brush=Brush(wobble=4, wetness=0.95, edge_darkening=1.1, turbulence=0.4),
         outline=Outline(width=1.8, length=3000, color="4d4650", opacity=0.3),
         wash_count=28,
         gap=-1.5,
         glaze_thresholds=(0.16, 0.32),
-        background_density=0.85,
+        background_density=0.72,
         hue_variation=0.26,
         granulation=0.13,
         melting=1.0,
@@ -55,33 +59,33 @@ TECHNIQUES = {
     "ink_and_wash": WashTechnique(
         layout=Layout(Border(margin=75, background_reach=130)),
         brush=Brush(wobble=3.6, wetness=0.2, dryness=1.5),
-        outline=Outline(width=4.2, length=20000, color="1d1a22", wobble=2, smoothing=3),
+        outline=Outline(width=5.2, length=15000, color="1d1a22", wobble=2, smoothing=3),
         wash_count=45,
         gap=4.5,
         highlight_threshold=5,
         glaze_thresholds=(0.2,),
         background_density=0.45,
-        subject_density=0.6,
+        subject_density=0.68,
         splatter_count=14,
     ),
     "storybook": WashTechnique(
-        layout=Layout(Border(margin=55), is_flat=True, backdrop_colors="cfe6c3"),
+        layout=Layout(Border(margin=55), is_flat=True, backdrop_colors="bfe0d2"),
         brush=Brush(wobble=1.4, wetness=0.3, edge_darkening=0.8, turbulence=0.26),
-        outline=Outline(width=3.6, length=4500, color="6b4636", opacity=0.85, smoothing=7),
+        outline=Outline(width=4.4, length=4500, color="6b4636", opacity=0.85, smoothing=7),
         gap=0.4,
         glaze_thresholds=(),
-        background_density=0.7,
-        subject_density=0.8,
+        background_density=0.6,
+        subject_density=0.74,
         splatter_count=0,
     ),
     "dabs": WashTechnique(
-        layout=Layout(Border(margin=48, roundness=0.6)),
+        layout=Layout(Border(margin=58, roundness=0.6), tint=Tint("6fcfc8 8fc3ee a9e0b0", 0.4)),
         brush=Brush(wobble=0.9, wetness=0.0, edge_darkening=0.9, turbulence=0.2, dryness=0.4),
         outline=Outline(width=2.6, length=3000, color="3b4a8a", opacity=0.6),
-        glaze_thresholds=(0.3,),
+        glaze_thresholds=(0.45,),
         background_density=0.95,
         subject_density=0.95,
-        dab_radius=19,
+        dab_radius=21,
         splatter_count=0,
     ),
     "dry_brush": WashTechnique(
@@ -110,14 +114,18 @@ TECHNIQUES = {
         splatter_count=0,
     ),
     "salt": WashTechnique(
-        layout=Layout(Border(margin=42, roundness=0, irregularity=0)),
+        layout=Layout(
+            Border(margin=42, roundness=0, irregularity=0),
+            backdrop_colors="33428f",
+            tint=Tint("232f68 2f4f92 453578 1d5578", 0.9),
+        ),
         brush=Brush(wobble=2, wetness=0.8, edge_darkening=0.9, turbulence=0.3),
         outline=Outline(width=3.0, length=4000, color="232a55", opacity=0.8),
         wash_count=40,
         gap=-1.5,
         highlight_threshold=16,
         glaze_thresholds=(0.16, 0.32),
-        background_density=1.25,
+        background_density=0.95,
         hue_variation=0.2,
         granulation=0.2,
         melting=0.6,

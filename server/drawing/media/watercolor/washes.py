@@ -139,7 +139,7 @@ def mix_head_pigment(painting: Painting, window: Window) -> FloatArray:
         light_tone = 0.8 * blur_field(cv2.erode(even, np.ones((21, 21), np.uint8)), 16)
         lightened = scale_channels(skin_pigment, np.minimum(light_tone / (gray + 1e-3), 1))
         skin_pigment = blend_fields(lightened, skin_pigment, reference.drawn_skin[window])
-        hair_pigment *= 0.72
+        hair_pigment *= 0.6
     return blend_fields(
         hair_pigment, skin_pigment, smoothstep(0.3, 0.7, (skin + 1e-3) / (skin + hair + 2e-3))
     )
@@ -157,7 +157,7 @@ def paint_head_wash(painting: Painting, border: FloatArray) -> None:
     brush = brush._replace(
         wobble=1.5,
         wetness=min(brush.wetness, 0.4),
-        turbulence=min(brush.turbulence, 0.24),
+        turbulence=min(brush.turbulence, 0.26),
         merging=MERGING,
     )
     painting.add_wash(distance, mix_head_pigment(painting, window), window, brush)
@@ -168,3 +168,11 @@ def paint_backdrop(painting: Painting) -> None:
     for area in build_backdrop_areas(painting.reference):
         pigment = np.full((*area.mask.shape, 3), convert_to_density(area.color))
         painting.add_wash(compute_shape_distance(area.mask), pigment, brush=brush)
+
+
+def paint_subject_wash(painting: Painting, border: FloatArray) -> None:
+    """A pale wash that holds the subject's form together under separate dabs."""
+    reference = painting.reference
+    strength = 0.3 * smoothstep(0.3, 0.6, reference.importance) + 0.55 * reference.protected
+    pigment = scale_channels(blur_field(painting.target, 1.5), strength)
+    painting.add_wash(np.minimum(border, 30 * (0.5 - reference.head)), pigment)
