@@ -32,6 +32,8 @@ class StyleConfig:
     """0 applies the medium faintly, 1 at full strength."""
     head_scale: float = 1.0
     """Enlargement of the head in a photo of one person: 1 is as photographed, 1.3 a caricature."""
+    face_emphasis: float = 0.0
+    """0 shows people from the waist up, 1 crops to the shoulders and sharpens their features."""
 
     palette: Palette = Palette.NATURAL
     warmth: float = 0.0

@@ -54,7 +54,7 @@ def compose_style(analysis: PhotoAnalysis, config: StyleConfig) -> Scene:
 
 def render_scene(scene: Scene, config: StyleConfig) -> Image.Image:
     rgb = get_medium(config.family).render(scene, config).astype(np.float32, copy=False)
-    return Image.fromarray(convert_to_bytes(grade_drawing(rgb, config, scene.skin_mask)))
+    return Image.fromarray(convert_to_bytes(grade_drawing(rgb, config, scene)))
 
 
 def warm_up() -> None:

@@ -17,6 +17,7 @@ from drawing.fields import (
 from drawing.options import SINGLE_COLOR_PALETTES, Hue, Palette
 from drawing.palettes import HUE_RANGES, SCHEMES
 from drawing.paper import get_paper_color
+from drawing.scene import Scene
 
 DEGREES = np.arange(361, dtype=np.float32)
 ACCENT_COUNT = 6
@@ -31,8 +32,8 @@ WARMTH_TINT = np.array([7, 20], np.float32)
 SATURATION_OCTAVES = (-2.2, 0.8)  # Of chroma, at saturation -1 and 1.
 BRIGHTNESS_OCTAVES = 0.9  # Of gamma, at brightness -1 and 1.
 BOOST_ATTRACTION_WIDTH = 65
-BOOST_CHROMA_GAIN = 0.4
-BOOST_TINT = 19
+BOOST_CHROMA_GAINS = (0.6, 1.05)  # Far from and near a boosted hue.
+BOOST_TINT = 17
 REDUCED_CHROMA = 0.12
 REDUCTION_FEATHER = 12  # Degrees.
 
@@ -58,14 +59,15 @@ def grade_scene(
     return lab
 
 
-def grade_drawing(rgb: FloatArray, config: StyleConfig, skin: FloatArray) -> FloatArray:
+def grade_drawing(rgb: FloatArray, config: StyleConfig, scene: Scene) -> FloatArray:
     """Remove excluded colors that the medium itself added, such as ink, blush or ornaments."""
     if config.palette in SINGLE_COLOR_PALETTES:
         return tone_drawing(rgb, config)
     if not config.reduced_hues:
         return rgb
     reduced = convert_to_rgb(reduce_hues(convert_to_lab(rgb), config.reduced_hues))
-    return blend_fields(reduced, rgb, resize_field(skin, FULL_SIZE))
+    protected = np.maximum(scene.skin_mask, scene.hair_mask)
+    return blend_fields(reduced, rgb, resize_field(protected, FULL_SIZE))
 
 
 def choose_accent_colors(config: StyleConfig) -> FloatArray:
@@ -135,7 +137,7 @@ def apply_adjustments(
         nearest = np.take_along_axis(offsets, np.abs(offsets).argmin(1)[:, None], 1)[:, 0]
         closeness = np.exp(-((nearest / BOOST_ATTRACTION_WIDTH) ** 4))
         lab = remap_hues(
-            lab, 0.7 * nearest * closeness, 0.6 + (0.4 + BOOST_CHROMA_GAIN) * closeness
+            lab, 0.7 * nearest * closeness, np.interp(closeness, (0, 1), BOOST_CHROMA_GAINS)
         )
         first_angle = np.radians(angles[0])
         tint = tint + BOOST_TINT * np.array([np.cos(first_angle), np.sin(first_angle)])

@@ -87,7 +87,7 @@ HUE_RANGES = {
     Hue.YELLOW: HueRange(92, 24, "fdeb9a f7c928"),
     Hue.GREEN: HueRange(138, 42, "b5dba5 4a9e55"),
     Hue.TEAL: HueRange(195, 32, "a0ddd6 239c9a"),
-    Hue.BLUE: HueRange(258, 45, "a5cbee 3373c4"),
+    Hue.BLUE: HueRange(268, 42, "a5cbee 3373c4"),
     Hue.PURPLE: HueRange(312, 26, "cfbaec 8453bf"),
     Hue.PINK: HueRange(358, 34, "f9c0d5 ec6a9f"),
     Hue.BROWN: HueRange(66, 28, "d4b896 86593a"),

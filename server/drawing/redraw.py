@@ -11,7 +11,7 @@ from drawing.descriptions import (
     parse_description,
 )
 from drawing.descriptions.changes import Assign, Change, Shift, apply_changes
-from drawing.options import Background, FaceTreatment, Family, Palette
+from drawing.options import SINGLE_COLOR_PALETTES, Background, FaceTreatment, Family, Palette
 
 # Each is followed by one that looks clearly different. No two steps lead back to the start.
 NEXT_FAMILY = {
@@ -23,11 +23,13 @@ NEXT_FAMILY = {
     Family.LINE_ART: Family.WATERCOLOR,
     Family.PETS: Family.LINE_ART,
 }
+# A warm palette is followed by a cool one, an unnatural one by NATURAL, and any other by SUNSET.
 NEXT_PALETTE = {
-    Palette.NATURAL: Palette.SUMMER,
-    Palette.SUMMER: Palette.PASTEL,
-    Palette.PASTEL: Palette.VIVID,
-    Palette.VIVID: Palette.EARTHY,
+    **dict.fromkeys(
+        (Palette.SUNSET, Palette.SUNRISE, Palette.AUTUMN, Palette.EARTHY, Palette.RETRO),
+        Palette.OCEAN,
+    ),
+    **dict.fromkeys((Palette.NIGHT, *SINGLE_COLOR_PALETTES), Palette.NATURAL),
 }
 QUIETER_BACKGROUNDS = {Background.SCENE: Background.FADED}
 ALTERNATIVE_BACKGROUNDS = {Background.SCENE: Background.FADED, Background.FADED: Background.SCENE}
@@ -76,15 +78,15 @@ def get_chip_changes(
 ) -> tuple[Change, ...]:
     match chip:
         case FeedbackChip.FACES:
-            is_likeness = config.face_treatment is FaceTreatment.LIKENESS
             return (
                 Assign("face_treatment", FaceTreatment.LIKENESS),
                 Assign("head_scale", 1.0),
-                Shift("detail", 0.3 if is_likeness else 0.1),
+                Shift("face_emphasis", 0.6),
+                Shift("detail", 0.15),
             )
         case FeedbackChip.COLORS if not description.changes_colors:
             return (
-                Assign("palette", NEXT_PALETTE.get(config.palette, Palette.NATURAL)),
+                Assign("palette", NEXT_PALETTE.get(config.palette, Palette.SUNSET)),
                 *(Assign(field, 0.0) for field in ("warmth", "saturation", "brightness")),
                 Assign("boosted_hues", ()),
             )

@@ -14,6 +14,7 @@ from drawing.composition.tone import (
     map_tones,
     measure_exposure,
     restore_skin,
+    sharpen_lightness,
 )
 from drawing.config import StyleConfig
 from drawing.fields import (
@@ -38,7 +39,7 @@ NEUTRAL_RETENTION = 0.35
 
 def compose_scene(analysis: PhotoAnalysis, config: StyleConfig, framing: Framing) -> Scene:
     companion = find_companion(analysis)
-    crop = choose_crop(analysis, framing, companion)
+    crop = choose_crop(analysis, framing, companion, config.face_emphasis)
     layers = build_layers(analysis, companion, crop, config.head_scale)
     rgb = resize_field(layers.rgb, HALF_SIZE)
     gains, level = measure_exposure(analysis.rgb)
@@ -60,6 +61,7 @@ def compose_scene(analysis: PhotoAnalysis, config: StyleConfig, framing: Framing
         cheeks = [measure_cheek_color(source, face.mesh)[0] for face in layers.faces]
         retention = np.maximum(skin, NEUTRAL_RETENTION * bodies)
         lab = restore_skin(lab, source, retention, min(cheeks, default=100))
+        lab = sharpen_lightness(lab, config.face_emphasis * faces) if config.face_emphasis else lab
         hair = merge_masks([head.hair for head in heads])
         protected = merge_masks([select_skin_hues(lab) * skin, faces, blur_field(hair, 2)])
     lab = grade_scene(lab, config, subject, protected)

@@ -32,6 +32,7 @@ EDGE_TOLERANCE = 0.01
 HEAD_MARGINS = np.array([[-0.3, -0.5], [0.3, 0.25]])
 SINGLE_PORTRAIT_MARGINS = np.array([[-1.15, -1.2], [1.15, 2.4]])
 GROUP_PORTRAIT_MARGINS = np.array([[-0.7, -1.2], [0.7, 2.4]])
+CLOSE_UP_STRENGTH = 0.75  # How far face_emphasis 1 shrinks the portrait toward the heads.
 BODY_HALF_WIDTH = 1.7
 # Below this fraction of the largest face's height, a face belongs to a bystander.
 MIN_REQUIRED_FACE_RATIO = 0.33
@@ -56,12 +57,15 @@ class Crop:
         return np.asarray(points * self.scale + self.offset)
 
 
-def choose_crop(analysis: PhotoAnalysis, framing: Framing, companion: FloatArray) -> Crop:
+def choose_crop(
+    analysis: PhotoAnalysis, framing: Framing, companion: FloatArray, face_emphasis: float
+) -> Crop:
     """companion is the result of find_companion."""
     photo_size = np.array(analysis.rgb.shape[1::-1], float)
     subject_box = find_mask_box(analysis.subject_matte, photo_size)
     if analysis.faces:
         required_box, preferred_box = find_people_boxes(analysis, companion, photo_size)
+        preferred_box += face_emphasis * CLOSE_UP_STRENGTH * (required_box - preferred_box)
     elif subject_box is None:
         return crop_whole_scene(photo_size, analysis.uncertain_face_boxes)
     else:
@@ -70,7 +74,7 @@ def choose_crop(analysis: PhotoAnalysis, framing: Framing, companion: FloatArray
         return fit_cutout(analysis, preferred_box, framing.subject_box, framing.aligns_cut_edge)
     if not analysis.faces:
         required_box = narrow_cut_subject(required_box, photo_size)
-    max_zoom = MAX_PORTRAIT_ZOOM if analysis.faces else MAX_SUBJECT_ZOOM
+    max_zoom = MAX_PORTRAIT_ZOOM * (1 + face_emphasis) if analysis.faces else MAX_SUBJECT_ZOOM
     return fill_card(photo_size, required_box, preferred_box, max_zoom)
 
 

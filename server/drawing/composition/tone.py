@@ -21,6 +21,9 @@ MIN_LIGHTNESS = 10
 NIGHT_HIGHLIGHT_START = 42
 SHADOW_TINT = (4, -15)
 
+SHARPENING_SIGMA = 3.5
+SHARPENING_GAIN = 0.7
+
 SKIN_LIFT = 1.5
 # Features are illegible on skin below this lightness, so it may gain up to DARK_SKIN_LIFT.
 LEGIBLE_SKIN_LIGHTNESS = 24
@@ -113,3 +116,11 @@ def restore_skin(
     lift = float(np.clip(LEGIBLE_SKIN_LIGHTNESS - darkest_cheek, SKIN_LIFT, DARK_SKIN_LIFT))
     lifted = cv2.transform(source, np.array([[1, 0, 0, lift], [0, 1.1, 0, 0], [0, 0, 1.1, 0]]))
     return blend_fields(toned, lifted, weight)
+
+
+def sharpen_lightness(lab: FloatArray, weight: FloatArray) -> FloatArray:
+    """Unsharp mask of the lightness channel, scaled by weight."""
+    lightness, green_red, blue_yellow = cv2.split(lab)
+    detail = lightness - blur_field(lightness, SHARPENING_SIGMA)
+    sharpened = np.clip(lightness + SHARPENING_GAIN * weight * detail, 0, 100)
+    return cv2.merge([sharpened, green_red, blue_yellow])

@@ -7,8 +7,9 @@ from drawing.config import StyleConfig
 from drawing.descriptions.changes import Assign, Change, apply_changes
 from drawing.descriptions.matching import Match, PhraseMatcher, Reading
 from drawing.descriptions.nearest_style import find_nearest_style
-from drawing.descriptions.terms import Meaning, Modifier, Precedence, Term
+from drawing.descriptions.terms import Meaning, Modifier, Precedence
 from drawing.descriptions.vocabulary import TERMS
+from drawing.descriptions.vocabulary.techniques import define_style
 from drawing.options import SINGLE_COLOR_PALETTES, Family, Palette
 
 SUGGESTIONS = (
@@ -18,10 +19,7 @@ SUGGESTIONS = (
     "Pastel sticker with hearts",
 )
 COLOR_FIELDS = {"palette", "warmth", "saturation", "brightness", "boosted_hues", "reduced_hues"}
-STYLE_TERMS = tuple(
-    Term(style.name, Meaning(style.name, family=style.family, style_id=style.id), None)
-    for style in STYLES
-)
+STYLE_TERMS = tuple(define_style(style.id, style.name, Precedence.SPECIFIC) for style in STYLES)
 MATCHER = PhraseMatcher([*STYLE_TERMS, *TERMS])
 VOCABULARY_MATCHER = PhraseMatcher(TERMS)
 
@@ -47,11 +45,10 @@ class ParsedDescription:
 def parse_description(text: str) -> ParsedDescription:
     reading = read_text(text)
     meanings = resolve_meanings(reading.matches)
-    ordered = [meaning for _, meaning in sorted(meanings, key=lambda pair: pair[0])]
     medium = choose_medium(meanings)
-    labels = [
-        meaning.label for _, meaning in meanings if meaning.family is None or meaning is medium
-    ]
+    meanings = [pair for pair in meanings if pair[1].family is None or pair[1] is medium]
+    ordered = [meaning for _, meaning in sorted(meanings, key=lambda pair: pair[0])]
+    labels = [meaning.label for _, meaning in meanings]
     return ParsedDescription(
         understood_terms=list(dict.fromkeys(labels)),
         suggestions=[] if labels else list(SUGGESTIONS),
@@ -120,8 +117,8 @@ def resolve_meanings(matches: list[Match]) -> list[tuple[Precedence, Meaning]]:
 
 
 def choose_medium(meanings: list[tuple[Precedence, Meaning]]) -> Meaning | None:
-    """A style's name comes first, then the most specific medium, then the one named first."""
-    media = [pair for pair in meanings if pair[1].family]
-    if not media:
-        return None
-    return max(media, key=lambda pair: (pair[1].style_id is not None, pair[0]))[1]
+    """The first of the most specific media sets the family; a named style in it refines that."""
+    ranked = sorted(meanings, key=lambda pair: pair[0], reverse=True)
+    media = [meaning for _, meaning in ranked if meaning.family]
+    styles = [item for item in media if item.style_id and item.family is media[0].family]
+    return next(iter(styles + media), None)

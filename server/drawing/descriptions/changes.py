@@ -11,6 +11,7 @@ NUMERIC_LIMITS = {
     "line_weight": (0.0, 2.2),
     "intensity": (0.0, 1.0),
     "head_scale": (1.0, 1.35),
+    "face_emphasis": (0.0, 1.0),
     "warmth": (-1.0, 1.0),
     "saturation": (-1.0, 1.0),
     "brightness": (-1.0, 1.0),

@@ -33,8 +33,9 @@ DETERMINERS = frozenset({"the", "this", "that", "these", "my", "our"})
 COPULAS = frozenset({"is", "are", "was", "were", "isnt", "arent", "looks", "look", "seems"})
 # These occur in the styles' descriptions, but say nothing about which one is meant.
 FILLER_TEXT = (
-    "with like little over that from look style drawing drawn draw picture photo page paper "
-    "color portrait made make into your their every around across front very just some round"
+    "the and for with like little over that from look style drawing drawn draw paint picture photo "
+    "page paper color portrait made make into onto your their every each other around across front "
+    "very just some round way one two old big out box pet until they under between whole spirit"
 )
 
 SPELLING_VARIANTS = {

@@ -9,7 +9,7 @@ from drawing.descriptions.changes import Assign, Change
 from drawing.descriptions.grammar import FILLER_TEXT
 from drawing.descriptions.words import generate_stems, split_words
 
-MIN_WORD_LENGTH = 4
+MIN_WORD_LENGTH = 3
 SHARED_SETTING_SCORE = 1.5
 # A style that matches less than this is no better a start than its family's first.
 MIN_SCORE = 2.5

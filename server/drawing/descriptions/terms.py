@@ -59,7 +59,7 @@ class Term:
     def topic(self) -> str:
         """The first field that the term changes. "No" carries over terms that share it."""
         meaning = self.plain or self.less
-        return meaning.changes[0].field if meaning and meaning.changes else "family"
+        return meaning.changes[0].field if meaning and not meaning.family else "family"
 
     def get_meaning(self, modifier: Modifier) -> Meaning | None:
         if modifier is Modifier.NONE:

@@ -145,7 +145,10 @@ def measure_cut_companion(drawing: Drawing) -> float:
 
 def measure_cropped_fraction(drawing: Drawing, photo_points: FloatArray) -> float:
     analysis = drawing.analysis
-    crop = choose_crop(analysis, get_framing(drawing.config), find_companion(analysis))
+    config = drawing.config
+    crop = choose_crop(
+        analysis, get_framing(config), find_companion(analysis), config.face_emphasis
+    )
     is_in_photo = ((photo_points >= 0) & (photo_points <= analysis.rgb.shape[1::-1])).all(1)
     points = crop.transform_points(photo_points[is_in_photo])
     return float(((points < -1) | (points > np.add(FULL_SIZE, 1))).any(1).mean())

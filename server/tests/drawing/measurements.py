@@ -27,17 +27,29 @@ def measure_visible_change(first_image, second_image):
     return (np.linalg.norm(difference, axis=2) > VISIBLE_COLOR_DISTANCE).mean()
 
 
-def measure_mark_density(drawing, mask=None):
+def measure_mark_density(drawing):
     """The mean lightness gradient, at a scale above the paper's grain."""
-    lightness = cv2.GaussianBlur(drawing.lab[..., 0], (0, 0), 1.2)
-    gradient = np.hypot(*np.gradient(lightness))
-    return gradient.mean() if mask is None else gradient[mask].mean()
+    return np.hypot(*np.gradient(cv2.GaussianBlur(drawing.lab[..., 0], (0, 0), 1.2))).mean()
 
 
-def measure_likeness(drawing, mask):
-    """The correlation under mask between the photo's lightness detail and the drawing's."""
+def correlate_details(first_lightness, second_lightness, mask):
     details = [
-        (cv2.GaussianBlur(lightness, (0, 0), 1.5) - cv2.GaussianBlur(lightness, (0, 0), 12))[mask]
-        for lightness in (drawing.scene.lab[..., 0], drawing.lab[..., 0])
+        (cv2.GaussianBlur(lightness, (0, 0), 1) - cv2.GaussianBlur(lightness, (0, 0), 6))[mask]
+        for lightness in (first_lightness, second_lightness)
     ]
     return np.corrcoef(details)[0, 1]
+
+
+def measure_subject_detail(drawing):
+    """How well the drawn clothes' small shapes correlate with the photographed ones."""
+    return correlate_details(drawing.scene.lab[..., 0], drawing.lab[..., 0], drawing.clothes)
+
+
+def measure_likeness(drawing):
+    """How well the drawn face, aligned with the photographed one, correlates with it."""
+    photo = convert_to_lab(drawing.analysis.rgb / 255)[..., 0]
+    photo_mesh = drawing.analysis.faces[0].mesh
+    affine, _ = cv2.estimateAffine2D(drawing.scene.people[0].mesh / 2, photo_mesh)
+    aligned = cv2.warpAffine(drawing.lab[..., 0], affine, photo.shape[::-1])
+    face = cv2.fillConvexPoly(np.zeros(photo.shape), cv2.convexHull(np.int32(photo_mesh)), 1)
+    return correlate_details(photo, aligned, face > 0)

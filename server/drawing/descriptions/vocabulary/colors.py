@@ -13,7 +13,9 @@ def define_palette(
     precedence: Precedence = Precedence.SPECIFIC,
 ) -> Term:
     """shifts keep part of the term's effect when another palette overrides it."""
-    return define_term(label, phrases, Assign("palette", palette), *shifts, precedence=precedence)
+    changes = (Assign("palette", palette), *shifts)
+    opposite = f"less {label}" if precedence is Precedence.MOOD else None
+    return define_term(label, phrases, *changes, opposite=opposite, precedence=precedence)
 
 
 HUES = (
@@ -22,7 +24,7 @@ HUES = (
     define_hue(Hue.YELLOW, "yellow, gold, golden, lemon, mustard"),
     define_hue(Hue.GREEN, "green, mint, sage, olive, emerald, lime"),
     define_hue(Hue.TEAL, "teal, turquoise, aqua, cyan"),
-    define_hue(Hue.BLUE, "blue, navy, indigo, cobalt, azure"),
+    define_hue(Hue.BLUE, "blue, royal blue, navy, indigo, cobalt, azure"),
     define_hue(Hue.PURPLE, "purple, violet, lavender, lilac, mauve, plum"),
     define_hue(Hue.PINK, "pink, magenta, fuchsia, blush, rosy"),
     define_hue(Hue.BROWN, "brown, beige, tan, chocolate, caramel"),

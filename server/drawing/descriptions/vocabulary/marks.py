@@ -12,7 +12,12 @@ QUIETER = Meaning(
     "less busy", (Shift("detail", -0.3), Replace("background", Background.SCENE, Background.FADED))
 )
 CLOSER_LIKENESS = Meaning(
-    "closer likeness", (Assign("face_treatment", FaceTreatment.LIKENESS), Assign("head_scale", 1.0))
+    "closer likeness",
+    (
+        Assign("face_treatment", FaceTreatment.LIKENESS),
+        Assign("head_scale", 1.0),
+        Shift("face_emphasis", 0.3),
+    ),
 )
 
 LINES = (
@@ -100,6 +105,12 @@ FACES = (
         "illustration, illustrated",
         Assign("face_treatment", FaceTreatment.ILLUSTRATED),
         precedence=Precedence.TOPIC,
+    ),
+    define_term(
+        "a closer crop",
+        "close up, closeup, zoom in, headshot",
+        Shift("face_emphasis", 0.8),
+        opposite="a wider crop",
     ),
     define_term(
         "a bigger head",

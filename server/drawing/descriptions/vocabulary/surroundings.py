@@ -48,7 +48,7 @@ PAPERS = (
     define_paper("gray paper", "gray paper, toned paper, gray background", Paper.GRAY),
     define_paper(
         "black paper",
-        "black paper, dark paper, black background, on black, blackboard, chalkboard",
+        "black paper, dark paper, black background, on black",
         Paper.BLACK,
     ),
     define_paper("canvas", "canvas, linen, fabric", Paper.CANVAS),
@@ -99,7 +99,7 @@ DECORATIONS = (
     define_decoration(Decoration.LEAVES, "leaf, leaves, foliage, botanical, vine, greenery"),
     define_decoration(Decoration.SPARKLES, "sparkle, glitter, twinkle, shimmer"),
     define_decoration(Decoration.CONFETTI, "confetti, sprinkle, streamer"),
-    define_decoration(Decoration.CLOUDS, "cloud"),
+    define_decoration(Decoration.CLOUDS, "cloud, puffy cloud"),
     define_decoration(Decoration.SNOWFLAKES, "snowflake, snow, snowfall"),
     define_decoration(Decoration.RAINDROPS, "raindrop, rain, drizzle"),
     define_decoration(Decoration.PAW_PRINTS, "paw print, pawprint, paw"),
