@@ -67,7 +67,7 @@ def extend_coverage(scene: Scene) -> FloatArray:
 def compute_area_distance(
     coverage: FloatArray, border: Border, noise: FloatArray, bulge: FloatArray | float = 0.0
 ) -> FloatArray:
-    """QUARTER_SIZE signed distance to the frame and to coverage. A bulge of 1 removes the margin."""
+    """QUARTER_SIZE signed distance to the frame and coverage. A bulge of 1 removes the margin."""
     extent = WIDTH / 2 - border.margin, HEIGHT / 2 - border.margin
     distance = compute_frame_distance(border, extent) + bulge * max(border.margin, 0)
     if coverage.min() < 0.5:

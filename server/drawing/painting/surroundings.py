@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 import cv2
+import numpy as np
 
 from drawing.backgrounds import choose_colors
 from drawing.color_reduction import mix_colors
