@@ -33,9 +33,10 @@ def shows_surroundings(scene: Scene, config: StyleConfig) -> bool:
     return config.background in (Background.SCENE, Background.FADED) or not scene.has_subject
 
 
-def has_own_colors(config: StyleConfig) -> bool:
-    """True when config asks for no colors, so that a technique's own colors apply."""
-    return config.palette is Palette.NATURAL and not (config.boosted_hues or config.reduced_hues)
+def has_own_colors(config: StyleConfig, own_palette: Palette = Palette.NATURAL) -> bool:
+    """True when config asks for no colors but own_palette, so that a technique's own apply."""
+    is_own_palette = config.palette in (Palette.NATURAL, own_palette)
+    return is_own_palette and not (config.boosted_hues or config.reduced_hues)
 
 
 def choose_colors(scene: Scene, config: StyleConfig, own_colors: str) -> FloatArray:

@@ -3,7 +3,7 @@
 import cv2
 import numpy as np
 
-from drawing.fields import FloatArray, sample_field
+from drawing.fields import FloatArray, blur_field, sample_field
 from drawing.flow import compute_flow, sample_seeds, trace_through_seeds
 from drawing.geometry import CARD_CENTER, compute_directions, transform_points
 from drawing.raster import grow_mask
@@ -12,6 +12,8 @@ CARD_RADIUS = 900
 POINT_COUNT = 15
 CURLY_COHERENCE = 0.3
 MIN_CURLY_AREA = 1500
+# Half-size thickness of the hair, and the relative length of its strands: cropped hair is short.
+STRAND_LENGTHS = (12, 30), (0.25, 1)
 
 
 def sample_paths(field: FloatArray, paths: FloatArray) -> FloatArray:
@@ -78,6 +80,14 @@ def find_curly_hair(mask: FloatArray, coherence: FloatArray) -> FloatArray:
     return curly
 
 
+def compute_hair_tangents(lab: FloatArray, mask: FloatArray) -> FloatArray:
+    """The flow, mostly of the fine texture inside mask: the outline's alone looks like a helmet."""
+    lightness, interior = lab[..., 0], blur_field(grow_mask(mask, -5), 2)
+    texture = (lightness - blur_field(lightness, 2)) * interior
+    texture /= blur_field(np.abs(texture), 6) + 0.5
+    return compute_flow(cv2.merge([20 * texture, lightness * 0.45]), 9).tangents
+
+
 def trace_hair(
     lab: FloatArray,
     mask: FloatArray,
@@ -89,11 +99,15 @@ def trace_hair(
     """(count, POINT_COUNT, 2) strands along the flow inside mask, or curls where it has none."""
     if mask.max() < 0.5:
         return np.zeros((0, POINT_COUNT, 2))
-    flow = compute_flow(lab, 8)
-    curly = find_curly_hair(mask, flow.coherence)
+    curly = find_curly_hair(mask, compute_flow(lab, 8).coherence)
     seeds = sample_seeds((mask - curly) * density, spacing, rng)
-    lengths = rng.uniform(70, 190, len(seeds))
-    strands = trace_through_seeds(flow.tangents, seeds, length=lengths, step_count=POINT_COUNT // 2)
+    depth = grow_mask(cv2.distanceTransform((mask > 0.5).view(np.uint8), cv2.DIST_L2, 3), 20)
+    lengths = rng.uniform(70, 190, len(seeds)) * np.interp(
+        sample_field(depth, seeds), *STRAND_LENGTHS
+    )
+    strands = trace_through_seeds(
+        compute_hair_tangents(lab, mask), seeds, length=lengths, step_count=POINT_COUNT // 2
+    )
     strands[:, 1:-1] = (strands[:, :-2] + strands[:, 1:-1] + strands[:, 2:]) / 3
     centers = sample_seeds(grow_mask(curly, -5) * density, 0.85 * spacing, rng)
     return np.concatenate([clip_paths(strands, mask, 5), build_curls(centers, 14, rng)])

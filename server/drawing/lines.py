@@ -1,6 +1,6 @@
 """Selects the lines worth drawing: silhouette, jaw, hairline and the best ridges."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
@@ -9,11 +9,12 @@ from drawing.fields import FloatArray, blur_field, sample_field
 from drawing.flow import compute_flow
 from drawing.geometry import close_path, measure_length, resample_path, smooth_path, split_path
 from drawing.raster import grow_mask, trace_contours
+from drawing.regions import compute_face_shape
 from drawing.ridges import Ridge, compute_line_response, trace_ridges
 from drawing.scene import Person, Scene
 
 SILHOUETTE_WEIGHT = 1.45
-FACE_OUTLINE_WEIGHT = 1.0
+FACE_OUTLINE_WEIGHT = 0.85
 MIN_SILHOUETTE_AREA = 900
 MIN_RIDGE_SCORE = 7.5
 BACKGROUND_IMPORTANCE = 0.3
@@ -26,6 +27,8 @@ class Line:
     points: FloatArray
     weight: float
     """Relative pen width; 1 is a main interior line."""
+    is_outline: bool = False
+    """True for the silhouette and for the outline of a face."""
 
 
 def trace_silhouette(scene: Scene, smoothing: float) -> list[Line]:
@@ -35,16 +38,20 @@ def trace_silhouette(scene: Scene, smoothing: float) -> list[Line]:
     for contour in trace_contours(scene.subject, MIN_SILHOUETTE_AREA, includes_holes=True):
         points = close_path(smooth_path(contour, smoothing, is_closed=True))
         parts = split_path(points, sample_field(interior, points) > 0.5)
-        lines += [Line(part, SILHOUETTE_WEIGHT) for part in parts]
+        lines += [Line(part, SILHOUETTE_WEIGHT, is_outline=True) for part in parts]
     return lines
 
 
-def trace_face_outline(person: Person) -> list[Line]:
+def trace_face_outline(person: Person, scene: Scene) -> list[Line]:
     """The jaw and the hairline, thinner on a small face."""
     weight = FACE_OUTLINE_WEIGHT * float(np.interp(person.size, (60, 220), (0.55, 1)))
-    contours = trace_contours(grow_mask(person.face_mask, 1), person.size**2 / 8)
+    contours = trace_contours(compute_face_shape(person, scene), person.size**2 / 8)
     return [
-        Line(close_path(smooth_path(contour, min(6, person.size / 40), is_closed=True)), weight)
+        Line(
+            close_path(smooth_path(contour, min(7, person.size / 40), is_closed=True)),
+            weight,
+            is_outline=True,
+        )
         for contour in contours
     ]
 
@@ -56,7 +63,7 @@ def compute_ridge_gain(scene: Scene, visibility: FloatArray, outlines: list[Line
     paths = [(line.points / 2).astype(np.int32) for line in outlines]
     cv2.polylines(blocked, paths, False, (1,), 2 * OUTLINE_CLEARANCE)
     is_allowed = (blocked < 0.5) & (visibility > 0.5) & (grow_mask(scene.coverage, -2) > 0.5)
-    gain: FloatArray = is_allowed * (1 - 0.5 * grow_mask(scene.hair_mask, -4))
+    gain: FloatArray = is_allowed * (1 - 0.7 * grow_mask(scene.hair_mask, -3))
     return gain
 
 
@@ -106,7 +113,7 @@ def extract_lines(
 ) -> list[Line]:
     """Lines where the HALF_SIZE visibility exceeds 0.5; length_budget limits the interior ones."""
     silhouette = trace_silhouette(scene, smoothing + 3)
-    faces = [line for person in scene.people for line in trace_face_outline(person)]
+    faces = [line for person in scene.people for line in trace_face_outline(person, scene)]
     ridges = find_ridges(scene, compute_ridge_gain(scene, visibility, silhouette + faces))
     outlines = silhouette + faces if includes_silhouette else faces
     interior = select_ridges(scene, ridges, length_budget, smoothing)
@@ -115,7 +122,7 @@ def extract_lines(
 
 def clip_lines(lines: list[Line], mask: FloatArray, min_count: int = 4) -> list[Line]:
     return [
-        Line(part, line.weight)
+        replace(line, points=part)
         for line in lines
         for part in split_path(line.points, sample_field(mask, line.points) > 0.5, min_count)
     ]
@@ -132,6 +139,6 @@ def split_into_strokes(
         while start < len(points):
             end = start + int(rng.uniform(0.5, 1) * max_length / spacing)
             end = len(points) if end > len(points) - min_tail_count else end
-            strokes.append(Line(points[start:end], line.weight))
+            strokes.append(replace(line, points=points[start:end]))
             start = end + int(rng.integers(-5, 2)) if end < len(points) else end
     return strokes

@@ -11,7 +11,7 @@ import numpy as np
 from numpy.typing import ArrayLike
 
 from drawing.fields import FULL_SIZE, HALF_SIZE, WIDTH, FloatArray, Size
-from drawing.geometry import Shape, convert_to_path
+from drawing.geometry import Shape, close_path, convert_to_path, smooth_path
 from drawing.jit import compile_kernel
 
 Polygons = Sequence[FloatArray] | FloatArray
@@ -186,3 +186,18 @@ def sharpen_mask(mask: FloatArray) -> FloatArray:
 def stamp_polygon(labels: FloatArray, polygon: FloatArray, label: int) -> None:
     """Write label into a card-wide integer map inside polygon, without anti-aliasing."""
     cv2.fillPoly(labels, [(polygon * (labels.shape[1] / WIDTH)).astype(np.int32)], (label,))
+
+
+def trace_polygons(mask: FloatArray, min_area: float, smoothing: float) -> list[FloatArray]:
+    """Smoothed areas of a card-wide mask above 0.5, each joined with its holes into one polygon."""
+    scale = WIDTH / mask.shape[1]
+    binary = (mask > 0.5).view(np.uint8)
+    contours, hierarchy = cv2.findContours(binary, cv2.RETR_CCOMP, cv2.CHAIN_APPROX_NONE)
+    rings: dict[int, list[FloatArray]] = {}
+    for index, contour in enumerate(contours):
+        if len(contour) > 5 and cv2.contourArea(contour) * scale**2 >= min_area:
+            ring = close_path(smooth_path((contour[:, 0] + 0.5) * scale, smoothing, is_closed=True))
+            parent = int(hierarchy[0, index, 3])
+            parts = rings.setdefault(index if parent < 0 else parent, [])
+            parts += [ring, parts[0][:1]] if parts else [ring]
+    return [np.concatenate(parts) for parts in rings.values()]

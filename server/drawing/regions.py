@@ -1,12 +1,12 @@
 """Reduces a scene to smooth polygons of flat color."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from enum import IntEnum
 
 import cv2
 import numpy as np
 
-from drawing.color_reduction import cluster_colors, shade_color, stylize_colors
+from drawing.color_reduction import cluster_colors, mix_colors, shade_color, stylize_colors
 from drawing.fields import HALF_SIZE, FloatArray, blur_field, convert_to_rgb, sample_field
 from drawing.geometry import Shape, measure_area, smooth_path
 from drawing.raster import (
@@ -22,8 +22,12 @@ from drawing.segmentation import EXCLUDED_LAYER, segment_image, sum_by_label
 
 MIN_REGION_AREA = 110
 HAIR_COLOR_COUNT = 3
-HAIR_CONTRAST = 0.55
-CHIN_SHADOW_DEPTH = 0.055
+HAIR_CONTRAST = 0.45
+MIN_HAT_SHARE = 0.06
+CHIN_SHADOW_DEPTH = 0.045
+FACE_INSET = 0.014
+# Weight of lightness when people are segmented: one garment should not split into light and shade.
+PORTRAIT_LIGHTNESS_WEIGHT = 0.6
 
 
 class Kind(IntEnum):
@@ -69,12 +73,12 @@ def measure_complexity(scene: Scene) -> float:
     return float(np.interp(mean_energy, (3.2, 9), (0.2 if scene.has_subject else 0.6, 1)))
 
 
-def choose_abstraction(scene: Scene, detail: float) -> Abstraction:
+def choose_abstraction(scene: Scene, detail: float, roundness: float) -> Abstraction:
     complexity, scale = measure_complexity(scene), 2 ** (2.6 * (detail - 0.5))
     return Abstraction(
         region_count=int((48 + 270 * complexity) * scale) + 4 * len(scene.people),
         color_count=int((8 + 14 * complexity) * scale**0.4),
-        smoothing=float(np.interp(complexity, (0, 0.2, 1), (9, 6.5, 4.5)) / scale**0.5),
+        smoothing=float(roundness * np.interp(complexity, (0, 0.2, 1), (10, 7, 4.5)) / scale**0.5),
     )
 
 
@@ -98,11 +102,15 @@ def measure_region_colors(lab: FloatArray, labels: FloatArray) -> FloatArray:
     return colors
 
 
-def flatten_hair_colors(lab: FloatArray, weights: FloatArray) -> FloatArray:
+def flatten_hair_colors(lab: FloatArray, weights: FloatArray, hair_lab: FloatArray) -> FloatArray:
     """Compress the sheen of hair. A hat or a ribbon is far from the mean and keeps its color."""
     mean = np.average(lab, axis=0, weights=weights)
-    distance = np.linalg.norm((lab - mean) * (0.7, 1, 1), axis=1, keepdims=True)
-    flattened: FloatArray = mean + (lab - mean) * np.interp(distance, (20, 34), (HAIR_CONTRAST, 1))
+    is_large = weights[:, None] > MIN_HAT_SHARE * weights.sum()
+    distance = np.hypot(
+        0.8 * (lab - mean)[:, :1] * is_large, np.hypot(*(lab - mean).T[1:])[:, None]
+    )
+    flattened = mix_colors(mean, hair_lab, 0.6) + np.clip(lab - mean, -16, 16) * HAIR_CONTRAST
+    flattened += (lab - flattened) * np.interp(distance, (24, 38), (0, 1))
     return cluster_colors(flattened, weights, HAIR_COLOR_COUNT)
 
 
@@ -134,37 +142,57 @@ def trace_color_areas(
     return regions
 
 
+def choose_region_colors(
+    scene: Scene, lab: FloatArray, weights: FloatArray, layer: int, color_count: int
+) -> FloatArray:
+    """Replace the measured colors of one layer's regions by a few shared ones."""
+    if layer >= Kind.HAIR:
+        return flatten_hair_colors(lab, weights, scene.people[layer - Kind.HAIR].hair_lab)
+    if layer == Kind.SUBJECT and scene.people:
+        gains = np.array([PORTRAIT_LIGHTNESS_WEIGHT, 1, 1], np.float32)
+        return cluster_colors(lab * gains, weights**0.5, color_count) / gains
+    return cluster_colors(lab, weights**0.5, color_count)
+
+
 def extract_layer_regions(
-    scene: Scene, labels: FloatArray, extent: FloatArray, kind: Kind, abstraction: Abstraction
+    scene: Scene, labels: FloatArray, extent: FloatArray, layer: int, abstraction: Abstraction
 ) -> list[Region]:
-    is_sampled = extent[::2, ::2]
+    is_sampled, kind = extent[::2, ::2], Kind(min(layer, Kind.HAIR))
     members, member_indices = np.unique(labels[::2, ::2][is_sampled], return_inverse=True)
     if len(members) == 0:
         return []
     lab = measure_region_colors(scene.smooth_lab[::2, ::2][is_sampled], member_indices)
     importance = (scene.importance + 0.5 * scene.focus)[::2, ::2][is_sampled]
     weights = np.bincount(member_indices, importance**4) + 1e-6
-    if kind is Kind.HAIR:
-        lab = flatten_hair_colors(lab, weights)
-    else:
-        lab = cluster_colors(lab, weights**0.5, abstraction.color_count)
+    lab = choose_region_colors(scene, lab, weights, layer, abstraction.color_count)
     palette, palette_indices = np.unique(lab, axis=0, return_inverse=True)
     lookup = np.full(labels.max() + 1, -1, np.int16)
     lookup[members] = palette_indices.ravel()
     pull = 0.15 if scene.people and kind is not Kind.BACKGROUND else 0.4
     colors = convert_to_rgb(stylize_colors(palette, pull=pull))
-    return trace_color_areas(lookup[labels], colors, extent, kind, abstraction.smoothing)
+    reach = extent | (scene.skin_mask > 0.5)  # Regions run under the skin, which covers them.
+    return trace_color_areas(lookup[labels], colors, reach, kind, abstraction.smoothing)
 
 
-def extract_skin_regions(person: Person, smoothing: float = 6) -> list[Region]:
+def compute_face_shape(person: Person, scene: Scene) -> FloatArray:
+    """The face mask, slimmed inside the silhouette because an outlined flat face looks wider."""
+    radius = max(round(person.size * FACE_INSET / 2), 1)
+    near_silhouette = grow_mask(1 - scene.subject, 2 * radius) * scene.has_subject
+    slimmed = np.maximum(grow_mask(person.face_mask, -radius), person.face_mask * near_silhouette)
+    return blur_field(slimmed, radius)
+
+
+def extract_skin_regions(person: Person, scene: Scene) -> list[Region]:
     """The neck, the chin's shadow on it and the face, each in one flat color."""
-    neck = grow_mask(person.neck_mask, 1)
+    face, smoothing = compute_face_shape(person, scene), min(7, person.size / 40)
+    neck = np.maximum(
+        grow_mask(person.neck_mask, 1), grow_mask(person.neck_mask, 6) * person.face_mask
+    )
     chin_shadow = neck * shift_field(person.face_mask, 0, person.size * CHIN_SHADOW_DEPTH)
-    smoothing = min(smoothing, person.size / 40)
     return [
         *trace_regions(neck, shade_color(person.skin_color, 0.05), Kind.NECK, smoothing),
         *trace_regions(chin_shadow, shade_color(person.skin_color, 0.2), Kind.NECK, smoothing),
-        *trace_regions(grow_mask(person.face_mask, 1), person.skin_color, Kind.FACE, smoothing),
+        *trace_regions(face, person.skin_color, Kind.FACE, smoothing),
     ]
 
 
@@ -180,29 +208,29 @@ def sort_regions(scene: Scene, regions: list[Region]) -> list[Region]:
 
 
 def extract_regions(
-    scene: Scene, *, detail: float, includes_background: bool = True
+    scene: Scene, *, detail: float, includes_background: bool = True, roundness: float = 1.0
 ) -> list[Region]:
-    """Regions in painting order. A detail below 0.5 gives fewer and rounder ones."""
-    abstraction = choose_abstraction(scene, detail)
+    """Regions in painting order. A lower detail gives fewer, and roundness smooths them."""
+    abstraction = choose_abstraction(scene, detail, roundness)
     layers = assign_layers(scene, includes_background)
     importance = scene.importance + 0.5 * scene.focus + 0.1
+    lightness_weight = PORTRAIT_LIGHTNESS_WEIGHT if scene.is_portrait else 1
     labels = segment_image(
-        scene.smooth_lab,
+        cv2.transform(scene.smooth_lab, np.diag([lightness_weight, 1.0, 1.0])),
         weights=importance * importance * importance,
         layers=layers,
         region_count=abstraction.region_count,
     )
-    regions = [region for person in scene.people for region in extract_skin_regions(person)]
+    regions = [region for person in scene.people for region in extract_skin_regions(person, scene)]
     for layer in range(layers.max() + 1):
-        kind = Kind(min(layer, Kind.HAIR))
-        regions += extract_layer_regions(scene, labels, layers == layer, kind, abstraction)
+        regions += extract_layer_regions(scene, labels, layers == layer, layer, abstraction)
     return sort_regions(scene, regions)
 
 
 def paint_regions(canvas: FloatArray, regions: list[Region]) -> None:
     """Fill regions over a shifted copy of them, which closes the gaps that smoothing opens."""
     shapes = [Shape(region.points, region.color) for region in regions]
-    underpainting = [replace(shape, points=shape.points + 3) for shape in shapes]
+    underpainting = [Shape(region.points + 4, region.color) for region in regions]
     paint_shapes(canvas, underpainting + shapes)
 
 

@@ -2,7 +2,7 @@ from functools import partial
 
 from drawing.catalog.style import BuiltInStyle
 from drawing.config import StyleConfig
-from drawing.options import Background, Decoration, FaceTreatment, Family, Palette, Paper
+from drawing.options import Background, Decoration, FaceTreatment, Family, Paper
 
 create_config = partial(StyleConfig, Family.COLLAGE)
 
@@ -46,7 +46,7 @@ STYLES: tuple[BuiltInStyle, ...] = (
         name="Bold Cutouts",
         description="Big angular scissor cuts on blocks of color, in the spirit of Matisse.",
         config=create_config(
-            "cut_out", paper=Paper.SMOOTH, background=Background.WASH, detail=0.25, intensity=0.9
+            "cut_out", paper=Paper.SMOOTH, background=Background.WASH, detail=0.15, intensity=0.7
         ),
     ),
     BuiltInStyle(
@@ -58,7 +58,7 @@ STYLES: tuple[BuiltInStyle, ...] = (
             paper=Paper.CANVAS,
             face_treatment=FaceTreatment.PICTURE_BOOK,
             background=Background.WASH,
-            detail=0.25,
+            detail=0.15,
             line_weight=0.8,
             head_scale=1.15,
         ),
@@ -71,8 +71,8 @@ STYLES: tuple[BuiltInStyle, ...] = (
             "layered",
             paper=Paper.SMOOTH,
             background=Background.WASH,
-            detail=0.35,
-            intensity=0.42,
+            detail=0.28,
+            intensity=0.36,
             line_weight=0,
         ),
     ),
@@ -84,7 +84,8 @@ STYLES: tuple[BuiltInStyle, ...] = (
             "mosaic",
             paper=Paper.BLACK,
             face_treatment=FaceTreatment.LIKENESS,
-            palette=Palette.VIVID,
+            intensity=0.62,
+            brightness=0.25,
             line_weight=0,
         ),
     ),

@@ -63,6 +63,7 @@ STYLES: tuple[BuiltInStyle, ...] = (
             face_treatment=FaceTreatment.LIKENESS,
             background=Background.PLAIN,
             decorations=(Decoration.STARS, Decoration.CLOUDS),
+            palette=Palette.OCEAN,
         ),
     ),
     BuiltInStyle(

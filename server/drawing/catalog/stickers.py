@@ -78,7 +78,7 @@ STYLES: tuple[BuiltInStyle, ...] = (
             paper=Paper.CREAM,
             background=Background.WASH,
             decorations=(Decoration.SPARKLES,),
-            detail=0.25,
+            detail=0.15,
             intensity=0.8,
         ),
     ),

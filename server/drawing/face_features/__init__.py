@@ -11,7 +11,8 @@ from drawing.face_features.shading import (
     build_blush,
     build_creases,
     build_hair_shadow,
-    build_photo_shadows,
+    build_highlights,
+    build_modeling,
     trace_photo_features,
 )
 from drawing.fields import FloatArray, parse_color
@@ -28,9 +29,9 @@ MAX_INK_RATIO = 0.33
 
 def build_shading(face: Face) -> list[Shape]:
     if face.treatment is FaceTreatment.LIKENESS:
-        return build_photo_shadows(face) + build_blush(face) + build_creases(face)
+        return build_modeling(face) + build_blush(face) + build_creases(face)
     if face.treatment is FaceTreatment.ILLUSTRATED:
-        return build_hair_shadow(face) + build_blush(face)
+        return build_hair_shadow(face) + build_blush(face) + build_highlights(face)
     return build_blush(face)
 
 

@@ -17,7 +17,9 @@ CLOSED_GAPS = {
     FaceTreatment.ILLUSTRATED: 0.026,
     FaceTreatment.PICTURE_BOOK: 0.036,
 }
-MAX_GAZE = 0.16
+MAX_GAZE = 0.14
+LASH_REDNESS = 0.9
+DOT_EYE_LASH = ((0.02, 0.036), (0.055, 0.034), (0.078, 0.05))
 LID_POSITIONS = np.linspace(0, 1, 9)[:, None]
 
 
@@ -41,7 +43,8 @@ def measure_gaze(face: Face) -> float:
         weights = (lightness.max() - lightness) ** 2 + 1e-3
         shift = np.average(midline, axis=0, weights=weights) - midline.mean(0)
         offsets.append(shift @ face.right / (np.linalg.norm(upper[0] - upper[-1]) + 1))
-    return float(np.clip(1.3 * np.mean(offsets), -MAX_GAZE, MAX_GAZE))
+    # Frames and shadows darken one eye's corner, so only the offset that both eyes share counts.
+    return float(np.clip(1.3 * np.median([*offsets, 0]), -MAX_GAZE, MAX_GAZE))
 
 
 def measure_iris_color(face: Face) -> FloatArray:
@@ -69,13 +72,15 @@ def build_closed_eye(face: Face, side: int) -> list[Shape]:
 
 def build_dot_eye(face: Face, side: int) -> list[Shape]:
     upper, lower = get_lids(face, side)
-    center = np.vstack([upper, lower]).mean(0) + face.offset(up=-0.018)
-    radius = min(0.038, 0.3 * float(np.linalg.norm(upper[0] - upper[-1])) / face.size)
-    catchlight = face.build_oval(center + face.offset(right=0.01, up=0.018), 0.011, 0.012)
-    return [
-        Shape(face.build_oval(center, radius, 0.048), face.ink, Role.INK),
-        Shape(catchlight, WHITE, Role.WHITE),
-    ]
+    center = np.vstack([upper, lower]).mean(0) + face.offset(up=-0.028)
+    radius = min(0.049, 0.36 * float(np.linalg.norm(upper[0] - upper[-1])) / face.size)
+    catchlight = face.build_oval(center + face.offset(right=0.013, up=0.022), 0.014, 0.015)
+    shapes = [Shape(face.build_oval(center, radius, 0.058), face.ink, Role.INK)]
+    if face.person.lip_redness > LASH_REDNESS and not face.person.beard_outlines:
+        outward = 2 * side - 1
+        lash = [face.offset(right=outward * across, up=up) for across, up in DOT_EYE_LASH]
+        shapes.append(face.build_line(center + np.array(lash), (0.018, 0.014, 0.005), face.ink))
+    return [*shapes, Shape(catchlight, WHITE, Role.WHITE)]
 
 
 def shape_lids(face: Face, side: int) -> tuple[FloatArray, FloatArray]:
@@ -83,7 +88,7 @@ def shape_lids(face: Face, side: int) -> tuple[FloatArray, FloatArray]:
     is_likeness = face.treatment is FaceTreatment.LIKENESS
     upper, lower = np.split(scale_about_center(np.vstack(get_lids(face, side)), 1.1), 2)
     gap = measure_lid_gap(face)
-    opening = np.clip(1.15 * gap, 0.05, 0.08) if is_likeness else np.clip(1.4 * gap, 0.068, 0.09)
+    opening = np.clip(1.3 * gap, 0.055, 0.085) if is_likeness else np.clip(1.6 * gap, 0.08, 0.105)
     chord = upper[0] + (upper[-1] - upper[0]) * LID_POSITIONS
     arch = np.sin(np.pi * LID_POSITIONS) ** 0.8 * face.offset(up=float(opening))
     likeness = 0.5 if is_likeness else 0.15
@@ -96,14 +101,14 @@ def shape_lids(face: Face, side: int) -> tuple[FloatArray, FloatArray]:
 def build_iris(face: Face, upper: FloatArray, lower: FloatArray) -> list[Shape]:
     outline = face.smooth_outline(np.vstack([upper, lower[::-1]]), 0.005)
     width = float(np.linalg.norm(upper[0] - upper[-1])) / face.size
-    radius = 0.041 if face.treatment is FaceTreatment.LIKENESS else 0.047
-    radius_x = min(radius, 0.33 * width)
-    center = mix_colors(upper[4], lower[4], 0.42) + face.offset(right=measure_gaze(face) * width)
+    radius = 0.046 if face.treatment is FaceTreatment.LIKENESS else 0.055
+    radius_x = min(radius, 0.35 * width)
+    center = mix_colors(upper[4], lower[4], 0.46) + face.offset(right=measure_gaze(face) * width)
 
     def build_disc(scale: float) -> FloatArray:
         return clip_to_hull(face.build_oval(center, scale * radius_x, scale * radius), outline)
 
-    catchlight = face.build_oval(center + face.offset(right=0.014, up=0.009), 0.0095, 0.0095)
+    catchlight = face.build_oval(center + face.offset(right=0.014, up=0.009), 0.0115, 0.0115)
     return [
         Shape(outline, mix_colors(WHITE, face.skin, 0.14), Role.WHITE),
         Shape(build_disc(1), face.ink, Role.INK),
@@ -117,7 +122,7 @@ def build_open_eye(face: Face, side: int) -> list[Shape]:
     upper, lower = shape_lids(face, side)
     makeup = face.person.lip_redness
     flick = upper[0] + (upper[0] - upper[-1]) * (0.04 + 0.1 * makeup) + face.offset(up=0.006)
-    lash_width = 0.015 + 0.006 * makeup
+    lash_width = 0.015 + 0.009 * makeup
     lash_widths = (0.004, lash_width, lash_width, 0.8 * lash_width, 0.004)
     crease = upper[1:-1] + face.offset(up=0.022)
     shapes = [
@@ -144,13 +149,14 @@ def build_brow(face: Face, side: int) -> list[Shape]:
     brow = mix_colors(upper, lower, 0.45)
     if sample_field(face.person.face_mask, brow).mean() < 0.4:
         return []
-    lightness = np.percentile(face.sample_lightness(resample_path(brow, 3)), 30)
+    both_brows = face.mesh[np.ravel([face_mesh.UPPER_BROWS, face_mesh.LOWER_BROWS])]
+    lightness = np.percentile(face.sample_lightness(both_brows), 20)
     contrast = float(np.clip(1 - lightness / (face.person.skin_lab[0] + 1), 0.1, 0.6))
-    width = 0.012 + 0.046 * contrast
+    width = 0.016 + 0.046 * contrast
     color = mix_colors(face.ink, face.line_color, 0.75 - contrast)
-    brow = brow + np.linspace(1, 0, 5)[:, None] * face.offset(up=0.012)  # Avoids a frown.
+    brow = brow + np.linspace(1, 0, 5)[:, None] * face.offset(up=0.005)  # Avoids a frown.
     if face.treatment is FaceTreatment.PICTURE_BOOK:
-        short_brow = scale_about_center(brow[:4], 0.7) + face.offset(up=-0.012)
+        short_brow = scale_about_center(brow[:4], 0.75) + face.offset(up=-0.008)
         return [face.build_line(short_brow, (0.5 * width, 0.7 * width, 0.4 * width), color)]
     widths = (0.75 * width, width, 0.9 * width, 0.65 * width, 0.15 * width)
     return [face.build_line(scale_about_center(brow, 0.94), widths, color)]

@@ -59,7 +59,8 @@ class Face:
     @property
     def line_color(self) -> FloatArray:
         """A deep shade of the skin, for the nose and creases."""
-        color: FloatArray = self.skin * (0.56, 0.4, 0.37)
+        depth = np.interp(self.person.skin_lab[0], (30, 65), (0.62, 1))
+        color: FloatArray = self.skin * (0.56, 0.4, 0.37) * depth
         return color
 
     def offset(self, *, right: float = 0, up: float = 0) -> FloatArray:

@@ -53,20 +53,21 @@ def build_opening(
 
 
 def build_simple_mouth(face: Face) -> list[Shape]:
-    """A picture book's mouth: a smiling line, or a half moon when the lips are apart."""
-    gap, raised = measure_lip_gap(face), face.offset(up=0.028)
-    line_color = mix_colors(face.ink, MOUTH_COLOR, 0.4)
-    if gap <= OPEN_GAP:
-        line = place_mouth_points(face, face_mesh.INNER_UPPER_LIP, 0.66, smile=0.034) + raised
-        lip = face.build_oval(line[5] + face.offset(up=-0.014), 0.058, 0.024)
-        return [
-            Shape(lip, choose_lip_color(face), opacity=0.4 + 0.6 * face.person.lip_redness),
-            face.build_line(line, (0.009, 0.016, 0.009), line_color),
-        ]
-    upper = place_mouth_points(face, face_mesh.INNER_UPPER_LIP, 0.7, smile=0.01) + raised
+    """A picture book's mouth: a smiling arc, or a half moon when the lips are apart."""
+    gap, line_color = measure_lip_gap(face), mix_colors(face.ink, MOUTH_COLOR, 0.4)
+    corners = place_mouth_points(face, face_mesh.INNER_UPPER_LIP, 0.8, smile=0)[[0, -1]]
     phase = (LIP_POSITIONS + 1) * np.pi / 2
-    lower = upper[0] + (upper[-1] - upper[0]) * (0.5 - 0.5 * np.cos(phase))
-    lower += np.sin(phase) * face.offset(up=-0.07 - 0.55 * gap)
+    chord = mix_colors(corners[0], corners[1], 0.5) + (corners[0] - corners[1]) * np.cos(phase) / 2
+    chord += face.offset(up=0.034)
+    if gap <= OPEN_GAP:
+        line = chord + np.sin(phase) ** 2 * face.offset(up=-0.05)
+        lip = face.build_oval(line[5] + face.offset(up=-0.012), 0.062, 0.026)
+        return [
+            Shape(lip, choose_lip_color(face), opacity=0.3 + 0.7 * face.person.lip_redness),
+            face.build_line(line, (0.011, 0.018, 0.011), line_color),
+        ]
+    upper = chord + np.sin(phase) ** 2 * face.offset(up=-0.016)
+    lower = chord + np.sin(phase) * face.offset(up=-0.105 - 0.55 * gap)
     return [
         *build_opening(face, upper, lower, 0.3),
         face.build_line(upper, (0.01, 0.012), line_color),
@@ -76,7 +77,7 @@ def build_simple_mouth(face: Face) -> list[Shape]:
 def build_mouth(face: Face) -> list[Shape]:
     if face.treatment is FaceTreatment.PICTURE_BOOK:
         return build_simple_mouth(face)
-    scale, smile = (0.98, 0.005) if face.treatment is FaceTreatment.LIKENESS else (0.9, 0.016)
+    scale, smile = (1.04, 0.007) if face.treatment is FaceTreatment.LIKENESS else (0.98, 0.018)
     outline, upper, lower = (
         place_mouth_points(face, indices, scale, smile)
         for indices in (face_mesh.OUTER_LIPS, face_mesh.INNER_UPPER_LIP, face_mesh.INNER_LOWER_LIP)
@@ -90,7 +91,8 @@ def build_mouth(face: Face) -> list[Shape]:
         Shape(face.build_line(shine, (0.003, 0.012, 0.003), WHITE).points, WHITE, Role.TINT, 0.22),
     ]
     if gap > OPEN_GAP:
-        shapes += build_opening(face, upper, lower, min(MAX_TEETH_HEIGHT / gap, 0.88))
+        lower = mix_colors(lower, outline[[0, *range(19, 9, -1)]], 0.22)
+        shapes += build_opening(face, upper, lower, min(MAX_TEETH_HEIGHT / gap, 0.8))
     line = upper if gap > OPEN_GAP else (upper + lower) / 2
     widths = (0.012, 0.007, 0.009, 0.007, 0.012)
     return [*shapes, face.build_line(line, widths, mix_colors(face.ink, color * 0.6, 0.5))]

@@ -1,20 +1,26 @@
 """Blush, shadows and creases, and the features of a face whose mesh is unreliable."""
 
-import cv2
 import numpy as np
 
 from drawing import face_mesh
-from drawing.face_features.face import SIDES, Face
-from drawing.fields import FloatArray, blur_masked, sample_field
-from drawing.geometry import Role, Shape, compute_hull, compute_normals, resample_path, smooth_path
+from drawing.color_reduction import mix_colors
+from drawing.face_features.accessories import build_rim
+from drawing.face_features.face import SIDES, Face, scale_about_center
+from drawing.fields import FloatArray, blur_field, blur_masked, sample_field
+from drawing.geometry import Role, Shape, compute_hull, compute_normals, resample_path
 from drawing.options import FaceTreatment
-from drawing.raster import grow_mask, rasterize_mask, shift_field, trace_contours
+from drawing.raster import grow_mask, rasterize_mask, shift_field, trace_polygons
+from drawing.regions import compute_face_shape
+from drawing.scene import Eyewear
 
 MIN_BLUSH_HALF_WIDTH = 0.22
-# Pairs of a lightness, relative to the cheek's, and the opacity of the shadow below it.
-SHADOW_LEVELS = ((0.86, 0.13), (0.68, 0.15))
-# Triples of a lightness, relative to the surroundings', an opacity and a role.
-PHOTO_FEATURE_LEVELS = ((0.9, 0.3, Role.TINT), (0.76, 0.9, Role.INK))
+# Lightnesses, relative to the skin's, beyond each of which one more translucent layer is laid.
+SHADOW_LEVELS = (0.95, 0.9, 0.84, 0.77, 0.69, 0.6)
+HIGHLIGHT_LEVELS = (1.1, 1.2, 1.34)
+PHOTO_DARK_LEVELS = (0.8, 0.72, 0.64, 0.55)
+PHOTO_LIGHT_LEVELS = (1.3, 1.5, 1.8)
+# Added to Lab lightness before taking ratios, so that noise in very dark skin does not dominate.
+LIGHTNESS_OFFSET = 10
 MIN_CREASE_DEPTH = 0.035
 
 
@@ -30,20 +36,28 @@ def build_blush(face: Face) -> list[Shape]:
         if face.half_widths[side] < MIN_BLUSH_HALF_WIDTH:
             continue
         center = face.mesh[face_mesh.CHEEK_CENTERS[side]].mean(0)
-        radius_x = 0.088 * min(float(face.half_widths[side]) / 0.42, 1)
+        radius_x = 0.098 * min(float(face.half_widths[side]) / 0.42, 1)
         for scale in (0.95,) if is_crisp else np.linspace(1.25, 0.5, 8):
             oval = face.build_oval(center, scale * radius_x, scale * 0.062)
             shapes.append(Shape(oval, color, Role.TINT, strength * (0.7 if is_crisp else 0.09)))
     return shapes
 
 
-def trace_tints(face: Face, mask: FloatArray, opacity: float, min_area: float) -> list[Shape]:
-    """Shadow shapes of mask; min_area is a fraction of the squared face height."""
-    contours = trace_contours(mask, min_area * face.size**2)
+def trace_layers(
+    face: Face, masks: list[FloatArray], color: FloatArray, opacity: float, smoothing: float
+) -> list[Shape]:
+    """A translucent shape for each part of masks; smoothing is a fraction of the face's height."""
+    sigma = max(smoothing * face.size, 1)
     return [
-        Shape(face.smooth_outline(contour, 0.018), face.line_color, Role.TINT, opacity)
-        for contour in contours
+        Shape(points, color, Role.TINT, opacity)
+        for mask in masks
+        for points in trace_polygons(mask, min_area=(3 * sigma) ** 2, smoothing=sigma)
     ]
+
+
+def choose_highlight_color(face: Face) -> FloatArray:
+    color: FloatArray = np.minimum(face.skin * (1.35, 1.45, 1.5) + 0.08, 1)
+    return color
 
 
 def build_hair_shadow(face: Face) -> list[Shape]:
@@ -52,25 +66,43 @@ def build_hair_shadow(face: Face) -> list[Shape]:
         face.sample_lightness(face.mesh[indices]).mean() for indices in face_mesh.CHEEK_CENTERS
     )
     offset = face.offset(right=0.04 if left < right else -0.04, up=-0.04) / 2
-    mask = grow_mask(face.person.face_mask, 1)
-    return trace_tints(face, mask * (1 - shift_field(mask, *offset)), 0.16, min_area=0.004)
+    mask = compute_face_shape(face.person, face.scene)
+    crescent = mask * (1 - shift_field(mask, *offset))
+    return trace_layers(face, [crescent], face.line_color, opacity=0.17, smoothing=0.012)
 
 
-def build_photo_shadows(face: Face) -> list[Shape]:
-    """The photo's large shadows, measured on bare skin so that the eyes and lips cast none."""
-    lids = zip(face_mesh.UPPER_BROWS, face_mesh.LOWER_LIDS, strict=True)
-    features = [*(brow + lid for brow, lid in lids), face_mesh.OUTER_LIPS]
-    covered = rasterize_mask([compute_hull(face.mesh[indices]) for indices in features])
-    mask = face.person.face_mask
-    lightness = blur_masked(face.scene.lab[..., 0], mask * (1 - covered), max(face.size / 70, 1))
-    cheeks = np.concatenate([face.mesh[indices] for indices in face_mesh.CHEEK_CENTERS])
-    ratio = (lightness + 10) / (np.median(sample_field(lightness, cheeks)) + 10)
-    shapes = []
-    for level, opacity in SHADOW_LEVELS:
-        shadow = (ratio < level) * mask
-        shadow[:, int(face.mesh[face_mesh.CHIN, 0] / 2)] = 0  # A ring would be filled as a disc.
-        shapes += trace_tints(face, shadow, opacity, min_area=0.006)
-    return shapes
+def build_modeling(face: Face) -> list[Shape]:
+    """The photo's light and shade, measured on bare skin so that the eyes and lips cast none."""
+    features = [face_mesh.OUTER_LIPS]
+    for side in SIDES:
+        features.append(face_mesh.UPPER_LIDS[side] + face_mesh.LOWER_LIDS[side])
+        features.append(face_mesh.UPPER_BROWS[side] + face_mesh.LOWER_BROWS[side])
+    covered = [compute_hull(face.mesh[indices]) for indices in features]
+    if face.person.eyewear is not Eyewear.NONE:
+        covered += [scale_about_center(build_rim(face, side), 1.25) for side in SIDES]
+    mask = compute_face_shape(face.person, face.scene)
+    bare = grow_mask(mask, -1) * (1 - grow_mask(rasterize_mask(covered), 1))
+    lightness = blur_masked(face.scene.lab[..., 0], bare, max(face.size / 95, 1))
+    median = np.median(lightness[mask >= mask.max() / 2])
+    ratio = (lightness + LIGHTNESS_OFFSET) / (median + LIGHTNESS_OFFSET)
+    shadows = [(ratio < level) * mask for level in SHADOW_LEVELS]
+    highlights = [(ratio > level) * mask for level in HIGHLIGHT_LEVELS]
+    return [
+        *trace_layers(face, shadows, face.skin * (0.66, 0.47, 0.43), opacity=0.11, smoothing=0.012),
+        *trace_layers(
+            face, highlights, choose_highlight_color(face), opacity=0.11, smoothing=0.012
+        ),
+    ]
+
+
+def build_highlights(face: Face) -> list[Shape]:
+    """Light on the nose, which shows the form where dark lines on dark skin do not."""
+    bridge, color = face.mesh[face_mesh.NOSE_RIDGE], choose_highlight_color(face)
+    outlines = [
+        face.build_line(bridge, (0.004, 0.022, 0.016), color).points,
+        face.build_oval(face.mesh[face_mesh.NOSE_BRIDGE] + face.offset(up=-0.035), 0.028, 0.02),
+    ]
+    return [Shape(points, color, Role.TINT, 0.3) for points in outlines]
 
 
 def build_creases(face: Face) -> list[Shape]:
@@ -93,16 +125,27 @@ def build_creases(face: Face) -> list[Shape]:
 
 
 def trace_photo_features(face: Face) -> list[Shape]:
-    """The face's local darks by adaptive thresholding (Wellner 1993), needing no landmarks."""
-    gray = cv2.resize(face.scene.lab[..., 0], None, fx=2, fy=2) + face.scene.fine_lightness + 10
-    mask = cv2.resize(grow_mask(face.person.face_mask, -1), None, fx=2, fy=2)
-    detail = cv2.GaussianBlur(gray, (0, 0), max(face.size / 200, 0.7))
-    ratio = detail / blur_masked(gray, mask, face.size / 10)
-    darkest = float(np.percentile(ratio[mask > 0.5], 5)) if mask.max() > 0.5 else 0
-    shapes = []
-    for level, opacity, role in PHOTO_FEATURE_LEVELS:
-        color = face.ink if role is Role.INK else face.line_color
-        for contour in trace_contours((ratio < max(level, darkest)) * mask, face.size**2 / 2500):
-            points = smooth_path(contour, 1.5, is_closed=True, spacing=1)
-            shapes.append(Shape(points, color, role, opacity))
-    return shapes
+    """The face as nested tones by adaptive thresholding (Wellner 1993), needing no landmarks."""
+    mask = grow_mask(face.person.face_mask, -1)
+    if mask.max() < 0.5:
+        return []
+    lightness = blur_field(face.scene.lab[..., 0], max(face.size / 330, 0.6)) + LIGHTNESS_OFFSET
+    ratio = lightness / blur_masked(lightness, mask, face.size / 12)
+    # A hazy face is stretched until its darkest parts reach the last level.
+    darkest = min(float(np.percentile(ratio[mask > 0.5], 2)), 0.95)
+    ratio = 1 + (ratio - 1) * (1 - PHOTO_DARK_LEVELS[-1]) / (1 - darkest)
+    shadows, darks = (
+        [(ratio < level) * mask for level in levels]
+        for levels in (SHADOW_LEVELS[1:3], PHOTO_DARK_LEVELS)
+    )
+    lights = [(ratio > level) * mask for level in (*HIGHLIGHT_LEVELS[:2], *PHOTO_LIGHT_LEVELS)]
+    return [
+        *trace_layers(face, shadows, face.line_color, opacity=0.16, smoothing=0.012),
+        *trace_layers(face, darks, face.ink, opacity=0.33, smoothing=0.005),
+        *trace_layers(
+            face, lights[:2], choose_highlight_color(face), opacity=0.25, smoothing=0.012
+        ),
+        *trace_layers(
+            face, lights[2:], mix_colors(face.skin, 1, 0.8), opacity=0.22, smoothing=0.005
+        ),
+    ]

@@ -20,21 +20,21 @@ from drawing.fields import (
     convert_to_rgb,
     parse_color,
     sample_field,
-    smoothstep,
 )
 from drawing.geometry import Shape, measure_area, smooth_path
 from drawing.lines import Line, extract_lines
-from drawing.options import Background, Family
+from drawing.options import Background, Family, Palette
 from drawing.randomness import create_rng
 from drawing.raster import grow_mask, paint_polygons, sharpen_mask, trace_contours
 from drawing.regions import (
+    Kind,
     Region,
     extract_regions,
     measure_complexity,
     paint_regions,
     rasterize_regions,
 )
-from drawing.scene import Scene
+from drawing.scene import Scene, merge_masks
 
 FADED_WHITENESS = 0.58
 FADED_DARKNESS = 0.3
@@ -54,6 +54,8 @@ class Illustration:
     config: StyleConfig
     window: FloatArray | None = None
     """The mask that a frame leaves visible. Without one, the drawing ends in a loose margin."""
+    roundness: float = 1.0
+    """Multiplier of the smoothing of the regions' outlines."""
 
     def create_rng(self, stage_name: str) -> np.random.Generator:
         return create_rng(self.config, stage_name)
@@ -61,9 +63,9 @@ class Illustration:
     def choose_colors(self, own_colors: str) -> FloatArray:
         return choose_colors(self.scene, self.config, own_colors)
 
-    def choose_ink(self, own_color: str) -> FloatArray:
-        """Return own_color, or the palette's main hue at the same lightness."""
-        if has_own_colors(self.config):
+    def choose_ink(self, own_color: str, own_palette: Palette = Palette.NATURAL) -> FloatArray:
+        """Return own_color under own_palette; otherwise the palette's main hue, equally light."""
+        if has_own_colors(self.config, own_palette):
             return parse_color(own_color)
         lab = convert_to_lab(self.scene.accent_colors[0])
         lab[0] = max(convert_to_lab(parse_color(own_color))[0], MIN_INK_LIGHTNESS)
@@ -100,24 +102,51 @@ class Illustration:
         """area at FULL_SIZE."""
         return sharpen_mask(self.area)
 
+    @property
+    def fading_strength(self) -> float:
+        """How much Background.FADED applies; without a subject it pales everything a little."""
+        if self.config.background is not Background.FADED:
+            return 0
+        return 1 if self.scene.has_subject else 0.4
+
     @cached_property
     def fading(self) -> FloatArray:
-        """1 where Background.FADED applies: off the subject, or else toward the card's edge."""
-        if self.config.background is not Background.FADED:
-            return np.zeros_like(self.area)
-        if self.scene.has_subject:
-            return 1 - self.scene.subject
-        return 1 - 0.6 * grow_mask(self.scene.skin_mask, 2) - 0.4 * self.scene.skin_mask
+        return self.fading_strength * (1 - np.maximum(self.scene.subject, self.scene.skin_mask))
+
+    @cached_property
+    def possible_skin(self) -> FloatArray:
+        """Skin, and the parts of people that could be hands or arms. They keep their own color."""
+        if not self.scene.people:
+            return self.scene.skin_mask
+        values = [
+            float(self.may_be_skin(region) and region.kind is not Kind.HAIR)
+            for region in self.regions
+        ]
+        return np.maximum(rasterize_regions(self.regions, values), self.scene.skin_mask)
+
+    @cached_property
+    def shadable_area(self) -> FloatArray:
+        """Everything but skin, hair and a pet's face, where hatching would look like dirt."""
+        excluded = merge_masks([self.possible_skin, self.scene.hair_mask, self.scene.focus])
+        return 1 - grow_mask(excluded, 2)
+
+    def may_be_skin(self, region: Region) -> bool:
+        red, green, blue = region.color
+        is_person = region.kind is not Kind.BACKGROUND or not self.scene.has_subject
+        is_warm = red > green > blue - 0.03 and 0.09 < red - blue < 0.5
+        return region.is_skin or bool(self.scene.people and is_person and is_warm)
 
     @cached_property
     def regions(self) -> list[Region]:
         regions = extract_regions(
-            self.scene, detail=self.config.detail, includes_background=self.shows_surroundings
+            self.scene,
+            detail=self.config.detail,
+            includes_background=self.shows_surroundings,
+            roundness=self.roundness,
         )
         lab = convert_to_lab(np.array([region.color for region in regions]).reshape(-1, 3))
         colors = convert_to_rgb(apply_intensity(lab, self.config.intensity))
-        whiteness = FADED_WHITENESS if self.scene.has_subject else FADED_WHITENESS / 2
-        whiteness *= self.config.background is Background.FADED
+        whiteness = FADED_WHITENESS * self.fading_strength
         return [
             region
             if region.is_skin
@@ -156,16 +185,16 @@ class Illustration:
 
     @cached_property
     def darkness(self) -> FloatArray:
-        """How much of a single ink each point needs, from 0 to 1, with the local contrast raised."""
+        """How much of a single ink each point needs, from 0 to 1, with raised local contrast."""
         scene = self.scene
         lumas = [float(measure_luma(region.color)) for region in self.regions]
         measured = blur_field(scene.smooth_lab[..., 0], 1.2) / 100
         lightness = 0.55 * rasterize_regions(self.regions, lumas, fill=1) + 0.45 * measured
         lightness += 0.8 * (measured - blur_field(measured, 14))
-        darkness = smoothstep(0.98, 0.0, lightness)
+        darkness = np.clip(1.1 - 1.18 * lightness, 0, 1)
         if scene.has_subject:
             darkness *= 0.5 + 0.5 * scene.subject
-        darkness *= 1 - (1 - FADED_DARKNESS) * self.fading * (1 if scene.has_subject else 0.5)
+        darkness *= 1 - (1 - FADED_DARKNESS) * self.fading
         for person in scene.people:
             skin = np.maximum(person.face_mask, person.neck_mask)
             level = float(np.interp(person.skin_lab[0], *SKIN_DARKNESS_CURVE))
@@ -198,17 +227,20 @@ class Illustration:
         return bool(sample_field(self.area, points).mean() > 0.6)
 
 
-def crop_to_window(scene: Scene, config: StyleConfig, window: FloatArray) -> Illustration:
+def crop_to_window(
+    scene: Scene, config: StyleConfig, window: FloatArray, roundness: float = 1.0
+) -> Illustration:
     """An illustration whose regions end at the HALF_SIZE window, which never cuts a face."""
-    window = np.maximum(window, grow_mask(scene.face_mask, 3)) * scene.coverage
+    opening = np.maximum(window, grow_mask(scene.face_mask, 3))
+    window = opening * scene.coverage
     people = [
         replace(person, neck_mask=person.neck_mask * window, hair_mask=person.hair_mask * window)
         for person in scene.people
     ]
     cropped = replace(scene, coverage=window, subject=scene.subject * window, people=people)
-    return Illustration(cropped, config, window)
+    return Illustration(cropped, config, opening, roundness)
 
 
-def crop_to_cutout(scene: Scene, config: StyleConfig) -> Illustration:
+def crop_to_cutout(scene: Scene, config: StyleConfig, roundness: float = 1.0) -> Illustration:
     """An illustration of the subject alone, whose regions end at its rounded cut edges."""
-    return crop_to_window(scene, config, np.maximum(compute_cut_area(scene), scene.face_mask))
+    return crop_to_window(scene, config, compute_cut_area(scene), roundness)

@@ -9,8 +9,10 @@ from drawing.pen import build_marks
 from drawing.raster import paint_polygons
 
 THREAD_SHADOW_OFFSET = np.array([0.9, 1.5])
-MIN_CELL_SIZE = 7
-CELLS_PER_FACE = 27
+MIN_CELL_SIZE = 9
+# Lab distance from every palette color at which a cell, such as a green eye, keeps its own.
+MAX_COLOR_ERROR = 20
+CELLS_PER_FACE = 25
 
 
 def paint_threads(
@@ -50,7 +52,7 @@ def count_colors(
     is_counted = resize_field(illustration.area * (1 - illustration.scene.skin_mask), size) > 0.3
     if is_counted.any():
         palette = fit_palette(lab[is_counted], color_count)
-        is_kept = resize_field(illustration.scene.focus, size)[is_counted, None] > 0.5
         snapped = palette[find_nearest_colors(lab[is_counted], palette)]
-        lab[is_counted] = np.where(is_kept, lab[is_counted], snapped)
+        is_far = np.linalg.norm(snapped - lab[is_counted], axis=1, keepdims=True) > MAX_COLOR_ERROR
+        lab[is_counted] = np.where(is_far, lab[is_counted], snapped)
     return convert_to_rgb(lab)

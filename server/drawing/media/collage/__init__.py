@@ -5,20 +5,19 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from drawing.backgrounds import build_backdrop
+from drawing.backgrounds import BACKDROPS, build_backdrop, shows_surroundings
 from drawing.config import StyleConfig
 from drawing.decorations import build_decorations
 from drawing.fields import FloatArray
-from drawing.geometry import CARD_CENTER, build_rectangle
+from drawing.geometry import CARD_CENTER, build_ellipse, build_rectangle
 from drawing.illustration import Illustration, crop_to_cutout, crop_to_window
 from drawing.illustration.marks import paint_tinted_lines
 from drawing.illustration.materials import Material, Piece
 from drawing.illustration.relief import shade_stack
-from drawing.lines import FACE_OUTLINE_WEIGHT
 from drawing.media.collage import backdrops
 from drawing.media.collage.board import Board
 from drawing.media.collage.mosaic import paste_mosaic
-from drawing.media.collage.pieces import choose_material, paste_regions, sew_pieces
+from drawing.media.collage.pieces import choose_material, match_stock, paste_regions, sew_pieces
 from drawing.options import Background
 from drawing.paper import apply_grain, create_paper
 from drawing.pen import Pen
@@ -27,6 +26,10 @@ from drawing.scene import Framing, Scene
 
 CUT_OUT_BOX = (550, 755, 920, 1070)
 MARGIN = 40
+POSTER_PAPERS = (
+    "fffaf0 f6dfae f7c81e f08a24 e23d28 9e2b2b ee6f9c f7b9c4 6a3fa0 16265e 1f4fb5 5aa9e6 c3e2f5 "
+    "13a3a0 1f9a62 0f5340 a6cf3c 8a4a26 1c1a22"
+)
 
 
 @dataclass(frozen=True)
@@ -39,6 +42,9 @@ class Technique:
     """Length of a piece's shadow in pixels."""
     shadow_opacity: float = 0.3
     paste_wash: Callable[[Board, Illustration, Material], None] = backdrops.paste_disc
+    roundness: float = 1.0
+    stock: str = ""
+    """RRGGBB colors of the only papers at hand; empty when any color is available."""
     has_strips: bool = False
     is_sewn: bool = False
     is_tiled: bool = False
@@ -55,7 +61,8 @@ TECHNIQUES = {
     ),
     "cut_out": Technique(
         (Material.CARD,),
-        cut_error=13,
+        cut_error=17,
+        stock=POSTER_PAPERS,
         thickness=3,
         shadow_opacity=0.16,
         paste_wash=backdrops.paste_color_blocks,
@@ -63,16 +70,18 @@ TECHNIQUES = {
     "felt": Technique(
         (Material.FELT,),
         cut_error=0.5,
-        thickness=7,
-        shadow_opacity=0.4,
+        thickness=9,
+        shadow_opacity=0.45,
+        roundness=2.0,
         paste_wash=backdrops.paste_scalloped_mat,
         is_sewn=True,
     ),
     "layered": Technique(
         (Material.CARD,),
         cut_error=0.5,
-        thickness=15,
-        shadow_opacity=0.42,
+        thickness=17,
+        shadow_opacity=0.5,
+        roundness=2.2,
         paste_wash=backdrops.paste_apertures,
     ),
     "mosaic": Technique((Material.CARD,), is_tiled=True),
@@ -84,14 +93,15 @@ def get_framing(config: StyleConfig) -> Framing:
     return Framing() if fills_card else Framing(CUT_OUT_BOX)
 
 
-def create_illustration(scene: Scene, config: StyleConfig) -> Illustration:
+def create_illustration(scene: Scene, config: StyleConfig, technique: Technique) -> Illustration:
     """Crop before the regions are traced, so that pieces end in whole edges of their own."""
-    if scene.has_subject and get_framing(config).subject_box:
-        return crop_to_cutout(scene, config)
-    margin = MARGIN if get_framing(config).subject_box is None else 2.6 * MARGIN
-    return crop_to_window(
-        scene, config, rasterize_mask([build_rectangle(CARD_CENTER, *(CARD_CENTER - margin))])
-    )
+    if not shows_surroundings(scene, config):
+        return crop_to_cutout(scene, config, technique.roundness)
+    if config.background in BACKDROPS:  # A smaller picture leaves the backdrop visible.
+        window = build_ellipse(CARD_CENTER, 440, 570, exponent=7 / technique.roundness**1.4)
+    else:
+        window = build_rectangle(CARD_CENTER, *(CARD_CENTER - MARGIN))
+    return crop_to_window(scene, config, rasterize_mask([window]), technique.roundness)
 
 
 def paste_backdrop(board: Board, illustration: Illustration, technique: Technique) -> None:
@@ -107,7 +117,10 @@ def paste_backdrop(board: Board, illustration: Illustration, technique: Techniqu
 
 def paste_picture(board: Board, illustration: Illustration, technique: Technique) -> None:
     if not technique.is_tiled:
-        paste_regions(board, illustration, technique.materials, has_strips=technique.has_strips)
+        regions = match_stock(illustration, technique.stock)
+        paste_regions(
+            board, illustration, regions, technique.materials, has_strips=technique.has_strips
+        )
         return
     paste_mosaic(board.canvas, illustration)
     for region in illustration.regions:
@@ -121,14 +134,15 @@ def draw_lines(canvas: FloatArray, illustration: Illustration) -> None:
     if weight == 0:
         return
     lines = illustration.extract_lines(3500 * weight, smoothing=7)
-    if weight <= 1:  # Above 1 the user asked for outlines.
-        lines = [line for line in lines if line.weight != FACE_OUTLINE_WEIGHT and line.weight < 1.1]
+    if weight <= 1:  # Above 1, the user asked for outlines.
+        lines = [line for line in lines if not line.is_outline]
     pen, rng = Pen(4.2 * weight, taper=0.9), illustration.create_rng("lines")
     paint_tinted_lines(canvas, lines, pen, rng, depth=float(np.clip(0.42 * weight, 0.3, 0.9)))
 
 
 def render(scene: Scene, config: StyleConfig) -> FloatArray:
-    technique, illustration = TECHNIQUES[config.technique], create_illustration(scene, config)
+    technique = TECHNIQUES[config.technique]
+    illustration = create_illustration(scene, config, technique)
     canvas, rng = create_paper(config.paper), illustration.create_rng("pieces")
     board = Board(canvas, rng, technique.cut_error, technique.core_width)
     paste_backdrop(board, illustration, technique)
@@ -140,7 +154,7 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
         canvas, board.levels, thickness=technique.thickness, opacity=technique.shadow_opacity
     )
     if technique.is_sewn:
-        sew_pieces(board, np.maximum(scene.skin_mask, scene.focus), width=4.6)
+        sew_pieces(board, np.maximum(scene.skin_mask, scene.focus), width=5.6)
     paint_shapes(canvas, illustration.build_features())
     apply_grain(canvas, 0.012)
     return canvas

@@ -4,7 +4,7 @@ import numpy as np
 
 from drawing.backgrounds import build_wash, loosen_outline
 from drawing.color_reduction import mix_colors, shade_color
-from drawing.fields import FloatArray
+from drawing.fields import FloatArray, blur_field
 from drawing.geometry import (
     CARD_CENTER,
     build_ellipse,
@@ -20,6 +20,8 @@ from drawing.illustration.materials import Material, Piece
 from drawing.illustration.relief import build_tape
 from drawing.media.collage.board import Board
 from drawing.paper import get_paper_color
+from drawing.pen import expand_path
+from drawing.raster import rasterize_mask, trace_contours
 
 # Center, half width, half height and angle of each sheet.
 SCRAPBOOK_SHEETS = (
@@ -37,6 +39,7 @@ COLOR_BLOCKS = (
 )
 # Base, angle and scale of each frond.
 FRONDS = (((215, 470), -0.25, 1.0), ((900, 420), 0.3, 0.85), ((150, 1280), 0.05, 0.8))
+FROND_LOBES = ((20, 125), (110, 112), (195, 74))
 APERTURE_COUNT = 5
 
 
@@ -61,20 +64,19 @@ def paste_scrapbook_sheets(board: Board, illustration: Illustration, material: M
 
 
 def build_frond(rng: np.random.Generator) -> FloatArray:
-    """A lobed seaweed shape that grows upward from the origin."""
-    sides = []
-    for side in (1, -1):
-        points = [[8.0 * side, 0.0]]
-        for height, reach in ((50, 95), (140, 115), (230, 80)):
-            tip = np.array([side * reach, -height - 65]) + rng.normal(0, 8, 2)
-            points += [
-                [10 * side, -height],
-                list(tip + (side * 14, 26)),
-                list(tip - (side * 18, 22)),
-            ]
-            points.append([12 * side, -height - 58])
-        sides.append([*points, [24 * side, -375]])
-    return smooth_path(np.array(sides[0] + sides[1][::-1]), 13, is_closed=True)
+    """A seaweed shape with round lobes that fan out upward from the origin."""
+    stem = np.linspace((0, 0), (rng.normal(0, 15), -330), 8)
+    branches = [stem]
+    for height, reach in FROND_LOBES:
+        for side in (-1, 1):
+            tip = rng.normal((side * reach, -height - 105), 10)
+            branches.append(
+                smooth_path(np.array([(0, -height), (tip[0] * 0.8, -height - 35), tip]), 20)
+            )
+    polygons = [expand_path(path, np.linspace(20, 44, len(path))) for path in branches]
+    mask = blur_field(rasterize_mask([polygon + CARD_CENTER for polygon in polygons]), 3)
+    outline: FloatArray = smooth_path(trace_contours(mask)[0], 4, is_closed=True) - CARD_CENTER
+    return outline
 
 
 def paste_color_blocks(board: Board, illustration: Illustration, material: Material) -> None:

@@ -8,11 +8,11 @@ from drawing.fields import FloatArray, blur_field, sample_field
 from drawing.geometry import compute_normals, smooth_path
 from drawing.illustration import Illustration
 from drawing.paper import get_paper_color
-from drawing.raster import blend_layer, grow_mask, paint_polygons, trace_contours
+from drawing.raster import blend_layer, paint_polygons, trace_contours
 
 TILE_SIZE = 27.0
 GAP = 3.4
-MIN_GUIDE_AREA = 9000
+MIN_GUIDE_AREA = 26000
 
 
 def lay_tiles(
@@ -56,12 +56,12 @@ def paste_mosaic(canvas: FloatArray, illustration: Illustration) -> None:
         illustration.flat_colors,
     )
     paper = get_paper_color(illustration.config.paper)
-    blend_layer(canvas, mix_colors(colors, paper, 0.6), illustration.alpha)
-    figure = scene.subject if scene.has_subject else grow_mask(scene.importance, -4) > 0.45
+    blend_layer(canvas, mix_colors(colors, paper, 0.42), illustration.alpha)
+    figure = scene.subject
     area, guides = illustration.area * (1 - scene.skin_mask), draw_guides(illustration)
     size = TILE_SIZE * illustration.mark_scale
     for mask, scale in (
-        (area * (1 - figure), 1.35 if scene.has_subject else 0.85),
+        (area * (1 - figure), 1.3 if scene.has_subject else 0.74),
         (area * figure, 0.68),
     ):
         tiles = lay_tiles(guides, mask, scale * size, rng)

@@ -5,8 +5,8 @@ from dataclasses import replace
 import numpy as np
 
 from drawing.accents import WHITE
-from drawing.color_reduction import measure_luma, mix_colors, shade_color
-from drawing.fields import FloatArray, sample_field
+from drawing.color_reduction import find_nearest_colors, measure_luma, mix_colors, shade_color
+from drawing.fields import FloatArray, convert_to_lab, parse_colors, sample_field
 from drawing.flow import compute_flow, sample_seeds
 from drawing.geometry import build_ellipse, smooth_path
 from drawing.illustration import Illustration
@@ -16,11 +16,32 @@ from drawing.pen import build_dashes
 from drawing.raster import grow_mask, paint_polygons, rasterize_mask, trace_contours
 from drawing.regions import Kind, Region
 
+STOCK_PULL = 0.8
 MIN_PRINT_AREA = 6000
 MIN_LAYERED_AREA = 30000
-MIN_STITCHED_DEPTH = 5.5
+STITCH_INSET = 6
 # Half length, half width, spacing and superellipse exponent of the strips on a large piece.
 STRIP_SHAPES = {Kind.HAIR: (115, 17, 85, 1.5), Kind.BACKGROUND: (330, 62, 240, 9)}
+
+
+def match_stock(illustration: Illustration, stock: str) -> list[Region]:
+    """The regions in the nearest of the RRGGBB stock colors, apart from what may be skin."""
+    if not stock:
+        return illustration.regions
+    papers, regions = parse_colors(stock), []
+    for region in illustration.regions:
+        # More chroma keeps pale colors from all matching the white paper.
+        lab = convert_to_lab(region.color[None]) * (1, 1.5, 1.5)
+        paper = papers[find_nearest_colors(lab, convert_to_lab(papers))[0]]
+        pull = (
+            0.5
+            if region.kind is Kind.HAIR
+            else 0
+            if illustration.may_be_skin(region)
+            else STOCK_PULL
+        )
+        regions.append(replace(region, color=mix_colors(region.color, paper, pull)))
+    return regions
 
 
 def choose_material(
@@ -29,7 +50,7 @@ def choose_material(
     """One material per color. Skin, hair, hands, a pet's face and small pieces get no print."""
     scene, material = illustration.scene, materials[int(region.color.sum() * 97) % len(materials)]
     is_detailed = sample_field(scene.focus, region.points).mean() > 0.15
-    may_be_skin = bool(scene.people) and region.color[0] - region.color[2] > 0.1
+    may_be_skin = illustration.may_be_skin(region)
     is_plain = (
         region.kind >= Kind.HAIR or is_detailed or may_be_skin or region.area < MIN_PRINT_AREA
     )
@@ -64,11 +85,16 @@ def paste_backing(board: Board, illustration: Illustration) -> None:
 
 
 def paste_regions(
-    board: Board, illustration: Illustration, materials: tuple[Material, ...], *, has_strips: bool
+    board: Board,
+    illustration: Illustration,
+    regions: list[Region],
+    materials: tuple[Material, ...],
+    *,
+    has_strips: bool,
 ) -> None:
     tangents = compute_flow(illustration.scene.lab, 12).tangents
     needs_backing = board.core_width > 0
-    for region in illustration.regions:
+    for region in regions:
         if needs_backing and region.kind is not Kind.BACKGROUND:
             paste_backing(board, illustration)
             needs_backing = False
@@ -84,13 +110,13 @@ def paste_regions(
 def sew_pieces(board: Board, skin: FloatArray, width: float) -> None:
     """A running stitch just inside the visible edge of every piece that is wide enough."""
     levels = np.ascontiguousarray(board.levels[::2, ::2])
-    radius = int(MIN_STITCHED_DEPTH)
+    radius = STITCH_INSET
     is_interior = (
         (grow_mask(levels, radius) == grow_mask(levels, -radius)) & (levels > 0) & (skin < 0.5)
     )
-    for contour in trace_contours(is_interior, 1100, includes_holes=True):
+    for contour in trace_contours(is_interior, 2200, includes_holes=True):
         path = smooth_path(contour, 6, is_closed=True)
-        dashes = build_dashes(path, board.rng, period=25, width=width)
+        dashes = build_dashes(path, board.rng, period=30, width=width)
         cloth = sample_field(board.canvas, dashes.mean(1))
         is_light = measure_luma(cloth)[:, None] > 0.72
         thread = np.where(is_light, shade_color(cloth, 0.5), mix_colors(cloth, 1, 0.68))

@@ -16,8 +16,8 @@ from drawing.illustration.marks import build_line_strokes, convert_to_single_ink
 from drawing.lines import split_into_strokes
 from drawing.media.line_art import colors, shading
 from drawing.media.line_art.continuous_line import join_lines
-from drawing.options import Background, Paper
-from drawing.paper import apply_grain, create_paper, get_paper_color, get_tooth, roughen_coverage
+from drawing.options import Background, Palette
+from drawing.paper import apply_grain, create_paper, get_paper_color, get_tooth
 from drawing.pen import Pen
 from drawing.raster import blend_layer, grow_mask, paint_polygons, paint_shapes, sharpen_mask
 from drawing.scene import Framing, Scene
@@ -33,16 +33,18 @@ MIN_INK_CONTRAST = 0.52
 class Technique:
     pen: Pen
     ink: str
+    palette: Palette = Palette.NATURAL
+    """The palette that ink stands for. Under any other, the ink takes that palette's hue."""
     line_length: float = 14000
     """Pixels of interior lines for a simple subject."""
     stroke_length: float | None = 340
     """Longest stroke before the pen lifts; None joins the lines into a continuous one."""
     is_sketched: bool = False
     """Whether each line is drawn lightly twice."""
-    paint_color: Callable[[FloatArray, Illustration, FloatArray], None] | None = None
+    paint_color: Callable[[FloatArray, Illustration], None] | None = None
     """None makes a drawing in the ink alone."""
     shade: Callable[[Illustration], FloatArray] | None = None
-    apply_texture: Callable[[FloatArray], FloatArray] = partial(roughen_coverage, amount=0.2)
+    apply_texture: Callable[[FloatArray], FloatArray] = shading.apply_wet_texture
 
 
 TECHNIQUES = {
@@ -78,6 +80,7 @@ TECHNIQUES = {
     "ballpoint": Technique(
         Pen(2.9, taper=0.4, wobble=1.5, overshoot=14),
         ink="1d349c",
+        palette=Palette.OCEAN,
         line_length=18000,
         stroke_length=230,
         is_sketched=True,
@@ -116,7 +119,7 @@ def get_framing(config: StyleConfig) -> Framing:
 
 def prepare_paper(illustration: Illustration, ink: FloatArray) -> tuple[FloatArray, FloatArray]:
     """Return the canvas and its color under the drawing, primed if ink would not show on it."""
-    paper: Paper = illustration.config.paper
+    paper = illustration.config.paper
     canvas, ground = create_paper(paper), get_paper_color(paper)
     if abs(measure_luma(ground) - measure_luma(ink)) > MIN_INK_CONTRAST:
         return canvas, ground
@@ -148,12 +151,12 @@ def draw_lines(
 
 def render(scene: Scene, config: StyleConfig) -> FloatArray:
     technique, illustration = TECHNIQUES[config.technique], Illustration(scene, config)
-    ink = illustration.choose_ink(technique.ink)
+    ink = illustration.choose_ink(technique.ink, technique.palette)
     line_weight = max(config.line_weight, MIN_LINE_WEIGHT)
     pen = replace(technique.pen, width=technique.pen.width * line_weight)
     canvas, ground = prepare_paper(illustration, ink)
     if technique.paint_color:
-        technique.paint_color(canvas, illustration, ink)
+        technique.paint_color(canvas, illustration)
     coverage = technique.shade(illustration) if technique.shade else np.zeros_like(canvas[..., 0])
     draw_lines(coverage, illustration, technique, pen)
     blend_layer(canvas, ink, technique.apply_texture(coverage))

@@ -21,9 +21,8 @@ from drawing.hatching import trace_hair, trace_hatching
 from drawing.illustration import Illustration
 from drawing.illustration.marks import measure_sheen
 from drawing.lines import clip_lines
-from drawing.media.line_art.colors import find_warm_parts
 from drawing.noise import get_noise
-from drawing.paper import get_tooth
+from drawing.paper import get_tooth, roughen_coverage
 from drawing.pen import build_dots, build_marks
 from drawing.raster import (
     grow_mask,
@@ -63,19 +62,9 @@ def build_hair_marks(
     )
 
 
-def find_shadable_area(illustration: Illustration) -> FloatArray:
-    """Everything but skin, hair and a pet's face, where hatching would look like dirt."""
-    scene = illustration.scene
-    excluded = np.maximum(np.maximum(find_warm_parts(illustration), scene.hair_mask), scene.focus)
-    return 1 - grow_mask(excluded, 2)
-
-
 def shade_with_pen(illustration: Illustration) -> FloatArray:
     """Hair strands, and one layer of hatching in the deepest shadows."""
-    mask = (
-        blur_field(illustration.darkness * find_shadable_area(illustration), 3)
-        * illustration.strength
-    )
+    mask = blur_field(illustration.darkness * illustration.shadable_area, 3) * illustration.strength
     rng, spacing = illustration.create_rng("hatching"), 14 * illustration.mark_scale
     paths = trace_hatching(mask > 0.72, rng, angle=-1.0, spacing=spacing)
     coverage = rasterize_polygons(build_marks(paths, 2.1), 0.8)
@@ -88,7 +77,7 @@ def shade_with_pen(illustration: Illustration) -> FloatArray:
 def shade_with_brush(illustration: Illustration) -> FloatArray:
     """Solid black in the darks, with folds and shine left as paper, and bold hatching."""
     scene, rng, hair = illustration.scene, illustration.create_rng("hatching"), illustration.hair
-    darkness = blur_field(illustration.darkness * (1 - find_warm_parts(illustration)), 2.5)
+    darkness = blur_field(illustration.darkness * (1 - illustration.possible_skin), 2.5)
     darkness *= illustration.strength**0.5
     is_black = (darkness + 0.1 * hair > SPOT_BLACK_DARKNESS).astype(np.float32)
     black = smoothstep(0.4, 0.6, blur_field(is_black, 3.5)) * (1 - scene.skin_mask)
@@ -98,7 +87,7 @@ def shade_with_brush(illustration: Illustration) -> FloatArray:
     paint_polygons(coverage, build_marks(strands, 4.2), 0)
     folds = clip_lines(illustration.extract_lines(6000), grow_mask(black * (1 - hair), -3), 10)
     paint_polygons(coverage, [build_marks(fold.points[None], 4.5)[0] for fold in folds], 0)
-    mask = (darkness > 0.52) * (1 - black) * find_shadable_area(illustration)
+    mask = (darkness > 0.52) * (1 - black) * illustration.shadable_area
     paths = trace_hatching(mask, rng, angle=-1.0, spacing=15 * illustration.mark_scale)
     paint_polygons(coverage, build_marks(paths, 3.4), 1)
     paint_polygons(
@@ -207,3 +196,8 @@ def apply_ballpoint_texture(coverage: FloatArray) -> FloatArray:
         0.92 + 0.09 * get_noise(12, 160, variant=5) + 0.06 * get_tooth()
     )
     return np.clip(textured, 0, 1)
+
+
+def apply_wet_texture(coverage: FloatArray) -> FloatArray:
+    """Liquid ink bleeds a little into the fibers."""
+    return roughen_coverage(coverage, 0.2)

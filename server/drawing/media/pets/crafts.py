@@ -15,7 +15,7 @@ from drawing.fields import (
     smoothstep,
 )
 from drawing.flow import sample_seeds
-from drawing.geometry import resample_path
+from drawing.geometry import resample_path, simplify_polygon
 from drawing.illustration.marks import build_line_strokes
 from drawing.illustration.stitches import choose_grid_size, count_colors, paint_threads
 from drawing.lines import SILHOUETTE_WEIGHT
@@ -25,10 +25,11 @@ from drawing.paper import scale_brightness
 from drawing.pen import Pen
 from drawing.raster import blend_layer, grow_mask, paint_polygons, paint_shapes, stamp_polygon
 
-STITCH_SIZE = 17
+STITCH_SIZE = 20
 LEAD_COLOR = parse_color("221e26")
 PANE_SIZE = 135
-MIN_PANE_AREA = 2200
+MIN_PANE_AREA = 5000
+CUT_ERROR = 11
 
 
 def stitch_crosses(canvas: FloatArray, portrait: Portrait) -> None:
@@ -38,16 +39,16 @@ def stitch_crosses(canvas: FloatArray, portrait: Portrait) -> None:
     paint_shapes(reference, portrait.build_skin())
     size = choose_grid_size(illustration, STITCH_SIZE)
     pattern, cell = (
-        count_colors(reference, illustration, size, color_count=12),
+        count_colors(reference, illustration, size, color_count=9),
         np.divide(FULL_SIZE, size),
     )
     is_stitched = resize_field(portrait.area, size) > 0.5
-    solid = is_stitched * (0.6 + 0.4 * resize_field(portrait.scene.skin_mask, size))
+    solid = is_stitched * (0.5 + 0.5 * resize_field(portrait.scene.skin_mask, size))
     blend_layer(
         canvas,
         *(
             cv2.resize(layer, FULL_SIZE, interpolation=cv2.INTER_NEAREST)
-            for layer in (0.92 * pattern, solid)
+            for layer in (0.86 * pattern, solid)
         ),
     )
     centers = (np.argwhere(is_stitched)[:, ::-1] + 0.5) * cell
@@ -91,7 +92,8 @@ def divide_into_panes(portrait: Portrait, window: FloatArray) -> FloatArray:
     panes = np.zeros(HALF_SIZE[::-1], np.uint16)
     regions = [region for region in illustration.regions if region.area > MIN_PANE_AREA]
     for index, region in enumerate(regions, 1):
-        stamp_polygon(panes, region.points, 1 + int(region.kind) if region.is_skin else 6 + index)
+        outline = region.points if region.is_skin else simplify_polygon(region.points, CUT_ERROR)
+        stamp_polygon(panes, outline, 1 + int(region.kind) if region.is_skin else 6 + index)
     panes[portrait.area < 0.5] = 0
     is_whole = (portrait.scene.skin_mask > 0.3) | (blur_field(portrait.scene.focus, 12) > 0.25)
     areas = np.bincount(panes.ravel())[panes]

@@ -83,11 +83,11 @@ def paint_red_sun(canvas: FloatArray, illustration: Illustration) -> None:
 
 def paint_dyed_cloth(canvas: FloatArray, illustration: Illustration) -> None:
     """Aida cloth, with a hole at each corner of its weave."""
-    color = illustration.choose_colors("dfe9dc")[0]
+    color = illustration.choose_colors("8fb3c9")[0]
     cover_card(canvas, color, Material.CARD, illustration.create_rng("ground"))
     for offset in range(3):
-        canvas[offset::17] *= 0.95
-        canvas[:, offset::17] *= 0.95
+        canvas[offset::20] *= 0.93
+        canvas[:, offset::20] *= 0.93
 
 
 def paint_glass_rays(canvas: FloatArray, illustration: Illustration) -> None:

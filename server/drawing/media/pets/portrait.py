@@ -63,12 +63,12 @@ class Portrait:
         )
         lab = apply_intensity(lab, self.illustration.config.intensity)
         white = np.full_like(lab, (100, 0, 0))
-        fading = FADED_WHITENESS * (1 if self.scene.has_subject else 0.5) * self.illustration.fading
+        fading = FADED_WHITENESS * self.illustration.fading
         return blend_fields(lab, white, fading)
 
     @cached_property
     def lightness(self) -> FloatArray:
-        """HALF_SIZE tone from 0 to 1 for one ink, stretched so that any coat has darks and lights."""
+        """HALF_SIZE tone from 0 to 1, stretched so that any coat has darks and lights."""
         lightness = self.lab[..., 0]
         local = lightness - 0.45 * blur_masked(lightness, self.area, 30)
         low, high = np.percentile(local[self.area >= self.area.max() / 2], (3, 96))
@@ -116,7 +116,9 @@ class Portrait:
 
     def build_skin(self) -> list[Shape]:
         people = [person for person in self.scene.people if self.illustration.contains(person.mesh)]
-        regions = [region for person in people for region in extract_skin_regions(person)]
+        regions = [
+            region for person in people for region in extract_skin_regions(person, self.scene)
+        ]
         return [
             Shape(region.points, region.color)
             for region in sorted(regions, key=lambda item: item.kind)

@@ -51,6 +51,15 @@ def draw_outlines(coverage: FloatArray, portrait: Portrait, pen: Pen, length: fl
     paint_polygons(coverage, strokes, 1)
 
 
+def paint_people(canvas: FloatArray, portrait: Portrait) -> None:
+    """Hands and faces in their own colors, which no ink replaces."""
+    illustration = portrait.illustration
+    if portrait.scene.people:
+        limbs = sharpen_mask(illustration.possible_skin * portrait.area)
+        blend_layer(canvas, illustration.flat_colors, limbs)
+        paint_shapes(canvas, portrait.build_skin())
+
+
 def print_engraving(canvas: FloatArray, portrait: Portrait) -> None:
     """Swelling lines that bend over the form and cross in the darks, over a pale tint."""
     illustration, ink = portrait.illustration, portrait.illustration.choose_ink("23395f")
@@ -89,7 +98,11 @@ def carve_fur(coverage: FloatArray, portrait: Portrait) -> None:
         blur_field(portrait.scene.focus, 6),
     )
     lightness = blur_field(portrait.lightness, 2)
-    body = grow_mask(portrait.coat, -4) * (1 - portrait.scene.focus)
+    body = (
+        grow_mask(portrait.coat, -4)
+        * (1 - portrait.scene.focus)
+        * (1 - portrait.illustration.possible_skin)
+    )
     for value, density in (
         (0, smoothstep(0.1, 0.5, lightness) * (lightness < 0.6)),
         (1, smoothstep(0.92, 0.5, lightness) * (lightness > 0.45)),
@@ -109,10 +122,12 @@ def print_linocut(canvas: FloatArray, portrait: Portrait) -> None:
         portrait.illustration.choose_ink("1d1b20"),
     )
     blend_layer(canvas, PRINT_PAPER, sharpen_mask(grow_mask(portrait.area, 6)))
-    paint_shapes(canvas, portrait.build_skin())
+    paint_people(canvas, portrait)
     lightness = smooth_along_flow(portrait.lightness, compute_flow(portrait.lab, 4), 5)
     threshold = 0.5 * illustration.strength**0.5
-    coverage = sharpen_mask((lightness < threshold) * portrait.area * (1 - scene.skin_mask))
+    coverage = sharpen_mask(
+        (lightness < threshold) * portrait.area * (1 - illustration.possible_skin)
+    )
     carve_fur(coverage, portrait)
     draw_outlines(coverage, portrait, Pen(7.5, taper=0.6, wobble=0.8), length=2500)
     blend_layer(canvas, ink, roughen_coverage(coverage, 0.16) * smoothstep(3.1, 2.0, get_tooth()))
@@ -124,8 +139,10 @@ def print_linocut(canvas: FloatArray, portrait: Portrait) -> None:
 
 def print_screens(canvas: FloatArray, portrait: Portrait) -> None:
     """Three flat inks by tone and a black key with halftone, printed out of register."""
-    illustration, scene = portrait.illustration, portrait.scene
-    light, middle, dark = illustration.choose_colors("fff1a8 ff8a3c d81e78")
+    illustration = portrait.illustration
+    # Warm inks on clothes would look like skin.
+    inks = "eaf8ff 58b7f2 5b3fd0" if portrait.scene.people else "fff1a8 ff8a3c d81e78"
+    light, middle, dark = illustration.choose_colors(inks)
     lightness = smooth_along_flow(
         blur_field(portrait.lightness, 1.5), compute_flow(portrait.lab, 4), 5
     )
@@ -137,9 +154,14 @@ def print_screens(canvas: FloatArray, portrait: Portrait) -> None:
     )
     for color, level in zip((middle, dark), SCREEN_LEVELS[::-1], strict=True):
         blend_layer(canvas, color, sharpen_mask((tone < level) * portrait.area))
-    paint_shapes(canvas, portrait.build_skin())
+    paint_people(canvas, portrait)
     detail = illustration.mark_scale**-0.5
-    key = resize_field(smoothstep(0.46 * detail, 0.12 * detail, tone) * portrait.coat, FULL_SIZE)
+    key = resize_field(
+        smoothstep(0.46 * detail, 0.12 * detail, tone)
+        * portrait.area
+        * (1 - illustration.possible_skin),
+        FULL_SIZE,
+    )
     coverage = compute_halftone(1.15 * key)
     draw_outlines(coverage, portrait, Pen(6, taper=0.8), length=4500)
     blend_layer(canvas, parse_color("1c1633"), coverage)

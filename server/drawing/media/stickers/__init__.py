@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 
 import numpy as np
 
-from drawing.backgrounds import build_backdrop, build_wash
+from drawing.backgrounds import BACKDROPS, build_backdrop
 from drawing.color_reduction import mix_colors
 from drawing.config import StyleConfig
 from drawing.decorations import build_decorations, outline_shapes
@@ -36,6 +36,9 @@ class Technique:
     backing: Material | None = None
     """What the card of Background.WASH is made of; None paints a disc."""
     subject_box: Box = (550, 715, 900, 1080)
+    ground_tint: float = 0.0
+    """How much of backdrop_color the paper takes on between the backdrop's shapes."""
+    roundness: float = 1.0
     has_badges: bool = False
     has_doodle_borders: bool = True
 
@@ -52,7 +55,14 @@ TECHNIQUES = {
         has_badges=True,
     ),
     "holographic": Technique(artwork.draw_foil_art, borders.paste_foil, "2b2547", "4a4494"),
-    "puffy": Technique(artwork.draw_puffy_art, borders.paste_puffy, "7a5560", "cdbcf2"),
+    "puffy": Technique(
+        artwork.draw_puffy_art,
+        borders.paste_puffy,
+        "7a5560",
+        "b9a2ee",
+        ground_tint=0.5,
+        roundness=2.0,
+    ),
     "enamel": Technique(
         artwork.draw_enamel_art,
         borders.paste_pin,
@@ -60,6 +70,7 @@ TECHNIQUES = {
         "1f5a52",
         backing=Material.FELT,
         subject_box=(550, 715, 840, 1020),
+        roundness=1.9,
         has_doodle_borders=False,
     ),
     "embroidered": Technique(
@@ -70,7 +81,9 @@ TECHNIQUES = {
         backing=Material.DENIM,
         subject_box=(550, 710, 840, 1020),
     ),
-    "pixel": Technique(artwork.draw_soft_art, borders.paste_pixels, "2a2440", "8fdcf0"),
+    "pixel": Technique(
+        artwork.draw_soft_art, borders.paste_pixels, "2a2440", "6fcdf0", ground_tint=0.55
+    ),
 }
 
 
@@ -78,13 +91,16 @@ def get_framing(config: StyleConfig) -> Framing:
     return Framing(TECHNIQUES[config.technique].subject_box)
 
 
-def cut_out_subject(scene: Scene, config: StyleConfig, box: Box) -> Illustration:
+def cut_out_subject(scene: Scene, config: StyleConfig, technique: Technique) -> Illustration:
     """The subject alone, or a rounded tile of a photo that has none."""
     if scene.has_subject:
-        return crop_to_cutout(scene, replace(config, background=Background.PLAIN))
+        return crop_to_cutout(
+            scene, replace(config, background=Background.PLAIN), technique.roundness
+        )
+    box = technique.subject_box
     top, bottom = box[1] - box[3] / 2, max(box[1] + box[3] / 2, 1240)
     tile = build_ellipse((CARD_CENTER[0], (top + bottom) / 2), 440, (bottom - top) / 2, exponent=7)
-    return crop_to_window(scene, config, rasterize_mask([tile]))
+    return crop_to_window(scene, config, rasterize_mask([tile]), technique.roundness)
 
 
 def paint_backing(
@@ -99,7 +115,8 @@ def paint_backing(
         blend_layer(canvas, surroundings.flat_colors, SURROUNDINGS_OPACITY * surroundings.alpha)
     elif config.background is Background.WASH and technique.backing:
         paste_piece(canvas, Piece(BACKING_CARD, color, technique.backing), rng)
-    else:
+    elif config.background in BACKDROPS:
+        canvas *= mix_colors(color, 1, 1 - technique.ground_tint)
         paint_shapes(canvas, build_backdrop(scene, config, color))
 
 
@@ -123,13 +140,13 @@ def paste_doodles(canvas: FloatArray, sticker: Sticker, technique: Technique) ->
 
 def render(scene: Scene, config: StyleConfig) -> FloatArray:
     technique, canvas = TECHNIQUES[config.technique], create_paper(config.paper)
-    illustration = cut_out_subject(scene, config, technique.subject_box)
+    illustration = cut_out_subject(scene, config, technique)
     ink = illustration.choose_ink(technique.ink)
     sticker = Sticker(illustration, technique.draw_art(illustration, ink), ink)
     paint_backing(canvas, scene, config, technique)
+    paste_doodles(canvas, sticker, technique)
     technique.paste_sticker(canvas, sticker)
     if technique.has_badges:
         paste_badges(canvas, sticker)
-    paste_doodles(canvas, sticker, technique)
     apply_grain(canvas, 0.007)
     return canvas

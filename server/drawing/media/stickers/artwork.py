@@ -8,6 +8,9 @@ from drawing.fields import (
     HALF_SIZE,
     FloatArray,
     blur_field,
+    create_pixel_grid,
+    parse_color,
+    parse_colors,
     resize_field,
     sample_field,
     smoothstep,
@@ -29,10 +32,11 @@ from drawing.raster import (
     rasterize_polygons,
     trace_contours,
 )
-from drawing.regions import Kind, rasterize_regions
+from drawing.regions import Kind
 
-FOIL_PHASES = (0.0, 2.3, 4.0)
-MIN_ENAMEL_CELL_AREA = 2600
+FOIL_COLORS = parse_colors("ffb8e4 c9b5ff 9fe0ff b6ffe0 fff4b8")
+FOIL_SHADOW = parse_color("2a1a6e")
+MIN_ENAMEL_CELL_AREA = 5000
 
 
 def extract_inner_lines(illustration: Illustration, length: float) -> list[Line]:
@@ -73,23 +77,22 @@ def draw_soft_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
 
 
 def create_foil(illustration: Illustration) -> FloatArray:
-    """Pale rainbow bands with a fine glitter."""
-    offset = illustration.create_rng("foil").uniform(0, 2 * np.pi)
-    bands = resize_field(get_noise(90, variant=3)[:350, :275], HALF_SIZE)
-    phase = (
-        1.5 * bands + 0.3 * resize_field(get_noise(24, variant=4), HALF_SIZE) + np.float32(offset)
-    )
-    return resize_field(
-        cv2.merge([0.84 + 0.16 * np.sin(phase + shift) for shift in FOIL_PHASES]), FULL_SIZE
-    )
+    """Diagonal bands of FOIL_COLORS, broken into small facets."""
+    x, y = create_pixel_grid(HALF_SIZE)
+    facets = illustration.create_rng("foil").normal(0, 0.16, (50, 40)).astype(np.float32)
+    position = (x + 0.8 * y) / 62 + cv2.resize(facets, HALF_SIZE, interpolation=cv2.INTER_NEAREST)
+    ramp = cv2.resize(
+        np.vstack([FOIL_COLORS, FOIL_COLORS[:2]])[None], (64 * (len(FOIL_COLORS) + 2), 1)
+    )[0]
+    return resize_field(ramp[(64 * (position % len(FOIL_COLORS))).astype(int) + 32], FULL_SIZE)
 
 
 def draw_foil_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
     """Translucent color printed on foil, which tints the lights and glints in the darks."""
     art, scene = draw_cel_art(illustration, ink), illustration.scene
     foil = create_foil(illustration)
-    iridescent = art * foil * 1.08 + (1 - art) * np.maximum(foil - 0.76, 0) * 1.5
-    opaque = np.maximum(scene.skin_mask, 0.6 * scene.focus)
+    iridescent = art * (0.3 + 0.78 * foil) + (1 - art) * (0.45 * FOIL_SHADOW) * foil
+    opaque = np.maximum(illustration.possible_skin, 0.6 * scene.focus)
     blend_layer(art, iridescent, resize_field(0.95 * (1 - opaque), FULL_SIZE))
     return art
 
@@ -99,18 +102,20 @@ def measure_depth(mask: FloatArray) -> FloatArray:
     return cv2.distanceTransform((mask > 0.5).view(np.uint8), cv2.DIST_L2, 5)
 
 
+def inflate_mask(mask: FloatArray, radius: float) -> FloatArray:
+    """Height of a cushion over mask whose edge is rounded over radius half-size pixels."""
+    rise = np.minimum(measure_depth(mask) / radius, 1)
+    height: FloatArray = np.sqrt(rise * (2 - rise))
+    return height
+
+
 def draw_puffy_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
-    """Vinyl that is inflated between welded seams around the hair, the face and large shapes."""
-    art, regions = draw_soft_art(illustration, ink), illustration.regions
-    cushions = [region for region in regions if region.area > 14000 or region.is_skin]
-    values = [
-        float(region.kind if region.kind >= Kind.HAIR else 5 + index)
-        for index, region in enumerate(cushions)
-    ]
-    cells = rasterize_regions(cushions, values)
-    depth = measure_depth((grow_mask(cells, 1) - grow_mask(cells, -1) < 0.3) * illustration.area)
-    height = 2.4 * np.sqrt(1 - np.square(1 - np.minimum(depth / 24, 1)))
-    emboss_surface(art, blur_field(height, 3.2), gloss=0.62 * illustration.strength)
+    """Glossy vinyl that is inflated between welded seams around the face and the hair."""
+    art, scene = draw_soft_art(illustration, ink), illustration.scene
+    body = illustration.area * (1 - scene.face_mask) * (1 - grow_mask(scene.hair_mask, 1))
+    height = 7 * inflate_mask(body, 60) + 4.5 * inflate_mask(illustration.hair, 34)
+    height += 2.4 * inflate_mask(grow_mask(scene.face_mask, -1), 40)
+    emboss_surface(art, blur_field(height, 5), gloss=0.75)
     return art
 
 
@@ -156,16 +161,16 @@ def draw_embroidered_art(illustration: Illustration, ink: FloatArray) -> FloatAr
     )
     art, scale = colors * 0.8, illustration.mark_scale**0.6
     tangents = compute_flow(scene.lab, 10).tangents
-    seeds = sample_seeds(illustration.area * (1 - scene.skin_mask), 9 * scale, rng)
+    seeds = sample_seeds(illustration.area * (1 - scene.skin_mask), 11 * scale, rng)
     lengths = (
-        rng.uniform(26, 50, len(seeds)) * scale * (1 - 0.55 * sample_field(scene.focus, seeds))
+        rng.uniform(32, 60, len(seeds)) * scale * (1 - 0.55 * sample_field(scene.focus, seeds))
     )
     paths = trace_through_seeds(tangents, seeds, length=lengths, step_count=2)
-    paint_threads(art, paths, sample_field(colors, seeds), rng, width=5.6 * scale)
+    paint_threads(art, paths, sample_field(colors, seeds), rng, width=7.4 * scale, contrast=1.25)
     blend_layer(art, colors * 0.97, resize_field(scene.skin_mask, FULL_SIZE))
-    seeds = sample_seeds(grow_mask(scene.skin_mask, -3), 7, rng)
+    seeds = sample_seeds(grow_mask(scene.skin_mask, -4), 8.5, rng)
     paths = seeds[:, None] + np.linspace(-1, 1, 5)[:, None] * (5, 12)
-    paint_threads(art, paths, sample_field(colors, seeds), rng, width=4, contrast=0.35)
+    paint_threads(art, paths, sample_field(colors, seeds), rng, width=5.2, contrast=0.42)
     pen = Pen(6 * illustration.config.line_weight, taper=0.3, wobble=0.8)
     paint_tinted_lines(art, extract_inner_lines(illustration, 3500), pen, rng, depth=0.75)
     paint_shapes(art, illustration.build_features(line_scale=1.35))

@@ -6,16 +6,22 @@ import cv2
 import numpy as np
 
 from drawing.accents import WHITE
-from drawing.fields import FULL_SIZE, HALF_SIZE, FloatArray, blur_field, resize_field
+from drawing.fields import FULL_SIZE, HALF_SIZE, FloatArray, Size, blur_field, resize_field
 from drawing.geometry import compute_normals, smooth_path
 from drawing.illustration import Illustration
 from drawing.illustration.relief import cast_shadow, emboss_surface
 from drawing.illustration.stitches import choose_grid_size, count_colors, paint_threads
-from drawing.media.stickers.artwork import build_contour, create_foil, create_metal, measure_depth
+from drawing.media.stickers.artwork import (
+    build_contour,
+    create_foil,
+    create_metal,
+    inflate_mask,
+    measure_depth,
+)
 from drawing.raster import blend_layer, grow_mask, paint_polygons, rasterize_mask, trace_contours
 
 MERROW_SPACING = 5.0
-PIXEL_SIZE = 15
+PIXEL_SIZE = 16
 
 
 @dataclass(frozen=True)
@@ -64,8 +70,7 @@ def paste_foil(canvas: FloatArray, sticker: Sticker) -> None:
 def paste_puffy(canvas: FloatArray, sticker: Sticker) -> None:
     outlines = paste_backing(canvas, sticker.illustration.area, 24, height=22)
     blend_layer(canvas, sticker.art, sticker.illustration.alpha)
-    rim = np.minimum(measure_depth(rasterize_mask(outlines)) / 13, 1)
-    emboss_surface(canvas, 1.1 * blur_field(np.sqrt(rim * (2 - rim)), 1.5))
+    emboss_surface(canvas, blur_field(inflate_mask(rasterize_mask(outlines), 13), 1.5))
 
 
 def paste_pin(canvas: FloatArray, sticker: Sticker) -> None:
@@ -91,15 +96,20 @@ def paste_patch(canvas: FloatArray, sticker: Sticker) -> None:
         paint_threads(canvas, threads, np.tile(color, (len(path), 1)), rng, width=6.5)
 
 
+def pixelate_image(image: FloatArray, grid_size: Size, output_size: Size) -> FloatArray:
+    cells = cv2.resize(image, grid_size, interpolation=cv2.INTER_NEAREST_EXACT)
+    return cv2.resize(cells, output_size, interpolation=cv2.INTER_NEAREST)
+
+
 def paste_pixels(canvas: FloatArray, sticker: Sticker) -> None:
     """The artwork as a coarse sprite with a stepped outline and a stepped white border."""
     illustration = sticker.illustration
     size = choose_grid_size(illustration, PIXEL_SIZE)
     inside = (resize_field(illustration.area, size) > 0.5).astype(np.float32)
-    sharpened = cv2.addWeighted(
-        sticker.art, 1.7, blur_field(sticker.art, 0.7 * FULL_SIZE[0] / size[0]), -0.7, 0
-    )
-    sprite = count_colors(np.clip(sharpened, 0, 1), illustration, size, color_count=14)
+    canvas[:] = pixelate_image(canvas, size, FULL_SIZE)
+    # Erosion widens thin dark features, so that sampling the cells' centers cannot miss them.
+    widened = cv2.erode(sticker.art, np.ones((round(0.36 * FULL_SIZE[0] / size[0]),) * 2, np.uint8))
+    sprite = count_colors(pixelate_image(widened, size, size), illustration, size, color_count=12)
     cross = cv2.getStructuringElement(cv2.MORPH_CROSS, (3, 3))
     outlined = cv2.dilate(inside, cross, iterations=round(illustration.config.line_weight + 0.2))
     sprite[inside == 0] = WHITE
