@@ -13,7 +13,8 @@ import {
   TODAY
 } from "./support/accounts";
 import { callApi, createAccount } from "./support/api";
-import { createEntries } from "./support/devApi";
+import { createEntries, createExpiredAccessToken } from "./support/devApi";
+import { createSubscriber, prepareDraft, waitForEntryDetail } from "./support/entries";
 import { expect, openApp, setServerReachable, test, waitForStoredCache } from "./support/fixtures";
 
 const NEW_PASSWORD = "amber-river-77";
@@ -119,6 +120,32 @@ test("after sign-out, nothing of the first account is shown or sent", async ({ p
   await expect(getVisibleText(page, "Second diary")).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Secret");
   expect(requestUrls.filter((url) => url.includes(entry.id))).toEqual([]);
+});
+
+test("an access token that expires while a drawing is polled is refreshed once", async ({
+  page
+}) => {
+  const user = await createSubscriber();
+  const expiredToken = await createExpiredAccessToken(user.access);
+  let isExpired = false;
+  let refreshCount = 0;
+  // From the upload on, the server receives the first access token as an expired one.
+  await page.route("**/api/v1/**", (route, request) => {
+    const headers = request.headers();
+    if (isExpired && headers.authorization === `Bearer ${user.access}`) {
+      headers.authorization = `Bearer ${expiredToken}`;
+    }
+    isExpired ||= request.method() === "POST" && request.url().endsWith("/entries");
+    if (request.url().endsWith("/auth/refresh")) refreshCount += 1;
+    return route.continue({ headers });
+  });
+  await openApp(page, { user, path: "/new/photo" });
+  await prepareDraft(page);
+
+  await pressButton(page, "Draw");
+
+  await waitForEntryDetail(page);
+  expect(refreshCount).toBe(1);
 });
 
 test("a revoked session returns to sign-in, and then to the diary", async ({ page }) => {

@@ -12,7 +12,7 @@ async function openExport(page) {
 
 test("a guest's diary is exported as one complete ZIP", async ({ page }) => {
   await openExport(page);
-  await expect(page.getByText("the drawings carry a watermark")).toBeVisible();
+  await expect(page.getByText("drawings are watermarked")).toBeVisible();
 
   await pressButton(page, "Export");
   const [download] = await Promise.all([

@@ -1,9 +1,16 @@
 import { useForm } from "react-hook-form";
-import { getErrorMessage } from "../api/errors";
+import { getErrorCode, getErrorMessage } from "../api/errors";
 import { FIELD_MESSAGES } from "../utils/accountFields";
 
-const FORM_MESSAGES = { invalid_credentials: "That email and password don't match." };
 const UNKNOWN_FIELD_MESSAGE = "Check this and try again.";
+
+/** Returns the error codes by field name. A refused sign-in belongs beside the password. */
+function getFieldCodes(error) {
+  const code = getErrorCode(error);
+  return code === "invalid_credentials"
+    ? { password: [code] }
+    : (error.response?.data?.fields ?? {});
+}
 
 /**
  * A form whose field names are the API's. The server's refusal appears beside the field that it
@@ -19,13 +26,13 @@ export function useAccountForm({ defaultValues, onSubmit }) {
   });
 
   function showError(error) {
-    const serverFields = error.response?.data?.fields ?? {};
-    const names = Object.keys(defaultValues).filter((name) => name in serverFields);
+    const codesByField = getFieldCodes(error);
+    const names = Object.keys(defaultValues).filter((name) => name in codesByField);
     for (const name of names) {
-      const message = FIELD_MESSAGES[serverFields[name][0]] ?? UNKNOWN_FIELD_MESSAGE;
+      const message = FIELD_MESSAGES[codesByField[name][0]] ?? UNKNOWN_FIELD_MESSAGE;
       setError(name, { message }, { shouldFocus: name === names[0] });
     }
-    if (names.length === 0) setError("root", { message: getErrorMessage(error, FORM_MESSAGES) });
+    if (names.length === 0) setError("root", { message: getErrorMessage(error) });
   }
 
   const validateAndSubmit = handleSubmit((values) => onSubmit(values).catch(showError));

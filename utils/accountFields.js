@@ -8,6 +8,7 @@ const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
 /** The user's words for the field error codes of the account routes. */
 export const FIELD_MESSAGES = {
   invalid: "Enter an email like name@example.com.",
+  invalid_credentials: "That email and password don't match.",
   email_taken: "There's already an account with this email.",
   incorrect_password: "That isn't your current password.",
   password_too_short: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,

@@ -7,8 +7,9 @@ import Shield from "lucide-react-native/icons/shield";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
+import { styled } from "styled-components/native";
 import { useMeQuery } from "../../api/me";
-import { radii } from "../../constants/theme";
+import { radii, spacing } from "../../constants/theme";
 import { useAllowance } from "../../hooks/useAllowance";
 import { useHasAccount } from "../../hooks/useHasAccount";
 import { useIsOffline } from "../../stores/connectivityStore";
@@ -34,8 +35,10 @@ export default function AccountScreen() {
 
   return (
     <Screen isTab header={<AccountHeader me={allowance} />}>
-      <OfflineBanner message="Account changes need a connection." />
-      {allowance ? <PlanPanel allowance={allowance} /> : <PlanFallback />}
+      <Top>
+        <OfflineBanner message="Connect to make changes." />
+        {allowance ? <PlanPanel allowance={allowance} /> : <PlanFallback />}
+      </Top>
       <SettingsPanel hasAccount={hasAccount} />
       <Panel isList>
         {allowance?.period_end && (
@@ -88,3 +91,8 @@ function PlanFallback() {
     />
   );
 }
+
+const Top = styled.View`
+  gap: ${spacing.lg}px;
+  margin-top: ${spacing.sm}px;
+`;

@@ -29,7 +29,9 @@ export default function PlanPanel({ allowance }) {
           label="Diaries left"
           progress={allowance.remaining_entry_count / allowance.entry_limit}
         />
-        <AppText color="textMuted">{formatUsage(allowance)}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {formatUsage(allowance)}
+        </AppText>
       </Panel>
     );
   }

@@ -8,7 +8,7 @@ import Button from "../common/Button";
 import TextField from "../common/TextField";
 import StackHeader from "../Header/StackHeader";
 import AccountFormScreen from "./AccountFormScreen";
-import MascotHeading from "./MascotHeading";
+import ScreenIntro from "./ScreenIntro";
 import PasswordField from "./PasswordField";
 
 export default function NewPasswordStep({ email, onBack }) {
@@ -45,7 +45,7 @@ export default function NewPasswordStep({ email, onBack }) {
       form={form}
       submitLabel="Save and sign in"
     >
-      <MascotHeading
+      <ScreenIntro
         title="Check your email"
         message={`If ${email} has an account, a code is on its way.`}
       />

@@ -6,7 +6,7 @@ import { goBack } from "../../utils/navigation";
 import StackHeader from "../Header/StackHeader";
 import AccountFormScreen from "./AccountFormScreen";
 import EmailField from "./EmailField";
-import MascotHeading from "./MascotHeading";
+import ScreenIntro from "./ScreenIntro";
 
 export default function ResetEmailStep({ initialEmail, onCodeSent }) {
   const { switchScreen } = useAuthNavigation();
@@ -30,7 +30,7 @@ export default function ResetEmailStep({ initialEmail, onCodeSent }) {
       form={form}
       submitLabel="Send code"
     >
-      <MascotHeading
+      <ScreenIntro
         pose="error"
         title="Forgot your password?"
         message="We'll email you a code to choose a new one."

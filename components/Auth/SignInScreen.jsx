@@ -7,7 +7,7 @@ import Button from "../common/Button";
 import AccountFormScreen from "./AccountFormScreen";
 import AuthHeader from "./AuthHeader";
 import EmailField from "./EmailField";
-import MascotHeading from "./MascotHeading";
+import ScreenIntro from "./ScreenIntro";
 import PasswordField from "./PasswordField";
 
 export default function SignInScreen() {
@@ -27,7 +27,7 @@ export default function SignInScreen() {
       form={form}
       submitLabel="Sign in"
     >
-      <MascotHeading
+      <ScreenIntro
         title="Welcome back"
         message={
           isSignInRequired

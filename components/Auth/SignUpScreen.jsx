@@ -5,7 +5,7 @@ import AccountFormScreen from "./AccountFormScreen";
 import AuthHeader from "./AuthHeader";
 import EmailField from "./EmailField";
 import LegalNote from "./LegalNote";
-import MascotHeading from "./MascotHeading";
+import ScreenIntro from "./ScreenIntro";
 import NameField from "./NameField";
 import PasswordField from "./PasswordField";
 
@@ -28,18 +28,15 @@ export default function SignUpScreen() {
       form={form}
       submitLabel="Create account"
     >
-      <MascotHeading
+      <ScreenIntro
         pose="drawing"
         title="Make it your diary"
-        message="Keep your days safe, and share albums."
+        message="Keep your days, and share albums."
       />
       <NameField control={form.control} {...form.getNextFieldProps("email")} />
       <EmailField control={form.control} {...form.getNextFieldProps("password")} />
       <PasswordField control={form.control} isNew {...form.lastFieldProps} />
-      <LegalNote
-        message="By creating an account, you agree to these:"
-        style={{ marginTop: "auto" }}
-      />
+      <LegalNote message="By signing up, you accept our" style={{ marginTop: "auto" }} />
     </AccountFormScreen>
   );
 }

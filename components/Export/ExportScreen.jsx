@@ -7,7 +7,8 @@ import { radii, spacing } from "../../constants/theme";
 import { useDiaryExport } from "../../hooks/useDiaryExport";
 import { formatFileSize } from "../../utils/fileSize";
 import { formatCount } from "../../utils/text";
-import MascotHeading from "../Auth/MascotHeading";
+import DiaryFan from "../Account/DiaryFan";
+import ScreenIntro from "../Auth/ScreenIntro";
 import ListRow from "../common/ListRow";
 import Notice from "../common/Notice";
 import Panel from "../common/Panel";
@@ -19,6 +20,11 @@ import StackHeader from "../Header/StackHeader";
 import ExportControls from "./ExportControls";
 
 const HEADER = <StackHeader title="Export my diary" />;
+
+function getTitle({ isDownloading, isReady }) {
+  if (isDownloading) return "Packing your days…";
+  return isReady ? "Your diary is ready" : "Take your days with you";
+}
 
 export default function ExportScreen() {
   const summaryQuery = useExportSummaryQuery();
@@ -48,21 +54,19 @@ export default function ExportScreen() {
         />
       }
     >
-      <MascotHeading
-        pose={diaryExport.isDownloading ? "drawing" : "waving"}
-        title={diaryExport.isReady ? "Your diary is ready" : "Take your days with you"}
+      <ScreenIntro
+        illustration={<DiaryFan pose={diaryExport.isDownloading ? "drawing" : "waving"} />}
+        title={getTitle(diaryExport)}
         message={`${entryCountText} in one ZIP file, about ${formatFileSize(summary.estimated_byte_count)}.`}
       />
-      {summary.is_watermarked && (
-        <Notice message="Without a plan, the drawings carry a watermark." />
-      )}
+      {summary.is_watermarked && <Notice message="With no plan, drawings are watermarked." />}
       <Panel isList>
         <ListRow icon={Palette} label="Drawings" description="Full size, with every version" />
         <ListRow icon={Images} label="Photos" description="The ones that you drew from" />
         <ListRow
           icon={BookOpen}
           label="Your diary as a page"
-          description="Opens in any browser, and comes as JSON too"
+          description="For any browser, and as JSON"
         />
       </Panel>
     </Screen>
@@ -72,7 +76,7 @@ export default function ExportScreen() {
 function ExportSkeleton() {
   return (
     <Column>
-      <Skeleton width={104} height={104} radius={radii.pill} />
+      <Skeleton width={130} height={200} />
       <Skeleton width="75%" height={30} />
       <Skeleton height={180} radius={radii.panel} />
     </Column>

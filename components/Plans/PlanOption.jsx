@@ -16,17 +16,15 @@ export default function PlanOption({ plan, isSelected, isCurrent, onSelect }) {
     >
       <Heading>
         <AppText variant="heading">{PLANS[plan.id].name}</AppText>
-        {isCurrent && (
-          <Badge>
-            <AppText variant="captionStrong" color="onAccentSoft">
-              Your plan
-            </AppText>
-          </Badge>
-        )}
         <Price variant="caption" color="textMuted">
           <AppText variant="subheading">{plan.price}</AppText> / month
         </Price>
       </Heading>
+      {isCurrent && (
+        <Badge>
+          <AppText variant="captionStrong">Your plan</AppText>
+        </Badge>
+      )}
       <PlanBenefits planId={plan.id} />
     </Container>
   );
@@ -47,9 +45,12 @@ const Heading = styled.View`
 `;
 
 const Badge = styled.View`
+  position: absolute;
+  top: -${spacing.md}px;
+  left: ${spacing.lg}px;
   padding: 2px ${spacing.sm}px;
   border-radius: ${radii.pill}px;
-  background-color: ${getColor("accentSoft")};
+  background-color: ${getColor("header")};
 `;
 
 const Price = styled(AppText)`

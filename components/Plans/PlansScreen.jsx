@@ -8,7 +8,7 @@ import { radii, spacing } from "../../constants/theme";
 import { usePlanPurchase } from "../../hooks/usePlanPurchase";
 import { goBack } from "../../utils/navigation";
 import LegalNote from "../Auth/LegalNote";
-import MascotHeading from "../Auth/MascotHeading";
+import ScreenIntro from "../Auth/ScreenIntro";
 import Button from "../common/Button";
 import Notice from "../common/Notice";
 import OfflineBanner from "../common/OfflineBanner";
@@ -47,7 +47,7 @@ export default function PlansScreen() {
 function PlansSkeleton() {
   return (
     <Column>
-      <MascotHeading title={TITLE} />
+      <ScreenIntro title={TITLE} />
       <Skeleton height={148} radius={radii.panel} />
       <Skeleton height={120} radius={radii.panel} />
     </Column>
@@ -84,7 +84,7 @@ function PlanChoice({ me, storePlans }) {
 
   return (
     <Screen header={<StackHeader isModal action={restoreButton} />} footer={footer}>
-      <MascotHeading title={TITLE} />
+      <ScreenIntro title={TITLE} />
       <Column role="radiogroup" aria-label="Plan">
         {plans.map((plan) => (
           <PlanOption
@@ -101,7 +101,7 @@ function PlanChoice({ me, storePlans }) {
 }
 
 const Column = styled.View`
-  gap: ${spacing.md}px;
+  gap: ${spacing.lg}px;
 `;
 
 const Footer = styled.View`

@@ -6,7 +6,8 @@ import { radii, spacing } from "../../constants/theme";
 import { useAllowance } from "../../hooks/useAllowance";
 import { formatRemainingEntries, formatRenewalDate } from "../../utils/allowance";
 import { goBack } from "../../utils/navigation";
-import MascotHeading from "../Auth/MascotHeading";
+import DiaryFan from "../Account/DiaryFan";
+import ScreenIntro from "../Auth/ScreenIntro";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import OfflineBanner from "../common/OfflineBanner";
@@ -32,7 +33,7 @@ function getVariant(allowance) {
   if (allowance.is_guest) {
     return {
       title: "Sign up to keep drawing",
-      message: "Your free drawing is used. Make an account to keep it safe, then pick a plan.",
+      message: "That was your free drawing. An account keeps it safe, and a plan gives you more.",
       actions: [
         { label: "Sign up", href: "/sign-up?next=/plans" },
         { label: "I already have an account", href: "/sign-in?next=/plans" }
@@ -42,7 +43,7 @@ function getVariant(allowance) {
   if (allowance.plan === "none") {
     return {
       title: "Pick a plan to keep drawing",
-      message: "Your free drawing is used. Your diary and albums stay yours either way.",
+      message: "You have no drawings left. Your diary and albums stay yours either way.",
       offer: { heading: "Plans start with", planId: "basic" },
       actions: [{ label: "See plans", href: "/plans" }, NOT_NOW]
     };
@@ -90,7 +91,7 @@ export default function QuotaScreen() {
     <Screen header={header} footer={buttons}>
       <OfflineBanner message="This count may be out of date." />
       <Content>
-        <MascotHeading pose={pose} mascotSize={148} title={title} message={message} />
+        <ScreenIntro illustration={<DiaryFan pose={pose} />} title={title} message={message} />
         {offer && (
           <Panel>
             <AppText variant="subheading">{offer.heading}</AppText>

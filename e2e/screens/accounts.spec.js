@@ -64,6 +64,13 @@ test("a guest's account, the sign-up gate and the sign-in forms", async ({ page 
   await captureWithText(page, "Not signed in", "account-guest");
   await pressButton(page, "Delete my data");
   await captureWithText(page, "can't be undone", "delete-guest");
+  await pressButton(page, "Delete everything");
+  await captureWithText(page, "Delete your diary?", "delete-guest-dialog");
+  await pressButton(page, "Delete");
+  await expect(getVisibleText(page, "No days yet")).toBeVisible();
+  await openTab(page, "Account");
+  await pressButton(page, "Export my diary");
+  await captureWithText(page, "Nothing to export yet", "export-empty");
 });
 
 test("plans, for a member without one", async ({ page }) => {
@@ -80,8 +87,6 @@ test("plans, for a member without one", async ({ page }) => {
 
   await openTab(page, "Account");
   await captureWithText(page, "See plans", "account-no-plan");
-  await pressButton(page, "Export my diary");
-  await captureWithText(page, "Nothing to export yet", "export-empty");
 
   await setStoreOutcome(page, "unavailable");
   await page.goto("/plans");

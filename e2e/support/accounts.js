@@ -59,9 +59,10 @@ export async function createUsedGuest(title) {
   return guest;
 }
 
-/** Returns an account that has used its free drawing and `entriesUsed` entries of `plan`. */
+/** Returns an account that has used its free drawing and `entriesUsed` entries of `plan`, with a few cards. */
 export async function createUsedAccount({ plan, entriesUsed } = {}) {
   const account = await createAccount({ plan });
+  await createEntries(account.access, Array(Math.min(entriesUsed ?? 1, 4)).fill({ date: TODAY }));
   await setUsage(account.access, { entriesUsed, freeDrawingUsed: true });
   return account;
 }

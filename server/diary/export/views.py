@@ -2,7 +2,6 @@ from collections.abc import AsyncIterator, Iterator
 from typing import Any
 
 from asgiref.sync import sync_to_async
-from django.db import connection
 from django.http import StreamingHttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
@@ -13,6 +12,7 @@ from rest_framework.views import APIView
 
 from accounts.models import Plan
 from accounts.permissions import get_request_user
+from common.database import release_connection
 from common.throttling import enforce_rate_limit
 from diary.export.archive import generate_archive
 from diary.export.manifest import load_entries
@@ -46,7 +46,7 @@ class ExportView(APIView):
         enforce_rate_limit("diary_export", user.id)
         chunks = generate_archive(load_entries(user), is_watermarked=user.active_plan == Plan.NONE)
         # A download can take minutes, and must not hold a pooled connection meanwhile.
-        connection.close()
+        release_connection()
         return StreamingHttpResponse(
             iterate_in_thread(chunks),
             content_type="application/zip",

@@ -19,8 +19,7 @@ from tests.factories.entries import (
     encode_photo,
 )
 
-# The view closes its connection, which a test's enclosing transaction would not survive.
-pytestmark = pytest.mark.django_db(transaction=True)
+pytestmark = pytest.mark.django_db
 
 DATE = date(2027, 1, 11)
 
@@ -111,6 +110,7 @@ def test_export_is_not_cached():
     assert request_export(create_user())["Cache-Control"] == "no-store"
 
 
+@pytest.mark.django_db(transaction=True)
 def test_stream_holds_no_database_connection():
     user = create_ready_entry(redraws_used=1).owner
 

@@ -53,8 +53,8 @@
 <p>
   Errors and crashes may be reported to Sentry, with technical details such as the app version and
   the kind of phone, and without your photos, diary text or password. To limit abuse, we count
-  requests for about an hour under a one-way hash of your IP address or email. Server logs can hold
-  IP addresses and the addresses that were requested. We email you only when you ask for a password
+  requests for about an hour under a one-way hash of your IP address or email. Our hosting
+  provider’s logs can hold IP addresses. We email you only when you ask for a password
   reset code.
 </p>
 

@@ -4,15 +4,19 @@ import { spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
 import Mascot from "../Mascot/Mascot";
 
-const MIN_WINDOW_HEIGHT_FOR_MASCOT = 660;
+const MIN_TALL_WINDOW_HEIGHT = 660;
+const MASCOT_SIZE = 104;
 
-/** The top of a screen. A short screen omits the mascot, to leave room for the content. */
-export default function MascotHeading({ pose = "waving", mascotSize = 104, title, message }) {
-  const hasMascot = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_MASCOT;
+/**
+ * A screen's title and message, below `illustration` or else the mascot in `pose`. A short window
+ * omits that mascot, to leave room for the content.
+ */
+export default function ScreenIntro({ illustration, pose, title, message }) {
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   return (
     <Container>
-      {hasMascot && <Mascot pose={pose} size={mascotSize} />}
-      <AppText variant={hasMascot ? "title" : "heading"} align="center" role="heading">
+      {illustration ?? (isTall && <Mascot pose={pose} size={MASCOT_SIZE} />)}
+      <AppText variant={isTall ? "title" : "heading"} align="center" role="heading">
         {title}
       </AppText>
       {message && (
