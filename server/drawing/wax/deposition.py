@@ -8,15 +8,16 @@ import math
 from typing import NamedTuple
 
 import numpy as np
-from numpy import uintp
+from numpy import float32, uint32, uintp
 
 from drawing.fields import HEIGHT, WIDTH, FloatArray
 from drawing.jit import compile_kernel
 
-# Size of Surface.tip_texture. Both are powers of two, so that a bit mask wraps an index.
-TIP_ROW_COUNT = 512
-TIP_COLUMN_COUNT = 512
-TIP_SAMPLES_PER_PIXEL = 2.0
+# Surface.tip_texture tiles, with one row per pixel along a stroke and two lanes per pixel across.
+# It is small enough to stay in the processor's cache.
+TIP_ROW_COUNT = 256
+TIP_LANE_COUNT = 96
+ZERO, ONE = float32(0), float32(1)
 
 EPSILON = 1e-6
 
@@ -34,7 +35,7 @@ class Surface(NamedTuple):
     guide: FloatArray
     """HALF_SIZE: RGB, the weight with which it replaces a stroke's color, and a pressure gain."""
     tip_texture: FloatArray
-    """Indexed across and along a stroke: the stick's ridges, and the grain that it drags."""
+    """Indexed along and across a stroke: the stick's ridges, and the grain that it drags."""
 
 
 class Material(NamedTuple):
@@ -60,14 +61,19 @@ class Strokes(NamedTuple):
 
 
 class Stick(NamedTuple):
-    """The state of the stick during one stroke."""
+    """The stick and its material during one stroke, in float32."""
 
     color: tuple[float, float, float]
+    ridge_shade: tuple[float, float, float]
+    """Change of color per unit of ridge."""
     radius: float
     pressure: float
     tilt: float
-    shade: float
-    texture_row: float
+    first_lane: float
+    opacity: float
+    transparency: float
+    streak: float
+    sharpness: float
 
 
 class Vertex(NamedTuple):
@@ -91,21 +97,11 @@ class Segment(NamedTuple):
 
 
 @compile_kernel
-def compute_tip_radius(stick: Stick, envelope: float) -> float:
-    return stick.radius * (0.35 + 0.65 * envelope) + 0.7
-
-
-@compile_kernel
-def mix_channel(below: float, pigment: float, shade: float, alpha: float, clarity: float) -> float:
-    shaded = pigment + 2 * shade * (1.08 - pigment) * (pigment + 0.25)
-    return below + alpha * (shaded * (1 - clarity * (1 - below)) - below)
-
-
-@compile_kernel
-def compute_coverage(contact: float, height: float, drag: float, transition: float) -> float:
-    tooth = 0.5 + 0.85 * (height - 0.5) + 0.13 * drag
-    coverage = min(max((contact - 1 + tooth) * (1 / transition) + 0.5, 0.0), 1.0)
-    return coverage * min(max(contact * 5, 0.0), 1.0)
+def compute_coverage(contact: float, height: float, drag: float, sharpness: float) -> float:
+    """Fraction of a pixel that receives wax. sharpness is 1 / Material.transition."""
+    depth = contact - float32(0.925) + float32(0.85) * height + float32(0.13) * drag
+    coverage = min(max(depth * sharpness + float32(0.5), ZERO), ONE)
+    return coverage * min(max(contact * float32(5), ZERO), ONE)
 
 
 @compile_kernel
@@ -132,70 +128,86 @@ def find_span(segment: Segment, y: int) -> tuple[int, int]:
 
 
 @compile_kernel
-def compute_contact(segment: Segment, stick: Stick, along: float, across: float) -> float:
-    """Pressure of the rounded tip at a point in the coordinates of segment."""
-    clamped = min(max(along, 0.0), segment.length)
-    slope = (segment.end.envelope - segment.start.envelope) / segment.length
-    envelope = segment.start.envelope + slope * clamped
-    radius = compute_tip_radius(stick, envelope)
-    offset = (across * across + (along - clamped) ** 2) / (radius * radius)
-    return (1 - offset * offset) * envelope * stick.pressure
-
-
-@compile_kernel
-def draw_segment(surface: Surface, material: Material, stick: Stick, segment: Segment) -> None:
+def draw_segment(surface: Surface, stick: Stick, segment: Segment) -> None:
+    """The innermost loop, kept in float32 and with unsigned indices for speed."""
     canvas, tooth, thickness, guide, tip_texture = surface
-    start, end, dx, dy, _, reach = segment
+    start, end, dx, dy, length, reach = segment
+    envelope_slope, falloff = (end.envelope - start.envelope) / length, ONE / (reach * reach)
     top, bottom = int(min(start.y, end.y) - reach), int(max(start.y, end.y) + reach) + 1
     for row in range(max(top, 0), min(bottom, HEIGHT)):
         left, right = find_span(segment, row)
         for column in range(left, right):
-            # Unsigned indices spare Numba the check for negative ones.
             y, x, half_y, half_x = uintp(row), uintp(column), uintp(row >> 1), uintp(column >> 1)
-            along = (column - start.x) * dx + (row - start.y) * dy
-            across = (column - start.x) * dy - (row - start.y) * dx
-            contact = compute_contact(segment, stick, along, across)
-            contact *= guide[half_y, half_x, GUIDE_PRESSURE_GAIN]
-            if contact <= 0:
-                continue
-            lane = int(stick.texture_row + across * TIP_SAMPLES_PER_PIXEL) & (TIP_ROW_COUNT - 1)
-            step = int(start.arc_length + along) & (TIP_COLUMN_COUNT - 1)
-            ridge, drag = tip_texture[lane, step, 0], tip_texture[lane, step, 1]
-            contact *= 1 + material.streak * ridge + stick.tilt * across
-            alpha = compute_coverage(contact, tooth[y, x], drag, material.transition)
-            thickness[y, x] += alpha * (1 + 0.3 * ridge - 0.8 * thickness[y, x])
-            alpha *= min(material.opacity + 0.8 * material.streak * ridge, 1.0)
-            weight = guide[half_y, half_x, GUIDE_COLOR_WEIGHT]
-            shade = (stick.shade + 0.6 * ridge * material.shade_jitter) * (1 - 0.5 * weight)
+            along = (float32(column) - start.x) * dx + (float32(row) - start.y) * dy
+            across = (float32(column) - start.x) * dy - (float32(row) - start.y) * dx
+            clamped = min(max(along, ZERO), length)
+            offset = (across * across + (along - clamped) ** 2) * falloff
+            lane = uint32(int(stick.first_lane + across + across)) % uint32(TIP_LANE_COUNT)
+            step = int(start.arc_length + along) & (TIP_ROW_COUNT - 1)
+            ridge, drag = tip_texture[step, lane, 0], tip_texture[step, lane, 1]
+            contact = (ONE - offset * offset) * (start.envelope + envelope_slope * clamped)
+            contact *= (
+                stick.pressure
+                * guide[half_y, half_x, GUIDE_PRESSURE_GAIN]
+                * (ONE + stick.streak * ridge + stick.tilt * across)
+            )
+            alpha = compute_coverage(contact, tooth[y, x], drag, stick.sharpness)
+            thickness[y, x] += alpha * (ONE + float32(0.3) * ridge - float32(0.8) * thickness[y, x])
+            alpha *= min(stick.opacity + stick.streak * ridge, ONE)
             for channel in range(3):
-                pigment = stick.color[channel]
-                pigment += (guide[half_y, half_x, channel] - pigment) * weight
-                canvas[y, x, channel] = mix_channel(
-                    canvas[y, x, channel], pigment, shade, alpha, material.transparency
-                )
+                pigment = stick.color[channel] + stick.ridge_shade[channel] * ridge
+                pigment += (guide[half_y, half_x, channel] - stick.color[channel]) * guide[
+                    half_y, half_x, GUIDE_COLOR_WEIGHT
+                ]
+                below = canvas[y, x, channel]
+                pigment *= ONE - stick.transparency * (ONE - below)
+                canvas[y, x, channel] = below + alpha * (pigment - below)
 
 
 @compile_kernel
-def build_segment(start: Vertex, end: Vertex, stick: Stick) -> Segment:
-    length = end.arc_length - start.arc_length + 1e-3
-    reach = compute_tip_radius(stick, max(start.envelope, end.envelope))
+def build_segment(start: Vertex, end: Vertex, radius: float) -> Segment:
+    length = end.arc_length - start.arc_length + float32(1e-3)
+    reach = float32(radius * (0.35 + 0.325 * (start.envelope + end.envelope)) + 0.7)
     return Segment(
         start, end, (end.x - start.x) / length, (end.y - start.y) / length, length, reach
     )
 
 
 @compile_kernel
+def build_stick(
+    strokes: Strokes, index: int, material: Material, rng: np.random.Generator
+) -> Stick:
+    color = strokes.colors[index].astype(np.float32)
+    # Shades vary most in the midtones, which keeps them inside the gamut.
+    shade = ((1.08 - color) * (color + 0.25) * (2 * material.shade_jitter)).astype(np.float32)
+    color += shade * float32(rng.normal())
+    shade *= float32(0.6)
+    return Stick(
+        color=(color[0], color[1], color[2]),
+        ridge_shade=(shade[0], shade[1], shade[2]),
+        radius=float32(strokes.radii[index]),
+        pressure=float32(strokes.pressures[index]),
+        tilt=float32(rng.uniform(-0.18, 0.18) / strokes.radii[index]),
+        first_lane=float32(TIP_LANE_COUNT * rng.uniform(3, 4)),
+        opacity=float32(material.opacity),
+        transparency=float32(material.transparency),
+        streak=float32(material.streak),
+        sharpness=float32(1 / material.transition),
+    )
+
+
+@compile_kernel
 def build_vertex(points: FloatArray, index: int, arc_length: float, phase: float) -> Vertex:
     """A stroke lands quickly, wavers with phase, and lifts slowly."""
-    tangent_x = tangent_y = 0.0
+    tangent_x = tangent_y = ZERO
     if 0 < index < len(points) - 1:
-        tangent_x = float(points[index + 1, 0] - points[index - 1, 0])
-        tangent_y = float(points[index + 1, 1] - points[index - 1, 1])
+        tangent_x = points[index + 1, 0] - points[index - 1, 0]
+        tangent_y = points[index + 1, 1] - points[index - 1, 1]
     progress = index / (len(points) - 1)
     envelope = min(1.0, 0.82 + 2 * progress, 0.7 + 1.5 * (1 - progress))
     envelope *= 1 + 0.07 * math.sin(phase + arc_length / 22)
-    x, y = np.float64(points[index, 0]), np.float64(points[index, 1])
-    return Vertex(x, y, tangent_x, tangent_y, envelope, arc_length)
+    x, y = points[index, 0], points[index, 1]
+    return Vertex(x, y, tangent_x, tangent_y, float32(envelope), float32(arc_length))
 
 
 @compile_kernel
@@ -204,19 +216,10 @@ def deposit_strokes(
 ) -> None:
     for index in range(len(strokes.radii)):
         points = strokes.points[strokes.offsets[index] : strokes.offsets[index + 1]]
-        red, green, blue = strokes.colors[index]
-        stick = Stick(
-            color=(red, green, blue),
-            radius=strokes.radii[index],
-            pressure=strokes.pressures[index],
-            tilt=rng.uniform(-0.18, 0.18) / strokes.radii[index],
-            shade=rng.normal(0, material.shade_jitter),
-            texture_row=rng.uniform(TIP_ROW_COUNT, 2 * TIP_ROW_COUNT),
-        )
-        phase = rng.uniform(0, 2 * math.pi)
-        start = build_vertex(points, 0, rng.uniform(TIP_COLUMN_COUNT, 2 * TIP_COLUMN_COUNT), phase)
+        stick, phase = build_stick(strokes, index, material, rng), rng.uniform(0, 2 * math.pi)
+        start = build_vertex(points, 0, TIP_ROW_COUNT * rng.uniform(1, 2), phase)
         for vertex_index in range(1, len(points)):
             step = math.hypot(points[vertex_index, 0] - start.x, points[vertex_index, 1] - start.y)
-            end = build_vertex(points, vertex_index, start.arc_length + step, phase)
-            draw_segment(surface, material, stick, build_segment(start, end, stick))
+            end = build_vertex(points, vertex_index, start.arc_length + float(step), phase)
+            draw_segment(surface, stick, build_segment(start, end, stick.radius))
             start = end

@@ -7,6 +7,7 @@ from functools import cache
 import cv2
 import numpy as np
 from numpy.typing import ArrayLike
+from scipy.ndimage import gaussian_filter
 from scipy.special import ndtr
 
 from drawing.fields import (
@@ -32,7 +33,7 @@ from drawing.raster import blend_layer
 from drawing.wax.deposition import (
     GUIDE_COLOR_WEIGHT,
     GUIDE_PRESSURE_GAIN,
-    TIP_COLUMN_COUNT,
+    TIP_LANE_COUNT,
     TIP_ROW_COUNT,
     Material,
     Strokes,
@@ -43,9 +44,10 @@ from drawing.wax.scribbles import Scribble, trace_scribbles
 
 OUTSIDE = np.float32(-1000)
 # Gaussian sigmas along and across a stroke, in samples of the tip texture.
-RIDGE_SIGMAS = (40, 2.2)
+RIDGE_SIGMAS = (26, 2.2)
 DRAG_SIGMAS = (3.6, 1.7)
 POINTS_PER_LOOP = 12
+SWEEP_HEIGHT = 200
 
 
 @dataclass(frozen=True)
@@ -65,10 +67,10 @@ class Layer:
 @cache
 def get_tip_texture() -> FloatArray:
     rng, channels = np.random.default_rng(0), []
-    for sigma_along, sigma_across in (RIDGE_SIGMAS, DRAG_SIGMAS):
-        white_noise = rng.standard_normal((TIP_ROW_COUNT, TIP_COLUMN_COUNT), np.float32)
-        streaks = cv2.GaussianBlur(white_noise, (0, 0), sigma_along, sigmaY=sigma_across)
-        channels.append(np.clip(streaks / streaks.std(), -2.2, 2.2))
+    for sigmas in (RIDGE_SIGMAS, DRAG_SIGMAS):
+        white_noise = rng.standard_normal((TIP_ROW_COUNT, TIP_LANE_COUNT), np.float32)
+        streaks = gaussian_filter(white_noise, sigmas, mode="wrap")
+        channels.append(np.clip((streaks - streaks.mean()) / streaks.std(), -2.2, 2.2))
     return freeze_texture(cv2.merge(channels))
 
 
@@ -126,9 +128,12 @@ class WaxDrawing:
         return convert_to_lab(blur_field(reduced, sigma / 4))
 
     def sample_seeds(self, mask: Mask, spacing: float) -> FloatArray:
+        """Points in mask, roughly in sweeps across the card, which suits the processor's cache."""
         seeds = sample_seeds(mask, spacing, self.rng).astype(np.float32)
-        inside: FloatArray = seeds[(seeds < FULL_SIZE).all(1)]
-        return inside
+        seeds = seeds[(seeds < FULL_SIZE).all(1)]
+        x, y = self.rng.normal(seeds, SWEEP_HEIGHT / 4).T
+        ordered: FloatArray = seeds[np.lexsort((x, y // SWEEP_HEIGHT))]
+        return ordered
 
     def fill(
         self,
