@@ -7,7 +7,6 @@ export const albumKeys = {
   holdingEntry: (entryId) => ["albums", "list", entryId],
   album: (albumId) => ["albums", albumId],
   cards: (albumId) => ["albums", albumId, "cards"],
-  availableEntries: (albumId) => ["albums", albumId, "availableEntries"],
   invites: (albumId) => ["albums", albumId, "invites"],
   card: (albumId, entryId) => ["albums", albumId, "card", entryId],
   comments: (albumId, entryId) => ["albums", albumId, "comments", entryId]

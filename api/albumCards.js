@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { albumKeys, invalidateAlbum } from "./albumCache";
 import { apiClient } from "./client";
+import { entryKeys } from "./entryCache";
 import { getErrorCode } from "./errors";
 import { createPaginationOptions, selectAllResults } from "./pagination";
 
@@ -10,7 +11,7 @@ export function getCardPath({ albumId, entryId }) {
   return `/albums/${albumId}/cards/${entryId}`;
 }
 
-function createCardListOptions(albumId) {
+export function createCardListOptions(albumId) {
   return {
     queryKey: albumKeys.cards(albumId),
     ...createPaginationOptions(`/albums/${albumId}/cards`)
@@ -20,14 +21,6 @@ function createCardListOptions(albumId) {
 /** `data` is the array of the loaded cards, newest first. */
 export function useAlbumCardsQuery(albumId) {
   return useInfiniteQuery({ ...createCardListOptions(albumId), select: selectAllResults });
-}
-
-/** Loads an album's first cards unless they are cached and unchanged, for instant and offline use. */
-export function prefetchAlbumCards(queryClient, albumId) {
-  return queryClient.prefetchInfiniteQuery({
-    ...createCardListOptions(albumId),
-    staleTime: Infinity
-  });
 }
 
 /** Starts from the album's cached list. `data` is null once the album no longer holds the card. */
@@ -57,7 +50,7 @@ export function useAlbumCardQuery({ albumId, entryId }) {
 /** The user's finished entries that the album does not hold yet. */
 export function useAvailableEntriesQuery(albumId) {
   return useInfiniteQuery({
-    queryKey: albumKeys.availableEntries(albumId),
+    queryKey: [...entryKeys.all, "availableForAlbum", albumId],
     ...createPaginationOptions(`/albums/${albumId}/available-entries`),
     select: selectAllResults,
     gcTime: 0,

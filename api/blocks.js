@@ -18,6 +18,8 @@ function useBlockChangeMutation(method) {
   return useMutation({
     mutationFn: (userId) => apiClient.request({ method, url: `/blocks/${userId}` }),
     onSuccess: () => {
+      // A cached screen would show the blocked person's content until it is refetched.
+      queryClient.removeQueries({ queryKey: albumKeys.all, type: "inactive" });
       queryClient.invalidateQueries({ queryKey: albumKeys.all });
       return queryClient.invalidateQueries({ queryKey: blocksKey });
     }

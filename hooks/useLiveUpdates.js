@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { albumKeys, invalidateAlbum, removeAlbum } from "../api/albumCache";
+import { entryKeys } from "../api/entryCache";
 import { openLiveConnection } from "../api/liveConnection";
 import { useIsOffline } from "../stores/connectivityStore";
 import { useSessionStore } from "../stores/sessionStore";
@@ -11,7 +12,7 @@ const EVENT_HANDLERS = {
   ready: (queryClient) => queryClient.invalidateQueries({ queryKey: albumKeys.all }),
   album_changed: invalidateAlbum,
   album_removed: removeAlbum,
-  entry_changed: (queryClient) => queryClient.invalidateQueries({ queryKey: ["entries"] })
+  entry_changed: (queryClient) => queryClient.invalidateQueries({ queryKey: entryKeys.all })
 };
 
 /** Refreshes what the server reports as changed, while an account is online in the foreground. */

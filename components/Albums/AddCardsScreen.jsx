@@ -13,13 +13,17 @@ import PickerScreen from "./PickerScreen";
 function AddCards({ album }) {
   const entriesQuery = useAvailableEntriesQuery(album.id);
   const addition = useAddCardsMutation();
-  const [entryIds, setEntryIds] = useState([]);
+  const [chosenIds, setChosenIds] = useState([]);
+  // An entry that was deleted on another device drops out of the selection.
+  const entryIds = (entriesQuery.data ?? [])
+    .map((entry) => entry.entry_id)
+    .filter((entryId) => chosenIds.includes(entryId));
 
   function toggleEntry(entryId) {
     if (entryIds.includes(entryId)) {
-      setEntryIds(entryIds.filter((selectedId) => selectedId !== entryId));
+      setChosenIds(entryIds.filter((selectedId) => selectedId !== entryId));
     } else if (entryIds.length < MAX_CARD_BATCH_SIZE) {
-      setEntryIds([...entryIds, entryId]);
+      setChosenIds([...entryIds, entryId]);
     } else {
       showToast(`You can add ${MAX_CARD_BATCH_SIZE} cards at a time.`);
     }

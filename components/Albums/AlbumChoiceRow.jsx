@@ -13,10 +13,10 @@ import AlbumCover from "./AlbumCover";
 const COVER_WIDTH = 44;
 
 /** An album that a tap adds the current entry to. */
-export default function AlbumChoiceRow({ album, isAdded, isAdding, isDisabled, onAdd }) {
+export default function AlbumChoiceRow({ album, tintIndex, isAdded, isAdding, isDisabled, onAdd }) {
   const { colors } = useTheme();
   const rowProps = {
-    leading: <AlbumCover tintKey={album.id} cards={album.preview_cards} width={COVER_WIDTH} />,
+    leading: <AlbumCover tintIndex={tintIndex} cards={album.preview_cards} width={COVER_WIDTH} />,
     label: album.name,
     description: album.shared ? `Shared · ${formatPeopleCount(album.members.length)}` : "Private"
   };

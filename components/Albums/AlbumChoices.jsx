@@ -6,6 +6,7 @@ import { useIsOffline } from "../../stores/connectivityStore";
 import AppText from "../common/AppText";
 import Notice from "../common/Notice";
 import AlbumChoiceRow from "./AlbumChoiceRow";
+import { getTintIndex } from "./AlbumCover";
 import InlineFallback from "./InlineFallback";
 
 /** The user's albums, marking those that hold `entryId`. `addition` is useAddCardsMutation's. */
@@ -26,10 +27,11 @@ export default function AlbumChoices({ entryId, addition }) {
       {addition.error && (
         <Notice tone="error" message={getErrorMessage(addition.error, ALBUM_ERROR_MESSAGES)} />
       )}
-      {albums.map((album) => (
+      {albums.map((album, index) => (
         <AlbumChoiceRow
           key={album.id}
           album={album}
+          tintIndex={getTintIndex(albums, index)}
           isAdded={addedAlbumIds.includes(album.id)}
           isAdding={addition.isPending && addition.variables.albumId === album.id}
           isDisabled={isOffline}

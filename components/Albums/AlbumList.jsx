@@ -1,9 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
-import { useQueryClient } from "@tanstack/react-query";
-import { useIsFocused, useScrollToTop } from "expo-router";
-import { useEffect, useRef } from "react";
+import { useScrollToTop } from "expo-router";
+import { useRef } from "react";
 import { styled } from "styled-components/native";
-import { prefetchAlbumCards } from "../../api/albumCards";
 import { useAlbumsQuery } from "../../api/albums";
 import { radii, sizes, spacing } from "../../constants/theme";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
@@ -11,13 +9,12 @@ import QueryFallback from "../common/QueryFallback";
 import Skeleton from "../common/Skeleton";
 import StateView from "../common/StateView";
 import ScrollingState from "../Diary/ScrollingState";
-import { COVER_ASPECT_RATIO } from "./AlbumCover";
+import { COVER_ASPECT_RATIO, getTintIndex } from "./AlbumCover";
 import AlbumTile from "./AlbumTile";
 
 const COLUMN_COUNT = 2;
 const COLUMN_GAP = spacing.lg;
 const SKELETON_TILE_COUNT = 4;
-const PREFETCHED_ALBUM_COUNT = 12;
 const LIST_PADDING = spacing.screen - COLUMN_GAP / 2;
 
 function AlbumListSkeleton({ tileWidth }) {
@@ -39,20 +36,11 @@ function AlbumListSkeleton({ tileWidth }) {
 }
 
 export default function AlbumList() {
-  const queryClient = useQueryClient();
   const query = useAlbumsQuery();
   const albums = query.data;
   const tileWidth = useColumnWidth(COLUMN_COUNT, COLUMN_GAP);
-  const isFocused = useIsFocused();
   const listRef = useRef(null);
   useScrollToTop(listRef);
-
-  useEffect(() => {
-    if (!isFocused) return;
-    albums?.slice(0, PREFETCHED_ALBUM_COUNT).forEach(({ id }) => {
-      prefetchAlbumCards(queryClient, id);
-    });
-  }, [albums, isFocused, queryClient]);
 
   if (!albums?.length) {
     return (
@@ -75,9 +63,9 @@ export default function AlbumList() {
       data={albums}
       numColumns={COLUMN_COUNT}
       keyExtractor={(album) => album.id}
-      renderItem={({ item: album }) => (
+      renderItem={({ item: album, index }) => (
         <Cell>
-          <AlbumTile album={album} width={tileWidth} />
+          <AlbumTile album={album} tintIndex={getTintIndex(albums, index)} width={tileWidth} />
         </Cell>
       )}
       maintainVisibleContentPosition={{ disabled: true }}

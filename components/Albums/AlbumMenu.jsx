@@ -85,8 +85,8 @@ export default function AlbumMenu({ album }) {
         title={`Delete “${album.name}”?`}
         message={
           album.shared
-            ? "The album and its comments go for everyone in it. Each person keeps their own drawings."
-            : "The album and its comments go. Your drawings stay in your diary."
+            ? "This deletes the album and its comments for everyone in it. Each person keeps their own drawings."
+            : "This deletes the album and its comments. Your drawings stay in your diary."
         }
         confirmLabel="Delete album"
         mutation={deletion}
@@ -95,7 +95,7 @@ export default function AlbumMenu({ album }) {
       <MutationDialog
         isVisible={openModal === "leave"}
         title={`Leave “${album.name}”?`}
-        message="Your cards leave with you, and the comments on them go. You'll need a new invite to come back."
+        message="Your cards leave with you, and their comments are deleted. You'll need a new invite to come back."
         confirmLabel="Leave album"
         mutation={departure}
         variables={userId}

@@ -9,15 +9,15 @@ import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import AlbumCover from "./AlbumCover";
 
-/** @param {{ album: import("../../api/albums").Album, width: number }} props */
-export default function AlbumTile({ album, width }) {
+/** @param {import("../../api/albums").Album} props.album */
+export default function AlbumTile({ album, tintIndex, width }) {
   return (
     <Touchable
       aria-label={describeAlbum(album) + (album.has_unseen ? ", something new" : "")}
       style={{ width }}
       onPress={() => router.push(`/albums/${album.id}`)}
     >
-      <AlbumCover tintKey={album.id} cards={album.preview_cards} width={width} />
+      <AlbumCover tintIndex={tintIndex} cards={album.preview_cards} width={width} />
       {album.has_unseen && <UnseenDot />}
       <Name variant="label" numberOfLines={2}>
         {album.name}

@@ -59,7 +59,7 @@ export default function CardMenu({ album, card }) {
       <MutationDialog
         isVisible={openModal === "remove"}
         title="Remove this card?"
-        message={`Its comments go too. The drawing stays in ${isAuthor ? "your" : `${authorName}'s`} diary.`}
+        message={`Its comments are deleted too. The drawing stays in ${isAuthor ? "your" : `${authorName}'s`} diary.`}
         confirmLabel="Remove card"
         mutation={removal}
         onClose={closeModal}

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import UserPlus from "lucide-react-native/icons/user-plus";
+import { useWindowDimensions } from "react-native";
 import { styled } from "styled-components/native";
 import { getColor, sizes, spacing } from "../../constants/theme";
 import { useInviteSharing } from "../../hooks/useInviteSharing";
@@ -13,17 +14,23 @@ import Touchable from "../common/Touchable";
 
 const MAX_AVATAR_COUNT = 3;
 const AVATAR_OVERLAP = 10;
+/** With large text, the Invite button wraps below instead of squeezing the counts. */
+const MIN_MEMBERS_WIDTH_FOR_LARGE_TEXT = 210;
+const MIN_WIDTH_FOR_ONE_LINE = 390;
 
 /** Who is in `album`, with the owner's Invite button. */
 export default function MemberBar({ album }) {
   const isOffline = useIsOffline();
   const { shareNewInvite, isCreating } = useInviteSharing(album);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ONE_LINE;
   const people = album.shared ? formatPeopleCount(album.members.length) : "Private";
   const cards = formatCount(album.card_count, "card");
 
   return (
     <Bar>
       <MembersButton
+        style={{ minWidth: fontScale > 1 ? MIN_MEMBERS_WIDTH_FOR_LARGE_TEXT : 0 }}
         aria-label={`Members: ${people}, ${cards}`}
         onPress={() => router.push(`/albums/${album.id}/members`)}
       >
@@ -32,9 +39,12 @@ export default function MemberBar({ album }) {
             <StackedAvatar key={member.id} name={member.display_name} size={38} />
           ))}
         </Avatars>
-        <AppText color="textMuted" style={{ flexShrink: 1 }}>
-          {/* No-break spaces let a narrow screen wrap only between the two counts. */}
-          {[`${people} ·`, cards].map((part) => part.replaceAll(" ", "\u00A0")).join(" ")}
+        <AppText
+          variant={isNarrow ? "caption" : "body"}
+          color="textMuted"
+          style={{ flexShrink: 1 }}
+        >
+          {[people, cards].join(isNarrow ? "\n" : " · ")}
         </AppText>
       </MembersButton>
       {album.role === "owner" && (
@@ -55,7 +65,7 @@ export default function MemberBar({ album }) {
 }
 
 const Bar = styled.View`
-  flex-direction: row;
+  flex-flow: row wrap;
   align-items: center;
   gap: ${spacing.xs}px;
   padding: ${spacing.xs}px ${spacing.screen}px ${spacing.sm}px;

@@ -19,7 +19,7 @@ function Members({ album }) {
           <ListRow
             icon={Ticket}
             label="Invites"
-            description="Make, share or revoke an invite"
+            description="Make, share or revoke"
             onPress={() => router.push(`/albums/${album.id}/invites`)}
           />
         </Panel>

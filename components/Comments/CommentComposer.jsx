@@ -20,8 +20,8 @@ import OfflineBanner from "../common/OfflineBanner";
 const MAX_LENGTH = TEXT_LIMITS.comment.max;
 const MIN_LENGTH_FOR_COUNTER = MAX_LENGTH - 50;
 const MAX_FONT_SCALE = 2;
-const INPUT_PADDING = 11;
-const INPUT_BORDER = 1.5;
+const INPUT_PADDING = 6;
+const SINGLE_LINE_HEIGHT = 47;
 
 export default function CommentComposer({ albumId, entryId }) {
   const { colors, isDark } = useTheme();
@@ -39,7 +39,7 @@ export default function CommentComposer({ albumId, entryId }) {
   const isOverLimit = characterCount > MAX_LENGTH;
   const idleBorderColor = isFocused ? colors.primary : colors.border;
   // A multiline input grows with its text, but does not shrink by itself when it is cleared.
-  const emptyHeight = textVariants.body.lineHeight * fontScale + 2 * (INPUT_PADDING + INPUT_BORDER);
+  const emptyHeight = textVariants.body.lineHeight * fontScale + 2 * INPUT_PADDING;
 
   return (
     <>
@@ -56,21 +56,22 @@ export default function CommentComposer({ albumId, entryId }) {
         </AppText>
       )}
       <Row>
-        <Input
-          aria-label="Comment"
-          placeholder="Write a comment"
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
-          keyboardAppearance={isDark ? "dark" : "light"}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          multiline
-          value={draft?.text ?? ""}
-          onChangeText={(text) => setCommentDraft(cardKey, text)}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          $borderColor={isOverLimit ? colors.danger : idleBorderColor}
-          style={!draft && { height: emptyHeight }}
-        />
+        <Box $borderColor={isOverLimit ? colors.danger : idleBorderColor}>
+          <Input
+            aria-label="Comment"
+            placeholder="Write a comment"
+            placeholderTextColor={colors.textMuted}
+            selectionColor={colors.accent}
+            keyboardAppearance={isDark ? "dark" : "light"}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            multiline
+            value={draft?.text ?? ""}
+            onChangeText={(text) => setCommentDraft(cardKey, text)}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={!draft && { height: emptyHeight }}
+          />
+        </Box>
         <SendButton
           icon={ArrowUp}
           label="Send comment"
@@ -90,15 +91,20 @@ const Row = styled.View`
   gap: ${spacing.sm}px;
 `;
 
-const Input = styled.TextInput`
+const Box = styled.View`
   flex: 1;
-  max-height: 116px;
-  padding: ${INPUT_PADDING}px ${spacing.lg}px;
-  border: ${INPUT_BORDER}px solid ${({ $borderColor }) => $borderColor};
+  padding: 5px 0;
+  border: 1.5px solid ${({ $borderColor }) => $borderColor};
   border-radius: ${radii.panel}px;
+  background-color: ${getColor("surface")};
+`;
+
+// The box's border shows the focus, so the input draws no outline of its own.
+const Input = styled.TextInput`
+  max-height: 100px;
+  padding: ${INPUT_PADDING}px ${spacing.lg}px;
   outline-style: solid;
   outline-width: 0;
-  background-color: ${getColor("surface")};
   color: ${getColor("text")};
   font-family: ${fonts.regular};
   font-size: ${textVariants.body.fontSize}px;
@@ -106,6 +112,6 @@ const Input = styled.TextInput`
 `;
 
 const SendButton = styled(IconButton)`
-  width: 47px;
-  height: 47px;
+  width: ${SINGLE_LINE_HEIGHT}px;
+  height: ${SINGLE_LINE_HEIGHT}px;
 `;

@@ -49,7 +49,7 @@ export default function CommentMenu({ album, entryId, comment, isVisible, onClos
       <MutationDialog
         isVisible={openModal === "delete"}
         title="Delete this comment?"
-        message="It goes for everyone in the album."
+        message="No one in the album will see it any more."
         confirmLabel="Delete comment"
         mutation={deletion}
         variables={comment.id}

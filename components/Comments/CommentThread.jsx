@@ -1,8 +1,8 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { ScrollView } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { useCommentsQuery } from "../../api/comments";
 import { spacing } from "../../constants/theme";
+import { useThreadScrolling } from "../../hooks/useThreadScrolling";
 import { useIsOffline } from "../../stores/connectivityStore";
 import InlineFallback from "../Albums/InlineFallback";
 import AppText from "../common/AppText";
@@ -17,31 +17,12 @@ const CONTENT_STYLE = {
   paddingBottom: spacing.md
 };
 
-/** Returns the props of a ScrollView that scrolls to its end when a newer comment arrives. */
-function useScrollToNewComment(comments) {
-  const scrollViewRef = useRef(null);
-  const latestTimeRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
-
-  function handleContentSizeChange() {
-    if (!comments) return;
-    const latestTime = Date.parse(comments.at(-1)?.created_at) || 0;
-    // The first load stays at the top, where the card is.
-    if (latestTimeRef.current !== null && latestTime > latestTimeRef.current) {
-      scrollViewRef.current.scrollToEnd({ animated: !isMotionReduced });
-    }
-    latestTimeRef.current = latestTime;
-  }
-
-  return { ref: scrollViewRef, onContentSizeChange: handleContentSizeChange };
-}
-
 /** A card's comments, oldest first, scrolling together with `children` above them. */
 export default function CommentThread({ album, entryId, children }) {
   const query = useCommentsQuery({ albumId: album.id, entryId });
   const comments = query.data;
   const isOffline = useIsOffline();
-  const scrollProps = useScrollToNewComment(comments);
+  const scrollProps = useThreadScrolling(comments);
   const [menu, setMenu] = useState(null);
 
   return (

@@ -30,7 +30,6 @@ export default function AcceptInviteScreen() {
       }
     >
       <InviteSummary
-        code={code}
         title="You're invited to an album"
         message="Albums are private, so sign in to see whose it is and join. An account is free."
       />

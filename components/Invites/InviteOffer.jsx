@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
+import { styled } from "styled-components/native";
 import { getErrorCode, getErrorMessage } from "../../api/errors";
 import { useAcceptInviteMutation, useInvitePreviewQuery } from "../../api/invites";
 import { ALBUM_ERROR_MESSAGES } from "../../constants/albums";
@@ -15,8 +16,6 @@ import Skeleton from "../common/Skeleton";
 import InviteLayout from "./InviteLayout";
 import InviteRefusal, { isRefusalCode } from "./InviteRefusal";
 import InviteSummary from "./InviteSummary";
-
-const SKELETON_STYLE = { alignSelf: "center", marginTop: spacing.xl };
 
 /** Shows the album with Albums under it, whichever screens were open before the invite. */
 function openAlbum(album) {
@@ -43,10 +42,11 @@ export default function InviteOffer({ code }) {
 
   if (!preview || (isMember && !acceptance.isError)) {
     const skeleton = (
-      <>
-        <Skeleton width={170} height={210} radius={radii.panel} style={SKELETON_STYLE} />
-        <Skeleton width="60%" height={32} style={SKELETON_STYLE} />
-      </>
+      <SkeletonLayout>
+        <Skeleton width={170} height={210} radius={radii.panel} />
+        <Skeleton width="60%" height={32} />
+        <Skeleton width="85%" height={18} />
+      </SkeletonLayout>
     );
     return (
       <InviteLayout>
@@ -73,7 +73,6 @@ export default function InviteOffer({ code }) {
   return (
     <InviteLayout footer={footer}>
       <InviteSummary
-        code={code}
         introduction={`${preview.inviter_name} invited you to`}
         title={preview.album_name}
         message={`${formatPeopleCount(preview.member_count)} so far. Members see your name, your comments and only the cards you add.`}
@@ -81,3 +80,10 @@ export default function InviteOffer({ code }) {
     </InviteLayout>
   );
 }
+
+const SkeletonLayout = styled.View`
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: ${spacing.lg}px;
+`;

@@ -9,14 +9,14 @@ const COVER_WIDTH_TO_SCREEN_HEIGHT = 0.21;
 const MASCOT_TO_COVER_WIDTH = 0.62;
 
 /** A closed album with the mascot, above the texts of an invite. No card shows before joining. */
-export default function InviteSummary({ code, introduction, title, message }) {
+export default function InviteSummary({ introduction, title, message }) {
   const coverWidth = Math.round(useWindowDimensions().height * COVER_WIDTH_TO_SCREEN_HEIGHT);
   const mascotSize = coverWidth * MASCOT_TO_COVER_WIDTH;
 
   return (
     <Container>
       <Illustration>
-        <AlbumCover tintKey={code} width={coverWidth} />
+        <AlbumCover width={coverWidth} />
         <MascotCorner $offset={mascotSize / 2}>
           <Mascot pose="waving" size={mascotSize} />
         </MascotCorner>

@@ -1,3 +1,4 @@
+import time
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
@@ -5,6 +6,7 @@ import pytest
 from django.db import connection
 
 from albums.limits import MAX_MEMBER_COUNT
+from albums.services import cards, invites
 from tests.factories.accounts import create_api_client, create_user
 from tests.factories.albums import create_invite, create_member, get_album_path
 from tests.factories.entries import create_ready_entry
@@ -12,6 +14,23 @@ from tests.factories.entries import create_ready_entry
 pytestmark = pytest.mark.django_db(transaction=True)
 
 RACER_COUNT = 4
+RACE_WINDOW_SECONDS = 0.2
+
+
+def add_delay(function):
+    def call_and_sleep(**kwargs):
+        result = function(**kwargs)
+        time.sleep(RACE_WINDOW_SECONDS)
+        return result
+
+    return call_and_sleep
+
+
+@pytest.fixture(autouse=True)
+def widen_race_window(monkeypatch):
+    """Pause between each check and its write, so that a missing lock fails these tests."""
+    monkeypatch.setattr(invites, "require_admission", add_delay(invites.require_admission))
+    monkeypatch.setattr(cards, "lock_membership", add_delay(cards.lock_membership))
 
 
 def send_concurrently(requests):

@@ -24,26 +24,25 @@
         text-align: center;
       }
       header {
-        padding: 28px 20px 0;
+        padding: 24px 20px 0;
         border-radius: 0 0 30px 30px;
         background: #f3d3d5;
       }
-      header p {
-        font-size: 1.25rem;
-        font-weight: 700;
+      .wordmark {
+        height: 40px;
       }
-      header svg {
+      .art {
         display: block;
         width: min(260px, 72vw);
-        margin: 0 auto;
-        transform: translateY(22px);
+        margin: -12px auto 0;
+        transform: translateY(16px);
       }
       main {
         display: grid;
         gap: 16px;
         max-width: 430px;
         margin: 0 auto;
-        padding: 40px 20px 32px;
+        padding: 32px 20px;
       }
       h1 {
         font-size: 1.6875rem;
@@ -65,6 +64,7 @@
       .hint {
         color: #7d6355;
         font-size: 0.9375rem;
+        text-wrap: balance;
       }
       .code {
         padding: 12px;
@@ -99,13 +99,13 @@
   </head>
   <body>
     <header>
-      <p>Crayday</p>
+      {% include "albums/wordmark.svg" %}
       {% include "albums/invite_art.svg" %}
     </header>
     <main>
       {% if code %}
       <h1>You're invited<br />to an album</h1>
-      <p class="hint">This invite lets one person in, for {{ lifetime_days }} days after it was made.</p>
+      <p class="hint">An invite lets one person in and works for {{ lifetime_days }} days.</p>
       <a class="button primary" href="{{ app_scheme }}://invite/{{ code }}">Open in Crayday</a>
       <section>
         <h2>New to Crayday?</h2>
