@@ -33,7 +33,8 @@ function getVariant(allowance) {
   if (allowance.is_guest) {
     return {
       title: "Sign up to keep drawing",
-      message: "That was your free drawing. An account keeps it safe, and a plan gives you more.",
+      message:
+        "Your free drawing is used. An account keeps your diary safe, and a plan gives you more.",
       actions: [
         { label: "Sign up", href: "/sign-up?next=/plans" },
         { label: "I already have an account", href: "/sign-in?next=/plans" }
@@ -43,7 +44,7 @@ function getVariant(allowance) {
   if (allowance.plan === "none") {
     return {
       title: "Pick a plan to keep drawing",
-      message: "You have no drawings left. Your diary and albums stay yours either way.",
+      message: "You have no diaries left. Your diary and albums stay yours either way.",
       offer: { heading: "Plans start with", planId: "basic" },
       actions: [{ label: "See plans", href: "/plans" }, NOT_NOW]
     };

@@ -3,14 +3,14 @@ from django.http import HttpRequest
 
 from accounts.models import User
 
-SUPERUSER_FIELDS = ["is_staff", "is_superuser", "groups"]
+SUPERUSER_FIELDS = ("is_staff", "is_superuser", "groups")
 
 
 @admin.register(User)
 class UserAdmin(admin.ModelAdmin):  # type: ignore[type-arg]
     """Lets staff grant a plan or suspend an account. Only superusers change staff access."""
 
-    list_display = ["__str__", "display_name", "plan", "period_end", "created_at"]
+    list_display = ["id", "email", "display_name", "plan", "period_end", "created_at"]
     list_filter = ["plan", "is_guest", "is_active", "is_staff"]
     search_fields = ["email", "display_name", "=id"]
     ordering = ["-created_at"]

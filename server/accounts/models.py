@@ -85,7 +85,8 @@ class User(AbstractBaseUser, PermissionsMixin):
         ]
 
     def __str__(self) -> str:
-        return self.email or f"Guest {self.id}"
+        # Not the email: the admin's change log keeps this text after the account is deleted.
+        return f"User {self.id}"
 
     @property
     def active_plan(self) -> Plan:

@@ -46,6 +46,7 @@ def change_display_name(*, user: User, display_name: str) -> None:
 
 def change_email(*, user: User, email: str, password: str) -> None:
     """Set email, and invalidate any reset code that was sent to the previous address."""
+    enforce_rate_limit("email_change", user.id)
     verify_password(user=user, password=password)
     user.email = email
     try:

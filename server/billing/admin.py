@@ -8,7 +8,7 @@ from billing.models import Subscription
 class SubscriptionAdmin(admin.ModelAdmin):  # type: ignore[type-arg]
     """Shows what the store verified. Deleting a row frees its receipt for another account."""
 
-    list_display = ["transaction_id", "user", "plan", "period_end"]
+    list_display = ["transaction_id", "user__email", "plan", "period_end"]
     list_filter = ["plan"]
     search_fields = ["transaction_id", "user__email"]
 

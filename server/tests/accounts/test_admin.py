@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from django.contrib.admin.models import LogEntry
 from django.contrib.auth.models import Permission
 from django.utils import timezone
 
@@ -39,6 +40,14 @@ def test_staff_grant_gives_plan(staff_client):
     post_user_form(staff_client, user, **build_grant_fields())
 
     assert create_api_client(user).get("/api/v1/me").json()["remaining_entry_count"] == 30
+
+
+def test_change_log_holds_no_email(staff_client):
+    user = create_user()
+
+    post_user_form(staff_client, user, **build_grant_fields())
+
+    assert user.email not in LogEntry.objects.get().object_repr
 
 
 def test_grant_without_period_shows_error(staff_client):

@@ -56,3 +56,13 @@ def test_password_checks_of_signed_in_user_are_limited(allow_two_attempts):
     responses = [client.delete("/api/v1/me", {"password": "wrong"}) for _ in range(3)]
 
     assert [response.status_code for response in responses] == [400, 400, 429]
+
+
+def test_email_changes_are_limited(allow_two_attempts):
+    allow_two_attempts("email_change")
+    client = create_api_client(create_user())
+    fields = {"email": create_user().email, "password": PASSWORD}
+
+    responses = [client.put("/api/v1/me/email", fields) for _ in range(3)]
+
+    assert [response.status_code for response in responses] == [400, 400, 429]

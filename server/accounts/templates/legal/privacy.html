@@ -76,6 +76,10 @@
   us from your account’s email and we will delete it for you.
 </p>
 <p>
+  A report keeps a copy of the reported title or comment for our review, even if that text is later
+  changed or deleted. Reports that you sent stay after you delete your account, without your name.
+</p>
+<p>
   A guest without an entry is deleted after {{ guest_idle_days }} days without use. Everything else
   stays until you delete it. Copies that you or album members saved or printed are not affected.
 </p>
