@@ -39,10 +39,12 @@ def has_own_colors(config: StyleConfig, own_palette: Palette = Palette.NATURAL) 
     return is_own_palette and not (config.boosted_hues or config.reduced_hues)
 
 
-def choose_colors(scene: Scene, config: StyleConfig, own_colors: str) -> FloatArray:
+def choose_colors(
+    scene: Scene, config: StyleConfig, own_colors: str, own_palette: Palette = Palette.NATURAL
+) -> FloatArray:
     """Return the RRGGBB own_colors, or as many of the palette's when config asks for colors."""
     colors = parse_colors(own_colors)
-    if has_own_colors(config):
+    if has_own_colors(config, own_palette):
         return colors
     return np.resize(scene.accent_colors, colors.shape)
 

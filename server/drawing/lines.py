@@ -74,7 +74,7 @@ def find_ridges(scene: Scene, gain: FloatArray) -> list[Ridge]:
     flow = compute_flow(lab, 2.2)
     response = compute_line_response(lab, flow)
     clutter = blur_field(np.maximum(response, 0) * (1.3 - flow.coherence), 9)
-    suppression = 0.9 if scene.is_portrait else 0.6
+    suppression = 0.9 if scene.is_portrait else 0.6 if scene.has_subject else 0.4
     return trace_ridges(response * gain / (1 + suppression * clutter), flow)
 
 
@@ -82,7 +82,7 @@ def select_ridges(
     scene: Scene, ridges: list[Ridge], length_budget: float, smoothing: float
 ) -> list[Line]:
     """Rank by strength, length and importance, and keep length_budget pixels of the best."""
-    importance_map = scene.importance + 0.4 * scene.focus + 0.1
+    importance_map = scene.importance + 0.4 * scene.focus + (0.1 if scene.has_subject else 0.35)
     candidates = []
     for ridge in ridges:
         length = measure_length(ridge.points)

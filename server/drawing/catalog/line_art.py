@@ -92,7 +92,7 @@ STYLES: tuple[BuiltInStyle, ...] = (
         name="Wandering Line",
         description="A minimalist continuous line over abstract boho shapes.",
         config=create_config(
-            "continuous", paper=Paper.CREAM, background=Background.WASH, detail=0.3
+            "continuous", paper=Paper.CREAM, background=Background.WASH, detail=0.25
         ),
     ),
 )

@@ -2,7 +2,7 @@ from functools import partial
 
 from drawing.catalog.style import BuiltInStyle
 from drawing.config import StyleConfig
-from drawing.options import Background, Decoration, FaceTreatment, Family, Paper
+from drawing.options import Background, Decoration, FaceTreatment, Family, Palette, Paper
 
 create_config = partial(StyleConfig, Family.PETS, background=Background.WASH)
 
@@ -23,7 +23,12 @@ STYLES: tuple[BuiltInStyle, ...] = (
         id="postage_stamp",
         name="Postage Stamp",
         description="A finely engraved vintage stamp with a paw postmark.",
-        config=create_config("engraving", paper=Paper.KRAFT, face_treatment=FaceTreatment.LIKENESS),
+        config=create_config(
+            "engraving",
+            paper=Paper.KRAFT,
+            palette=Palette.OCEAN,
+            face_treatment=FaceTreatment.LIKENESS,
+        ),
     ),
     BuiltInStyle(
         id="linocut",
@@ -41,7 +46,7 @@ STYLES: tuple[BuiltInStyle, ...] = (
         id="sumi_ink",
         name="Sumi Ink",
         description="A calm zen brush painting on rice paper under a red sun.",
-        config=create_config("ink_wash", paper=Paper.CREAM),
+        config=create_config("ink_wash", paper=Paper.CREAM, palette=Palette.MUTED),
     ),
     BuiltInStyle(
         id="cross_stitch",

@@ -12,18 +12,22 @@ from drawing.color_reduction import apply_intensity, measure_luma, mix_colors, s
 from drawing.config import StyleConfig
 from drawing.face_features import FEATURE_INK, build_features
 from drawing.fields import (
+    FULL_SIZE,
     HEIGHT,
     WIDTH,
     FloatArray,
     blur_field,
+    blur_masked,
     convert_to_lab,
     convert_to_rgb,
     parse_color,
+    resize_field,
     sample_field,
 )
 from drawing.geometry import Shape, measure_area, smooth_path
 from drawing.lines import Line, extract_lines
-from drawing.options import Background, Family, Palette
+from drawing.noise import get_noise
+from drawing.options import Background, FaceTreatment, Family, Palette
 from drawing.randomness import create_rng
 from drawing.raster import grow_mask, paint_polygons, sharpen_mask, trace_contours
 from drawing.regions import (
@@ -34,7 +38,7 @@ from drawing.regions import (
     paint_regions,
     rasterize_regions,
 )
-from drawing.scene import Scene, merge_masks
+from drawing.scene import Person, Scene, merge_masks
 
 FADED_WHITENESS = 0.58
 FADED_DARKNESS = 0.3
@@ -43,7 +47,25 @@ MAX_INK_CHROMA = 42
 CEL_SHADOW_DEPTH = 6.5
 CEL_SHADOW_AREAS = (90, 9000)
 # Hatching as dense as a measurement of light skin would hide the features.
-SKIN_DARKNESS_CURVE = (25, 45, 60, 72, 85), (0.6, 0.44, 0.24, 0.1, 0.04)
+SKIN_DARKNESS_CURVE = (25, 45, 60, 72, 85), (0.6, 0.45, 0.24, 0.09, 0.03)
+LIMB_DARKNESS = 0.66
+SCENE_LINE_BONUS = 0.9
+# Blur, as a fraction of the face's height, and strength of the photo's shading on skin.
+SKIN_MODELING = {
+    FaceTreatment.LIKENESS: (0.006, 0.72),
+    FaceTreatment.ILLUSTRATED: (0.014, 0.5),
+    FaceTreatment.PICTURE_BOOK: (0.04, 0.2),
+}
+
+
+def model_skin(person: Person, scene: Scene, treatment: FaceTreatment) -> FloatArray:
+    """Darkness of the person's skin: its depth of tone, with the photo's light and shade."""
+    sigma, gain = SKIN_MODELING[treatment]
+    skin = np.maximum(person.face_mask, person.neck_mask)
+    lightness = blur_masked(scene.lab[..., 0], skin, max(sigma * person.size, 0.8))
+    shade = (person.skin_lab[0] - lightness) / (person.skin_lab[0] + 14)
+    level = np.interp(person.skin_lab[0], *SKIN_DARKNESS_CURVE)
+    return np.clip(level + gain * np.clip(shade, -0.32, 0.4), 0, 1).astype(np.float32)
 
 
 @dataclass(frozen=True)
@@ -60,8 +82,8 @@ class Illustration:
     def create_rng(self, stage_name: str) -> np.random.Generator:
         return create_rng(self.config, stage_name)
 
-    def choose_colors(self, own_colors: str) -> FloatArray:
-        return choose_colors(self.scene, self.config, own_colors)
+    def choose_colors(self, own_colors: str, own_palette: Palette = Palette.NATURAL) -> FloatArray:
+        return choose_colors(self.scene, self.config, own_colors, own_palette)
 
     def choose_ink(self, own_color: str, own_palette: Palette = Palette.NATURAL) -> FloatArray:
         """Return own_color under own_palette; otherwise the palette's main hue, equally light."""
@@ -87,6 +109,10 @@ class Illustration:
         return 0.55 + 0.9 * self.config.intensity
 
     @cached_property
+    def complexity(self) -> float:
+        return measure_complexity(self.scene)
+
+    @cached_property
     def area(self) -> FloatArray:
         """Where the photo is drawn."""
         if self.window is not None:
@@ -101,6 +127,18 @@ class Illustration:
     def alpha(self) -> FloatArray:
         """area at FULL_SIZE."""
         return sharpen_mask(self.area)
+
+    @cached_property
+    def loose_alpha(self) -> FloatArray:
+        """alpha, ending in ragged streaks where the subject continues beyond it."""
+        scene = self.scene
+        beyond = np.maximum(scene.subject, 1 - scene.coverage) * (1 - self.area)
+        nearness = blur_field(beyond, 10) * (1 - np.maximum(scene.face_mask, scene.hair_mask))
+        streaks = 1 + 0.4 * get_noise(160, 12, variant=6)
+        ragged: FloatArray = self.alpha * np.clip(
+            6 - 18 * resize_field(nearness, FULL_SIZE) * streaks, 0, 1
+        )
+        return ragged
 
     @property
     def fading_strength(self) -> float:
@@ -195,17 +233,19 @@ class Illustration:
         if scene.has_subject:
             darkness *= 0.5 + 0.5 * scene.subject
         darkness *= 1 - (1 - FADED_DARKNESS) * self.fading
+        darkness *= 1 - (1 - LIMB_DARKNESS) * self.possible_skin
         for person in scene.people:
             skin = np.maximum(person.face_mask, person.neck_mask)
-            level = float(np.interp(person.skin_lab[0], *SKIN_DARKNESS_CURVE))
-            darkness += skin * (level + 0.08 * person.neck_mask - darkness)
+            darkness += skin * (model_skin(person, scene, self.config.face_treatment) - darkness)
         masked: FloatArray = darkness * self.area
         return masked
 
     def extract_lines(self, length: float, smoothing: float = 5.0) -> list[Line]:
         """Lines inside area, with about length pixels of interior ones for a simple subject."""
-        complexity, visibility = measure_complexity(self.scene), self.area
-        length *= (0.6 + 1.3 * complexity) / self.mark_scale**2.4
+        visibility = self.area
+        length *= (
+            0.6 + 1.3 * self.complexity + SCENE_LINE_BONUS * (not self.scene.has_subject)
+        ) / self.mark_scale**2.4
         if self.config.background is Background.FADED:
             length *= 0.7
             visibility = visibility * self.scene.subject if self.scene.has_subject else visibility

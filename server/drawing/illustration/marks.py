@@ -22,6 +22,8 @@ from drawing.noise import freeze_texture
 from drawing.pen import Pen, build_marks, build_stroke
 from drawing.raster import grow_mask, paint_polygons
 
+# Fainter tints model the skin, which a single ink does with its own shading.
+MAX_OMITTED_TINT_OPACITY = 0.2
 SHEEN_COLOR = np.array([0.2, 0.16, 0.13], np.float32)
 
 
@@ -87,6 +89,6 @@ def convert_to_single_ink(shapes: list[Shape], ink: FloatArray, paper: FloatArra
             converted.append(replace(shape, color=paper))
         elif shape.role is Role.INK:
             converted.append(replace(shape, color=mix_colors(ink, paper, 0.45 * luma)))
-        else:
-            converted.append(replace(shape, color=ink, opacity=0.7 * shape.opacity * (1 - luma)))
+        elif shape.role is Role.FILL or shape.opacity > MAX_OMITTED_TINT_OPACITY:
+            converted.append(replace(shape, color=ink, opacity=0.5 * shape.opacity * (1 - luma)))
     return converted

@@ -102,7 +102,7 @@ def generate_denim() -> FloatArray:
     x, y = create_pixel_grid((TILE_SIZE, TILE_SIZE))
     twill = np.sin((x + 0.5 * y) * (2 * np.pi / 8)) * (1 + 0.5 * get_tooth()[TILE])
     slubs = get_noise(12, 160, variant=5)[TILE]
-    return np.asarray(0.075 * twill + 0.025 * get_weave()[TILE] + 0.022 * slubs)
+    return np.asarray(0.075 * twill + 0.025 * get_weave()[TILE] + 0.01 * slubs)
 
 
 GENERATORS: dict[Material, Callable[[], FloatArray]] = {

@@ -41,7 +41,7 @@ def shade_stack(canvas: FloatArray, levels: FloatArray, *, thickness: int, opaci
 def emboss_surface(canvas: FloatArray, height: FloatArray, *, gloss: float = 0.0) -> None:
     """Shade canvas by the slope of the card-wide height, and whiten its steepest lit slopes."""
     slope = resize_field(compute_relief(height), FULL_SIZE)
-    scale_brightness(canvas, 1 + np.clip(slope, -0.4, 0.16))
+    scale_brightness(canvas, 1 + np.clip(slope, -0.3, 0.16))
     if gloss:
         blend_layer(canvas, HIGHLIGHT_COLOR, gloss * np.clip(5 * slope - 0.5, 0, 1))
 

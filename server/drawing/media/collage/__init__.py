@@ -17,14 +17,14 @@ from drawing.illustration.relief import shade_stack
 from drawing.media.collage import backdrops
 from drawing.media.collage.board import Board
 from drawing.media.collage.mosaic import paste_mosaic
-from drawing.media.collage.pieces import choose_material, match_stock, paste_regions, sew_pieces
+from drawing.media.collage.pieces import match_stock, paste_regions, sew_pieces
 from drawing.options import Background
 from drawing.paper import apply_grain, create_paper
 from drawing.pen import Pen
-from drawing.raster import paint_shapes, rasterize_mask
+from drawing.raster import blend_layer, grow_mask, paint_shapes, rasterize_mask, sharpen_mask
 from drawing.scene import Framing, Scene
 
-CUT_OUT_BOX = (550, 755, 920, 1070)
+CUT_OUT_BOX = (550, 735, 930, 1090)
 MARGIN = 40
 POSTER_PAPERS = (
     "fffaf0 f6dfae f7c81e f08a24 e23d28 9e2b2b ee6f9c f7b9c4 6a3fa0 16265e 1f4fb5 5aa9e6 c3e2f5 "
@@ -116,16 +116,16 @@ def paste_backdrop(board: Board, illustration: Illustration, technique: Techniqu
 
 
 def paste_picture(board: Board, illustration: Illustration, technique: Technique) -> None:
-    if not technique.is_tiled:
-        regions = match_stock(illustration, technique.stock)
-        paste_regions(
-            board, illustration, regions, technique.materials, has_strips=technique.has_strips
-        )
+    if technique.is_tiled:
+        paste_mosaic(board.canvas, illustration)
         return
-    paste_mosaic(board.canvas, illustration)
-    for region in illustration.regions:
-        if region.is_skin:
-            board.paste(choose_material(region, illustration, technique.materials))
+    # Pieces stray from their regions; flat color below keeps the backdrop out of the gaps.
+    interior = sharpen_mask(grow_mask(illustration.area, -2 - round(technique.cut_error / 2)))
+    blend_layer(board.canvas, illustration.flat_colors, interior)
+    regions = match_stock(illustration, technique.stock)
+    paste_regions(
+        board, illustration, regions, technique.materials, has_strips=technique.has_strips
+    )
 
 
 def draw_lines(canvas: FloatArray, illustration: Illustration) -> None:

@@ -6,8 +6,8 @@ import numpy as np
 
 from drawing.accents import WHITE
 from drawing.fields import HEIGHT, WIDTH, FloatArray
+from drawing.illustration.edges import cut_outline, tear_outline
 from drawing.illustration.materials import Piece, paste_piece
-from drawing.media.collage.edges import cut_outline, tear_outline
 from drawing.raster import paint_polygons, stamp_polygon
 
 

@@ -3,12 +3,12 @@
 import cv2
 import numpy as np
 
-from drawing.color_reduction import mix_colors
-from drawing.fields import FloatArray, blur_field, sample_field
-from drawing.geometry import compute_normals, smooth_path
+from drawing.fields import FULL_SIZE, FloatArray, blur_field, resize_field, sample_field
+from drawing.flow import sample_seeds
+from drawing.geometry import compute_directions, compute_normals, smooth_path
 from drawing.illustration import Illustration
 from drawing.paper import get_paper_color
-from drawing.raster import blend_layer, paint_polygons, trace_contours
+from drawing.raster import blend_layer, grow_mask, paint_polygons, rasterize_mask, trace_contours
 
 TILE_SIZE = 27.0
 GAP = 3.4
@@ -41,6 +41,16 @@ def lay_tiles(
     return jittered
 
 
+def fill_gaps(
+    tiles: FloatArray, mask: FloatArray, size: float, rng: np.random.Generator
+) -> FloatArray:
+    """Small chips for the parts of mask where rows of tiles meet and leave a gap."""
+    centers = sample_seeds(grow_mask(mask * (rasterize_mask(tiles) < 0.3), -1), size, rng)
+    angles = rng.uniform(0, np.pi, (len(centers), 1)) + np.arange(4) * np.pi / 2
+    chips: FloatArray = centers[:, None] + 0.62 * size * compute_directions(angles)
+    return chips
+
+
 def draw_guides(illustration: Illustration) -> FloatArray:
     guides = np.zeros_like(illustration.area)
     outlines = [region.points for region in illustration.regions if region.area > MIN_GUIDE_AREA]
@@ -48,24 +58,37 @@ def draw_guides(illustration: Illustration) -> FloatArray:
     return guides
 
 
+def paint_tiles(
+    canvas: FloatArray,
+    tiles: FloatArray,
+    colors: FloatArray,
+    rng: np.random.Generator,
+    variation: float,
+) -> None:
+    """Give each tile the color under its center, with variation as the spread of its brightness."""
+    tile_colors = sample_field(colors, tiles.mean(1)) * rng.normal(1.02, variation, (len(tiles), 1))
+    tile_colors += rng.normal(0, variation / 4, tile_colors.shape)
+    paint_polygons(canvas, tiles, np.clip(tile_colors, 0, 1))
+
+
 def paste_mosaic(canvas: FloatArray, illustration: Illustration) -> None:
-    """Tiles on grout that is tinted like them, smaller on the subject. Skin is left untiled."""
+    """Tiles on grout that is tinted like them: smaller on the subject, and close-set on skin."""
     scene, rng, colors = (
         illustration.scene,
         illustration.create_rng("tiles"),
         illustration.flat_colors,
     )
     paper = get_paper_color(illustration.config.paper)
-    blend_layer(canvas, mix_colors(colors, paper, 0.42), illustration.alpha)
-    figure = scene.subject
+    blend_layer(canvas, colors, illustration.alpha)
+    grout = illustration.area * (0.5 - 0.36 * illustration.possible_skin)
+    blend_layer(canvas, paper, resize_field(grout, FULL_SIZE))
     area, guides = illustration.area * (1 - scene.skin_mask), draw_guides(illustration)
     size = TILE_SIZE * illustration.mark_scale
-    for mask, scale in (
-        (area * (1 - figure), 1.3 if scene.has_subject else 0.74),
-        (area * figure, 0.68),
-    ):
-        tiles = lay_tiles(guides, mask, scale * size, rng)
-        tile_colors = sample_field(colors, tiles.mean(1)) * rng.normal(1.03, 0.055, (len(tiles), 1))
-        paint_polygons(
-            canvas, tiles, np.clip(tile_colors + rng.normal(0, 0.014, tile_colors.shape), 0, 1)
-        )
+    outer_tiles = lay_tiles(
+        guides, area * (1 - scene.subject), (1.3 if scene.has_subject else 0.74) * size, rng
+    )
+    rows = np.concatenate([outer_tiles, lay_tiles(guides, area * scene.subject, 0.68 * size, rng)])
+    for tiles in (fill_gaps(rows, area, 0.42 * size, rng), rows):
+        paint_tiles(canvas, tiles, colors, rng, variation=0.06)
+    skin_tiles = lay_tiles(guides, scene.skin_mask * illustration.area, 0.6 * size, rng)
+    paint_tiles(canvas, skin_tiles, colors, rng, variation=0.018)

@@ -11,6 +11,7 @@ from drawing.config import StyleConfig
 from drawing.decorations import build_decorations, outline_shapes
 from drawing.face_features import FEATURE_INK
 from drawing.fields import FloatArray, blur_field, parse_color, smoothstep
+from drawing.geometry import Shape
 from drawing.illustration import Illustration
 from drawing.illustration.marks import build_line_strokes, convert_to_single_ink
 from drawing.lines import split_into_strokes
@@ -19,11 +20,19 @@ from drawing.media.line_art.continuous_line import join_lines
 from drawing.options import Background, Palette
 from drawing.paper import apply_grain, create_paper, get_paper_color, get_tooth
 from drawing.pen import Pen
-from drawing.raster import blend_layer, grow_mask, paint_polygons, paint_shapes, sharpen_mask
+from drawing.raster import (
+    blend_layer,
+    grow_mask,
+    paint_polygons,
+    paint_shapes,
+    rasterize_mask,
+    sharpen_mask,
+)
 from drawing.scene import Framing, Scene
 
 MIN_LINE_WEIGHT = 0.4
 CUT_OUT_BOX = (550, 735, 950, 1130)
+PANEL_BOX = (550, 770, 900, 1080)
 LIGHT_PRIMER, DARK_PRIMER = parse_color("f7f2e6"), parse_color("25302d")
 # Difference in luma below which ink does not show on the paper.
 MIN_INK_CONTRAST = 0.52
@@ -45,6 +54,10 @@ class Technique:
     """None makes a drawing in the ink alone."""
     shade: Callable[[Illustration], FloatArray] | None = None
     apply_texture: Callable[[FloatArray], FloatArray] = shading.apply_wet_texture
+    grain: float = 0.0
+    """How much the paper's tooth breaks up the features and the doodles."""
+    panel: FloatArray | None = None
+    """An outline that the picture fills to its edge."""
 
 
 TECHNIQUES = {
@@ -69,6 +82,7 @@ TECHNIQUES = {
         is_sketched=True,
         shade=shading.shade_with_graphite,
         apply_texture=shading.apply_dry_texture,
+        grain=0.14,
     ),
     "stipple": Technique(
         Pen(4.4, taper=0.5, wobble=0.5),
@@ -86,6 +100,7 @@ TECHNIQUES = {
         is_sketched=True,
         shade=shading.shade_with_ballpoint,
         apply_texture=shading.apply_ballpoint_texture,
+        grain=0.06,
     ),
     "chalk": Technique(
         Pen(5.6, taper=0.5, wobble=1.3, overshoot=8),
@@ -94,6 +109,7 @@ TECHNIQUES = {
         stroke_length=240,
         paint_color=colors.paint_chalk,
         apply_texture=lambda coverage: shading.apply_dry_texture(0.8 * coverage),
+        grain=0.2,
     ),
     "comic": Technique(
         Pen(7.5, taper=0.65),
@@ -101,6 +117,7 @@ TECHNIQUES = {
         line_length=10000,
         stroke_length=900,
         paint_color=colors.paint_comic_colors,
+        panel=colors.COMIC_PANEL,
     ),
     "continuous": Technique(
         Pen(3.8, taper=0.3, wobble=1.4, overshoot=14),
@@ -113,8 +130,11 @@ TECHNIQUES = {
 
 
 def get_framing(config: StyleConfig) -> Framing:
-    fills_card = config.background in (Background.SCENE, Background.FADED)
-    return Framing() if fills_card else Framing(CUT_OUT_BOX)
+    if config.background in (Background.SCENE, Background.FADED):
+        return Framing()
+    if TECHNIQUES[config.technique].panel is None:
+        return Framing(CUT_OUT_BOX)
+    return Framing(PANEL_BOX, aligns_cut_edge=True)
 
 
 def prepare_paper(illustration: Illustration, ink: FloatArray) -> tuple[FloatArray, FloatArray]:
@@ -149,8 +169,19 @@ def draw_lines(
         paint_polygons(coverage, build_line_strokes(repeated, loose_pen, rng), 1, 0.5)
 
 
+def draw_details(canvas: FloatArray, shapes: list[Shape], grain: float) -> None:
+    if not grain:
+        paint_shapes(canvas, shapes)
+        return
+    layer = canvas.copy()
+    paint_shapes(layer, shapes)
+    blend_layer(canvas, layer, np.clip(1 - grain + grain * get_tooth(), 0, 1))
+
+
 def render(scene: Scene, config: StyleConfig) -> FloatArray:
-    technique, illustration = TECHNIQUES[config.technique], Illustration(scene, config)
+    technique = TECHNIQUES[config.technique]
+    window = None if technique.panel is None else rasterize_mask([technique.panel])
+    illustration = Illustration(scene, config, window)
     ink = illustration.choose_ink(technique.ink, technique.palette)
     line_weight = max(config.line_weight, MIN_LINE_WEIGHT)
     pen = replace(technique.pen, width=technique.pen.width * line_weight)
@@ -161,12 +192,11 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
     draw_lines(coverage, illustration, technique, pen)
     blend_layer(canvas, ink, technique.apply_texture(coverage))
 
-    features = illustration.build_features(np.minimum(ink, FEATURE_INK), line_weight**0.4)
     doodle_pen, rng = Pen(0.75 * pen.width, taper=0.15), illustration.create_rng("doodles")
-    doodles = outline_shapes(build_decorations(scene, config, max_radius=50), doodle_pen, ink, rng)
-    shapes = features + doodles
-    paint_shapes(
-        canvas, shapes if technique.paint_color else convert_to_single_ink(shapes, ink, ground)
-    )
+    shapes = illustration.build_features(np.minimum(ink, FEATURE_INK), line_weight**0.4)
+    shapes += outline_shapes(build_decorations(scene, config, max_radius=54), doodle_pen, ink, rng)
+    if not technique.paint_color:
+        shapes = convert_to_single_ink(shapes, ink, ground)
+    draw_details(canvas, shapes, technique.grain)
     apply_grain(canvas, 0.01)
     return canvas

@@ -46,13 +46,14 @@ from drawing.raster import (
 )
 from drawing.regions import Kind, rasterize_regions
 
-MARKER_OFFSET = (6, 4)
-MARKER_OPACITIES = {Kind.BACKGROUND: 0.74, Kind.SUBJECT: 0.8, Kind.HAIR: 0.92}
-MAX_SURROUNDINGS_DENSITY, MAX_SCENE_DENSITY = 0.2, 0.62
+MARKER_OFFSET, SHAPE_OFFSET = (5, 3), (9, 6)
+MARKER_OPACITIES = {Kind.BACKGROUND: 0.8, Kind.SUBJECT: 0.8, Kind.HAIR: 0.92}
+MAX_SURROUNDINGS_DENSITY, MAX_SCENE_DENSITY = 0.2, 0.7
 MARKER_GROUND = parse_color("fdfbf4")
 # Affine map of Lab: chalk is never dark, and its hues are clear.
 CHALK_TRANSFORM = np.array([[0.5, 0, 0, 48], [0, 1.45, 0, 0], [0, 0, 1.45, 0]])
-SHAPE_OPACITIES = {Kind.BACKGROUND: 0.62, Kind.SUBJECT: 0.55, Kind.HAIR: 0.85}
+SHAPE_OPACITIES = {Kind.BACKGROUND: 0.7, Kind.SUBJECT: 0.42, Kind.HAIR: 0.85}
+COMIC_PANEL = build_rectangle(CARD_CENTER, 515, 665)
 ABSTRACT_SHAPES = (
     ((730, 420), 270, 280, 2.0),
     ((300, 930), 230, 330, 2.4),
@@ -80,7 +81,7 @@ def paint_backdrop(canvas: FloatArray, illustration: Illustration, own_color: st
 
 def paint_marker(canvas: FloatArray, illustration: Illustration) -> None:
     """Streaky transparent color that is slightly out of register with the lines."""
-    scene, alpha = illustration.scene, illustration.alpha
+    scene, alpha = illustration.scene, illustration.loose_alpha
     paint_backdrop(canvas, illustration, "8ecbc8")
     # Ruled paper stays faintly visible through the surroundings, but not through the subject.
     cover = np.maximum(scene.subject, scene.skin_mask) * 0.35 + 0.65
@@ -106,15 +107,15 @@ def paint_comic_colors(canvas: FloatArray, illustration: Illustration) -> None:
     if illustration.config.background in BACKDROPS:
         paper = canvas.copy()
         paint_comic_backdrop(canvas, illustration)
-        panel, rng = build_rectangle(CARD_CENTER, 520, 670), illustration.create_rng("panel")
-        blend_layer(canvas, paper, 1 - rasterize_polygons([panel]))
-        paint_polygons(canvas, build_outline(panel, Pen(9, taper=0), rng), FEATURE_INK)
+        blend_layer(canvas, paper, 1 - rasterize_polygons([COMIC_PANEL]))
     blend_layer(canvas, illustration.flat_colors, illustration.alpha)
     paint_hair_strands(canvas, illustration, width=9)
     tone = 0.55 * smoothstep(0.08, 0.8, illustration.darkness) * illustration.shadable_area
     blend_layer(
         canvas, canvas * (0.3 + 0.4 * canvas), compute_halftone(resize_field(tone, FULL_SIZE))
     )
+    border = build_outline(COMIC_PANEL, Pen(10, taper=0), illustration.create_rng("panel"))
+    paint_polygons(canvas, border, FEATURE_INK)
 
 
 def compute_chalk_pressure(illustration: Illustration, luma: FloatArray) -> FloatArray:
@@ -146,6 +147,7 @@ def paint_chalk(canvas: FloatArray, illustration: Illustration) -> None:
     paths = trace_hatching(pressure > 0.05, rng, angle=-0.9, spacing=spacing, length=150)
     strokes = rasterize_polygons(build_marks(paths, 11, taper=0.5), rng.uniform(0.5, 1, len(paths)))
     contact = resize_field(pressure, FULL_SIZE) * (0.74 + 0.45 * strokes)
+    contact *= 1 - illustration.alpha + illustration.loose_alpha
     coverage = np.clip(contact * (1 + 0.42 * get_tooth() * (1.15 - contact)), 0, 1)
     blend_layer(canvas, resize_field(colors, FULL_SIZE), coverage)
 
@@ -178,4 +180,8 @@ def paint_color_shapes(canvas: FloatArray, illustration: Illustration) -> None:
         opacity = 1 if illustration.may_be_skin(region) else SHAPE_OPACITIES[region.kind]
         points = region.points if region.is_skin else smooth_path(region.points, 16, is_closed=True)
         paint_polygons(layer, [points], mix_colors(paper, region.color, opacity))
-    blend_layer(canvas, shift_field(layer, 10, 7), 0.97 * shift_field(illustration.alpha, 10, 7))
+    blend_layer(
+        canvas,
+        shift_field(layer, *SHAPE_OFFSET),
+        0.97 * shift_field(illustration.alpha, *SHAPE_OFFSET),
+    )

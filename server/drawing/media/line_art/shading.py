@@ -36,7 +36,8 @@ BACKDROP_DARKNESS = 0.24
 SPOT_BLACK_DARKNESS = 0.74
 # Pairs of the darkness from which a layer of hatching is drawn and its angle in radians.
 HATCH_LAYERS = ((0.14, -1.0), (0.36, -0.6), (0.56, 0.7), (0.76, -1.4))
-STIPPLE_SPACING = 4.6
+SKIN_HATCH_LAYERS = ((0.17, -0.9), (0.4, 0.6))
+STIPPLE_SPACING = 4.0
 LOOP_POINT_COUNT = 70
 
 
@@ -104,7 +105,7 @@ def shade_with_graphite(illustration: Illustration) -> FloatArray:
         compute_tone(illustration),
     )
     smudge = 0.42 * tone + tone * (
-        0.4 * scene.skin_mask + 0.3 * scene.focus + 0.1 * scene.hair_mask
+        0.32 * scene.skin_mask + 0.3 * scene.focus + 0.1 * scene.hair_mask
     )
     coverage = resize_field(blur_field(smudge, 1), FULL_SIZE)
     hatched = blur_field(tone, 1.5) * (1 - 0.75 * illustration.hair) * (1 - scene.skin_mask)
@@ -113,8 +114,11 @@ def shade_with_graphite(illustration: Illustration) -> FloatArray:
             hatched > threshold, rng, angle=angle, spacing=8.5 * illustration.mark_scale
         )
         paint_polygons(coverage, build_marks(paths, 3.0), 1, rng.uniform(0.18, 0.42, len(paths)))
-    paths = trace_hatching(scene.skin_mask * (tone > 0.12), rng, angle=-1.0, spacing=6, length=70)
-    paint_polygons(coverage, build_marks(paths, 2.6), 1, rng.uniform(0.04, 0.13, len(paths)))
+    for threshold, angle in SKIN_HATCH_LAYERS:
+        paths = trace_hatching(
+            scene.skin_mask * (tone > threshold), rng, angle=angle, spacing=6, length=70
+        )
+        paint_polygons(coverage, build_marks(paths, 2.6), 1, rng.uniform(0.06, 0.2, len(paths)))
     strands = build_hair_marks(illustration, illustration.hair, spacing=11, width=2.8)
     paint_polygons(coverage, strands, 1, rng.uniform(0.3, 0.8, len(strands)))
     return coverage
@@ -125,11 +129,11 @@ def shade_with_dots(illustration: Illustration) -> FloatArray:
     rng, tone = illustration.create_rng("stipple"), compute_tone(illustration)
     spacing = STIPPLE_SPACING * illustration.mark_scale**0.6
     grid_size = round(WIDTH / spacing), round(HEIGHT / spacing)
-    density = convert_to_bytes(resize_field(np.maximum(tone - 0.03, 0) ** 1.25, grid_size))
+    density = convert_to_bytes(resize_field(np.maximum(tone - 0.03, 0) ** 1.1, grid_size))
     cells = np.argwhere(np.asarray(Image.fromarray(density).convert("1")))[:, ::-1]
     centers = (cells + rng.normal(0.5, 0.2, cells.shape)) * (np.array(FULL_SIZE) / grid_size)
     radii = (
-        spacing * (0.3 + 0.26 * sample_field(tone, centers)) * rng.uniform(0.85, 1.15, len(cells))
+        spacing * (0.34 + 0.24 * sample_field(tone, centers)) * rng.uniform(0.85, 1.15, len(cells))
     )
     coverage = rasterize_polygons(build_dots(centers, radii))
     paint_polygons(
@@ -171,11 +175,14 @@ def shade_with_ballpoint(illustration: Illustration) -> FloatArray:
             coverage, build_marks(paths, 2.0, taper=0.6), 1, rng.uniform(0.5, 0.9, len(paths))
         )
     paths = trace_hatching(
-        grow_mask(hatched * (1 - scene.focus), -3) > 0.6, rng, angle=0.2, spacing=15 * scale
+        grow_mask(hatched * (1 - scene.focus) * (1 - illustration.possible_skin), -3) > 0.6,
+        rng,
+        angle=0.2,
+        spacing=15 * scale,
     )
     if len(paths):
         paint_polygons(coverage, build_marks(coil_paths(paths, 9, rng), 1.9, taper=0.2), 1, 0.85)
-    for threshold, angle in ((0.16, -0.8), (0.36, 0.6)):
+    for threshold, angle in SKIN_HATCH_LAYERS:
         paths = trace_hatching(scene.skin_mask * (tone > threshold), rng, angle=angle, spacing=5.5)
         paint_polygons(coverage, build_marks(paths, 1.5, taper=0.6), 1, 0.45)
     paint_polygons(

@@ -11,7 +11,7 @@ from drawing.decorations import build_decorations
 from drawing.fields import FloatArray
 from drawing.geometry import build_ellipse
 from drawing.illustration import Illustration, crop_to_window
-from drawing.media.pets import brushwork, crafts, grounds, mounts, prints
+from drawing.media.pets import brushwork, cross_stitch, glass, grounds, mounts, prints
 from drawing.media.pets.portrait import Portrait
 from drawing.options import Background
 from drawing.paper import apply_grain, create_paper
@@ -81,14 +81,14 @@ TECHNIQUES = {
         paint_ornament=mounts.paint_seal,
     ),
     "cross_stitch": Technique(
-        crafts.stitch_crosses,
+        cross_stitch.stitch_crosses,
         grounds.paint_dyed_cloth,
         mounts.HOOP_WINDOW,
         subject_box=(550, 765, 760, 990),
         paint_ornament=mounts.paint_hoop,
     ),
     "stained_glass": Technique(
-        crafts.assemble_glass,
+        glass.assemble_glass,
         grounds.paint_glass_rays,
         mounts.ARCH_WINDOW,
         subject_box=(550, 790, 780, 980),

@@ -8,9 +8,11 @@ from drawing.fields import (
     FULL_SIZE,
     HALF_SIZE,
     FloatArray,
+    blend_fields,
     blur_field,
     blur_masked,
     convert_to_rgb,
+    parse_colors,
     resize_field,
     sample_field,
     smoothstep,
@@ -21,6 +23,7 @@ from drawing.illustration.relief import emboss_surface
 from drawing.lines import clip_lines, split_into_strokes
 from drawing.media.pets.portrait import Portrait
 from drawing.noise import get_noise
+from drawing.options import Palette
 from drawing.paper import get_tooth
 from drawing.pen import Pen, build_marks
 from drawing.raster import (
@@ -37,7 +40,7 @@ BRUSH_PASSES = ((1.7, 6.0, 3.7, 1), (0.95, 2.6, 3.7, 1), (0.42, 1.1, 6.0, 0.25))
 PALETTE_PULL = 0.85
 # Pairs of the lightness below which a wash is laid and its opacity.
 INK_WASHES = ((0.8, 0.16), (0.58, 0.28), (0.38, 0.5), (0.22, 0.7))
-RICE_PAPER = np.array([0.97, 0.94, 0.87], np.float32)
+RICE_PAPER, UMBER = parse_colors("f7f0de 29170f")
 Marks = tuple[FloatArray, FloatArray]
 
 
@@ -46,19 +49,21 @@ def build_coat(
 ) -> list[Marks]:
     """Polygons and colors of coarse-to-fine brush passes (Hertzmann 1998) in a small palette."""
     rng, coat = portrait.illustration.create_rng("coat"), portrait.coat
-    palette = fit_palette(portrait.lab[coat >= coat.max() / 2], color_count)
+    palette = fit_palette(
+        portrait.lab[coat >= coat.max() / 2], round(color_count * (2 - portrait.furriness))
+    )
     tangents, near_face = (
         portrait.compute_fur_tangents(5, 0.25),
-        blur_field(portrait.scene.focus, 12),
+        blur_field(portrait.detail, 12),
     )
     edge_distance = 6 + 2 * cv2.distanceTransform((coat > 0.5).view(np.uint8), cv2.DIST_L2, 3)
     passes, painted = [], np.full_like(portrait.lab, 1000)
     for width_ratio, sigma, length_ratio, body_density in BRUSH_PASSES:
-        width = brush_width * width_ratio * portrait.illustration.mark_scale
-        reference = blur_masked(portrait.lab, coat, sigma)
+        width = brush_width * width_ratio * portrait.mark_scale
+        reference = blur_masked(portrait.lab, coat, sigma * portrait.mark_scale)
         error = cv2.transform(cv2.absdiff(reference, painted), np.ones((1, 3)))
         density = coat * (smoothstep(1, 11, error) + 0.08) * (body_density + near_face)
-        seeds, painted = sample_seeds(density, max(0.72 * width, 6), rng), reference
+        seeds, painted = sample_seeds(density, max(0.72 * width, 8), rng), reference
         widths = (
             width * rng.uniform(0.65, 1.25, len(seeds)) * (1 - 0.6 * sample_field(near_face, seeds))
         )
@@ -72,8 +77,8 @@ def build_coat(
 
 
 def build_face_marks(portrait: Portrait, rng: np.random.Generator) -> Marks:
-    """Very fine strokes in unmixed colors, only on the pet's face."""
-    seeds = sample_seeds(portrait.coat * portrait.scene.focus**1.5, 3.2, rng)
+    """Very fine strokes in unmixed colors, only where the portrait needs detail."""
+    seeds = sample_seeds(portrait.coat * portrait.detail**1.5, 4.4 - portrait.furriness, rng)
     colors, widths = sample_field(portrait.lab, seeds), rng.uniform(3, 5.2, len(seeds))
     detail = portrait.lab[..., 0] - blur_field(portrait.lab[..., 0], 3)
     colors[:, 0] += 0.6 * sample_field(detail, seeds)
@@ -87,7 +92,7 @@ def build_fur_dashes(portrait: Portrait, width: float) -> Marks:
     body = grow_mask(portrait.coat * scene.subject, -6) * smoothstep(
         0.25, 0.05, blur_field(scene.focus, 10)
     )
-    centers = sample_seeds(0.75 * body * (not scene.people), 12.5 * width, rng)
+    centers = sample_seeds(0.75 * body * (not scene.people) * portrait.furriness, 12.5 * width, rng)
     tangents, colors = portrait.compute_fur_tangents(14, 0.9), sample_field(portrait.lab, centers)
     is_lighter = rng.random(len(centers)) > smoothstep(35, 88, colors[:, 0])
     colors = np.repeat(colors + np.where(is_lighter[:, None], (15, -1, 2), (-12, 3, 5)), 3, 0)
@@ -123,54 +128,72 @@ def paint_gouache(canvas: FloatArray, portrait: Portrait) -> None:
 
 
 def paint_oil(canvas: FloatArray, portrait: Portrait) -> None:
-    """Blunt wet strokes that stand up from the canvas, lit from the upper left."""
+    """Blunt wet strokes that stand up from the canvas, fading into shadow toward the bottom."""
+    ground, height = canvas.copy(), np.zeros_like(canvas[..., 0])
     paint_underlayer(canvas, portrait)
-    rng, height = portrait.illustration.create_rng("impasto"), np.zeros_like(canvas[..., 0])
+    rng, scene = portrait.illustration.create_rng("impasto"), portrait.scene
     for polygons, colors in build_coat(portrait, brush_width=21, color_count=26, taper=0.45):
         paint_polygons(canvas, polygons, colors, 0.88)
         paint_polygons(height, polygons, rng.random(len(polygons)))
-    finish_painting(canvas, portrait, line_width=2.4)
-    calm = np.maximum(portrait.scene.skin_mask, 0.75 * portrait.scene.focus)
-    emboss_surface(canvas, 0.2 * blur_field(height, 1.2) * resize_field(1 - calm, FULL_SIZE))
+    finish_painting(canvas, portrait, line_width=2.0)
+    relief = 0.2 * (1 - np.maximum(scene.skin_mask, 0.75 * scene.focus))
+    emboss_surface(canvas, blur_field(height, 1.2) * resize_field(relief, FULL_SIZE))
     falloff = smoothstep(0.45, 1.0, np.linspace(0, 1, HALF_SIZE[1], dtype=np.float32))[:, None]
-    shadow = 0.55 * falloff * grow_mask(portrait.area, 4) * (1 - portrait.scene.skin_mask)
-    blend_layer(canvas, np.array([0.16, 0.09, 0.06]), resize_field(shadow, FULL_SIZE))
+    shadow = 0.5 * falloff * (1 - portrait.illustration.possible_skin)
+    blend_layer(canvas, UMBER, resize_field(shadow, FULL_SIZE))
+    blend_layer(
+        canvas, ground, 1 - resize_field(blur_field(grow_mask(portrait.area, 2), 1.5), FULL_SIZE)
+    )
 
 
-def paint_ink_wash(canvas: FloatArray, portrait: Portrait) -> None:
-    """Sumi-e: four bleeding washes of thinned ink, a few dry strokes and a pale tint."""
-    illustration, scene = portrait.illustration, portrait.scene
-    rng, ink = illustration.create_rng("washes"), illustration.choose_ink("1b1a1f")
-    blend_layer(canvas, RICE_PAPER, resize_field(blur_field(portrait.area, 2), FULL_SIZE))
-    tangents = portrait.compute_fur_tangents(8, 0.4)
-    lightness = blur_masked(portrait.lightness, portrait.area, 2)
+def lay_ink_washes(portrait: Portrait) -> FloatArray:
+    """Coverage of four bleeding washes. On faces they follow the tones instead of brush marks."""
+    illustration, scene, rng = (
+        portrait.illustration,
+        portrait.scene,
+        portrait.illustration.create_rng("washes"),
+    )
+    tangents, near_face = portrait.compute_fur_tangents(8, 0.4), blur_field(scene.focus, 8)
+    lightness = blur_masked(portrait.lightness, portrait.area, 1.6)
+    is_exact = np.maximum(scene.focus, 0.7 * (1 - portrait.furriness)) * portrait.coat
     transmission = np.ones(HALF_SIZE[::-1], np.float32)
     for index, (threshold, opacity) in enumerate(INK_WASHES):
-        width = (46 - 9 * index) * illustration.mark_scale
+        width = (46 - 9 * index) * portrait.mark_scale
         seeds = sample_seeds(
-            grow_mask(portrait.coat, -4) * (lightness < threshold), 0.8 * width, rng
+            grow_mask(portrait.coat, -5) * (lightness < threshold), 0.75 * width, rng
         )
         widths = (
-            width
-            * rng.uniform(0.6, 1.2, len(seeds))
-            * (1 - 0.7 * sample_field(blur_field(scene.focus, 8), seeds))
+            width * rng.uniform(0.6, 1.2, len(seeds)) * (1 - 0.7 * sample_field(near_face, seeds))
         )
         marks = build_marks(portrait.trace_fur(tangents, seeds, 3.2 * widths, rng), widths)
         wash = rasterize_polygons(marks, rng.uniform(0.55, 1, len(seeds)), size=HALF_SIZE)
+        wash += is_exact * ((lightness < threshold) - wash)
         bleed = blur_field(wash, 4.5 - index)
-        transmission *= 1 - opacity * illustration.strength**0.7 * np.clip(
-            0.55 * wash + 0.5 * bleed, 0, 1
-        )
-    exact = np.maximum(scene.skin_mask, 0.8 * scene.focus) * portrait.area
-    coverage = resize_field(1 - transmission + exact * (transmission - lightness), FULL_SIZE)
-    blend_layer(canvas, ink, np.clip(coverage * (1 + 0.07 * get_tooth()), 0, 1))
-    lines = split_into_strokes(illustration.extract_lines(2200, smoothing=9), 230, rng)
-    pen = Pen(8.5 * illustration.config.line_weight, taper=1, wobble=1.2)
-    face_lines = clip_lines(lines, grow_mask(scene.face_mask, 6))
-    lines = clip_lines(lines, 1 - np.maximum(scene.focus, grow_mask(scene.face_mask, 6)))
-    strokes = build_line_strokes(lines, pen, rng) + build_line_strokes(
-        face_lines, Pen(0.4 * pen.width), rng
+        # Pigment collects at the edge of a wash as it dries.
+        density = 0.6 * wash + 0.45 * bleed + 0.7 * np.maximum(wash - bleed, 0)
+        transmission *= 1 - np.minimum(opacity * illustration.strength**0.7 * density, 1)
+    coverage = (1 - transmission) * blur_field(grow_mask(portrait.area, 5), 4)
+    return (
+        blend_fields(coverage, illustration.darkness, scene.skin_mask) if scene.people else coverage
     )
-    dryness = smoothstep(-2.0, -0.2, get_tooth() + 0.7 * get_noise(24, variant=4))
+
+
+def paint_ink_wash(canvas: FloatArray, portrait: Portrait) -> None:
+    """Sumi-e: washes of thinned ink and a few dry, swelling strokes."""
+    illustration, scene = portrait.illustration, portrait.scene
+    rng, ink = illustration.create_rng("lines"), illustration.choose_ink("1b1a1f", Palette.MUTED)
+    blend_layer(canvas, RICE_PAPER, resize_field(blur_field(portrait.area, 2), FULL_SIZE))
+    coverage = resize_field(lay_ink_washes(portrait), FULL_SIZE)
+    blend_layer(canvas, ink, np.clip(coverage * (1 + 0.07 * get_tooth()), 0, 1))
+    lines = split_into_strokes(illustration.extract_lines(2200, smoothing=9), 300, rng)
+    pen, near_face = (
+        Pen(8.5 * illustration.config.line_weight, taper=0.95, wobble=1.2),
+        grow_mask(scene.face_mask, 6),
+    )
+    strokes = build_line_strokes(
+        clip_lines(lines, 1 - np.maximum(scene.focus, near_face)), pen, rng
+    )
+    strokes += build_line_strokes(clip_lines(lines, near_face), Pen(0.45 * pen.width), rng)
+    dryness = smoothstep(-2.4, -0.6, get_tooth() + 0.7 * get_noise(24, variant=4))
     blend_layer(canvas, ink, 0.92 * rasterize_polygons(strokes) * dryness)
     paint_shapes(canvas, convert_to_single_ink(illustration.build_features(), ink, RICE_PAPER))

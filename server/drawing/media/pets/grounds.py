@@ -17,6 +17,7 @@ from drawing.illustration import Illustration
 from drawing.illustration.materials import Material, Piece, cover_card, paste_piece
 from drawing.media.pets.mounts import OVAL
 from drawing.noise import get_noise
+from drawing.options import Palette
 from drawing.paper import get_tooth
 from drawing.pen import build_marks
 from drawing.raster import (
@@ -50,7 +51,7 @@ def paint_ruled_ground(canvas: FloatArray, illustration: Illustration) -> None:
     halo = blur_field(rasterize_mask([build_ellipse(HALO_CENTER, 360, 420)]), 50)
     distance = np.abs(np.arange(HEIGHT, dtype=np.float32) % RULE_PERIOD - RULE_PERIOD // 2)[:, None]
     coverage = np.clip(resize_field(3.9 - 3 * halo, FULL_SIZE) - distance, 0, 1)
-    blend_layer(canvas, illustration.choose_colors("3f8f94")[0], coverage)
+    blend_layer(canvas, illustration.choose_colors("3f8f94", Palette.OCEAN)[0], coverage)
 
 
 def paint_carved_ground(canvas: FloatArray, illustration: Illustration) -> None:
@@ -78,7 +79,7 @@ def paint_red_sun(canvas: FloatArray, illustration: Illustration) -> None:
     coverage = smoothstep(0.3, 0.7, sun * (1 + 0.1 * get_tooth())) * (
         0.8 + 0.06 * get_noise(90, variant=3)
     )
-    blend_layer(canvas, illustration.choose_colors("dd5a40")[0], coverage)
+    blend_layer(canvas, illustration.choose_colors("dd5a40", Palette.MUTED)[0], coverage)
 
 
 def paint_dyed_cloth(canvas: FloatArray, illustration: Illustration) -> None:
@@ -91,7 +92,7 @@ def paint_dyed_cloth(canvas: FloatArray, illustration: Illustration) -> None:
 
 
 def paint_glass_rays(canvas: FloatArray, illustration: Illustration) -> None:
-    first, second, halo = illustration.choose_colors("2459b8 2aa39a f6c445")
+    first, second, halo = illustration.choose_colors("2450b0 2fb0a4 f6c445")
     canvas[:] = first
     paint_shapes(canvas, build_sunburst(second, illustration.create_rng("ground")))
     paint_polygons(canvas, [build_ellipse(HALO_CENTER, 370, 370)], halo)

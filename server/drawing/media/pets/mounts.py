@@ -18,7 +18,7 @@ from drawing.geometry import (
 from drawing.illustration import Illustration
 from drawing.illustration.materials import Material, Piece, paste_piece
 from drawing.illustration.relief import cast_shadow, emboss_surface
-from drawing.options import Decoration
+from drawing.options import Decoration, Palette
 from drawing.paper import get_tooth
 from drawing.pen import Pen, build_dots, build_outline, build_stroke
 from drawing.raster import (
@@ -109,7 +109,7 @@ def paint_postmark(canvas: FloatArray, illustration: Illustration) -> None:
         np.linspace(0, 330, 60),
     )
     rule = build_outline(build_rectangle(CARD_CENTER, 421, 556), Pen(6, taper=0), rng)
-    paint_polygons(canvas, rule, illustration.choose_ink("23395f"))
+    paint_polygons(canvas, rule, illustration.choose_ink("23395f", Palette.OCEAN))
     paths = [
         build_ellipse(center, radius, radius, angle=rng.uniform(0, 6)) for radius in (128, 106)
     ]

@@ -11,8 +11,10 @@ from drawing.fields import (
     HALF_SIZE,
     FloatArray,
     blend_fields,
+    blur_field,
     blur_masked,
     create_pixel_grid,
+    smoothstep,
 )
 from drawing.flow import compute_flow, trace_streamlines
 from drawing.geometry import Shape
@@ -38,6 +40,25 @@ class Portrait:
     @property
     def area(self) -> FloatArray:
         return self.illustration.area
+
+    @cached_property
+    def furriness(self) -> float:
+        """1 for one animal or person; 0 for food or a whole scene, which need small exact marks."""
+        if not self.scene.has_subject:
+            return 0
+        return float(np.interp(self.illustration.complexity, (0.45, 0.8), (1, 0)))
+
+    @property
+    def mark_scale(self) -> float:
+        return self.illustration.mark_scale * (0.62 + 0.38 * self.furriness)
+
+    @cached_property
+    def detail(self) -> FloatArray:
+        """Where the finest marks go: a pet's face, or the strongest contrasts of anything else."""
+        lightness = self.lab[..., 0]
+        contrast = blur_field(np.abs(lightness - blur_field(lightness, 3)), 3)
+        edges = 0.75 * smoothstep(2.5, 9, contrast) * (1 - self.furriness)
+        return np.maximum(self.scene.focus, edges)
 
     @cached_property
     def coat(self) -> FloatArray:
@@ -90,6 +111,7 @@ class Portrait:
         """The measured flow where it is coherent; elsewhere away from the face and downward."""
         flow, (x, y) = compute_flow(self.lab, sigma), create_pixel_grid(HALF_SIZE)
         dx, dy = 2 * x - float(self.origin[0]), 2 * y - float(self.origin[1])
+        prior_weight *= 0.05 + 0.95 * self.furriness
         distance = cv2.magnitude(dx, dy) + 1
         prior_x, prior_y = dx / distance, dy / distance + GRAVITY
         tangent_x, tangent_y = cv2.split(flow.tangents)
@@ -105,7 +127,7 @@ class Portrait:
         self, tangents: FloatArray, seeds: FloatArray, lengths: FloatArray, rng: np.random.Generator
     ) -> FloatArray:
         """(count, 7, 2) paths through seeds whose tips point away from the face."""
-        outward, steps = seeds - self.origin + 1e-3, lengths / 6
+        outward, steps = seeds - self.origin + 1e-3, lengths * (0.65 + 0.35 * self.furriness) / 6
         roots = trace_streamlines(tangents, seeds, -outward, step_length=steps, step_count=2)
         tips = trace_streamlines(tangents, seeds, outward, step_length=steps, step_count=4)
         sway = rng.normal(0, 0.35, (len(seeds), 1, 2)) * steps[:, None, None]

@@ -1,5 +1,6 @@
 """Printed coats: line engraving, linocut and screen print."""
 
+import cv2
 import numpy as np
 
 from drawing.color_reduction import mix_colors
@@ -18,6 +19,7 @@ from drawing.fields import (
 from drawing.flow import compute_flow, sample_seeds, smooth_along_flow
 from drawing.illustration.marks import build_line_strokes, compute_halftone, convert_to_single_ink
 from drawing.media.pets.portrait import Portrait
+from drawing.options import Palette
 from drawing.paper import get_tooth, roughen_coverage
 from drawing.pen import Pen, build_marks
 from drawing.raster import (
@@ -33,6 +35,7 @@ PRINT_PAPER = parse_color("fbf4e2")
 ENGRAVING_PERIOD = 9.5
 SCREEN_LEVELS = (0.45, 0.68)
 SCREEN_OFFSET = (9, 6)
+POSTER_SATURATION = 1.1 * (1.9 * np.eye(3) - 0.3)
 
 
 def compute_engraved_lines(phase: FloatArray, tone: FloatArray, period: float) -> FloatArray:
@@ -62,7 +65,10 @@ def paint_people(canvas: FloatArray, portrait: Portrait) -> None:
 
 def print_engraving(canvas: FloatArray, portrait: Portrait) -> None:
     """Swelling lines that bend over the form and cross in the darks, over a pale tint."""
-    illustration, ink = portrait.illustration, portrait.illustration.choose_ink("23395f")
+    illustration, ink = (
+        portrait.illustration,
+        portrait.illustration.choose_ink("23395f", Palette.OCEAN),
+    )
     tint = convert_to_rgb(
         blur_masked(portrait.lab, portrait.area, 3) * np.float32((0.2, 0.55, 0.55))
         + np.float32((79, 0, 4))
@@ -92,7 +98,7 @@ def print_engraving(canvas: FloatArray, portrait: Portrait) -> None:
 
 def carve_fur(coverage: FloatArray, portrait: Portrait) -> None:
     """Gouge light marks out of the block, and leave dark slivers in its cleared parts."""
-    rng, scale = portrait.illustration.create_rng("gouges"), portrait.illustration.mark_scale
+    rng, scale = portrait.illustration.create_rng("gouges"), portrait.mark_scale
     tangents, near_face = (
         portrait.compute_fur_tangents(7, 0.35),
         blur_field(portrait.scene.focus, 6),
@@ -107,7 +113,7 @@ def carve_fur(coverage: FloatArray, portrait: Portrait) -> None:
         (0, smoothstep(0.1, 0.5, lightness) * (lightness < 0.6)),
         (1, smoothstep(0.92, 0.5, lightness) * (lightness > 0.45)),
     ):
-        seeds = sample_seeds(body * density, 16 * scale, rng)
+        seeds = sample_seeds(body * density * (0.3 + 0.7 * portrait.furriness), 16 * scale, rng)
         size = scale * (1 - 0.5 * sample_field(near_face, seeds))
         paths = portrait.trace_fur(tangents, seeds, rng.uniform(35, 75, len(seeds)) * size, rng)
         paint_polygons(
@@ -123,7 +129,9 @@ def print_linocut(canvas: FloatArray, portrait: Portrait) -> None:
     )
     blend_layer(canvas, PRINT_PAPER, sharpen_mask(grow_mask(portrait.area, 6)))
     paint_people(canvas, portrait)
-    lightness = smooth_along_flow(portrait.lightness, compute_flow(portrait.lab, 4), 5)
+    lightness = smooth_along_flow(
+        portrait.lightness, compute_flow(portrait.lab, 4), 2 + 3 * portrait.furriness
+    )
     threshold = 0.5 * illustration.strength**0.5
     coverage = sharpen_mask(
         (lightness < threshold) * portrait.area * (1 - illustration.possible_skin)
@@ -154,10 +162,13 @@ def print_screens(canvas: FloatArray, portrait: Portrait) -> None:
     )
     for color, level in zip((middle, dark), SCREEN_LEVELS[::-1], strict=True):
         blend_layer(canvas, color, sharpen_mask((tone < level) * portrait.area))
+    if portrait.furriness < 0.5:  # Tone alone does not tell the parts of a meal or a scene apart.
+        saturated = np.clip(cv2.transform(illustration.flat_colors, POSTER_SATURATION), 0, 1)
+        blend_layer(canvas, saturated, illustration.alpha)
     paint_people(canvas, portrait)
     detail = illustration.mark_scale**-0.5
     key = resize_field(
-        smoothstep(0.46 * detail, 0.12 * detail, tone)
+        smoothstep(0.42 * detail, 0.08 * detail, tone)
         * portrait.area
         * (1 - illustration.possible_skin),
         FULL_SIZE,

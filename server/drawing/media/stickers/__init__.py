@@ -10,7 +10,7 @@ from drawing.color_reduction import mix_colors
 from drawing.config import StyleConfig
 from drawing.decorations import build_decorations, outline_shapes
 from drawing.fields import FloatArray
-from drawing.geometry import CARD_CENTER, build_ellipse
+from drawing.geometry import CARD_CENTER, build_ellipse, build_rectangle, smooth_path
 from drawing.illustration import Illustration, crop_to_cutout, crop_to_window
 from drawing.illustration.materials import Material, Piece, paste_piece
 from drawing.media.stickers import artwork, borders
@@ -23,7 +23,7 @@ from drawing.raster import blend_layer, grow_mask, paint_shapes, rasterize_mask
 from drawing.scene import Framing, Scene
 
 Box = tuple[float, float, float, float]
-BACKING_CARD = build_ellipse(CARD_CENTER, 515, 665, exponent=14)
+BACKING_CARD = smooth_path(build_rectangle(CARD_CENTER, 520, 670), 26, is_closed=True)
 SURROUNDINGS_OPACITY = 0.8
 
 
@@ -35,12 +35,13 @@ class Technique:
     backdrop_color: str
     backing: Material | None = None
     """What the card of Background.WASH is made of; None paints a disc."""
-    subject_box: Box = (550, 715, 900, 1080)
+    subject_box: Box = (550, 715, 930, 1110)
     ground_tint: float = 0.0
     """How much of backdrop_color the paper takes on between the backdrop's shapes."""
     roundness: float = 1.0
     has_badges: bool = False
     has_doodle_borders: bool = True
+    doodle_line_width: float = 5
 
 
 TECHNIQUES = {
@@ -82,7 +83,13 @@ TECHNIQUES = {
         subject_box=(550, 710, 840, 1020),
     ),
     "pixel": Technique(
-        artwork.draw_soft_art, borders.paste_pixels, "2a2440", "6fcdf0", ground_tint=0.55
+        artwork.draw_flat_art,
+        borders.paste_pixels,
+        "2a2440",
+        "6fcdf0",
+        ground_tint=0.55,
+        has_doodle_borders=False,
+        doodle_line_width=15,
     ),
 }
 
@@ -132,7 +139,7 @@ def paste_doodles(canvas: FloatArray, sticker: Sticker, technique: Technique) ->
         borders.paste_backing(
             canvas, rasterize_mask([shape.points for shape in doodles]), 13, height=5
         )
-    pen = Pen(5 * illustration.config.line_weight, taper=0.15)
+    pen = Pen(technique.doodle_line_width * illustration.config.line_weight, taper=0.15)
     paint_shapes(
         canvas, outline_shapes(doodles, pen, sticker.ink, illustration.create_rng("doodles"))
     )

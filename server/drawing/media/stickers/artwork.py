@@ -3,6 +3,7 @@
 import cv2
 import numpy as np
 
+from drawing.accents import WHITE
 from drawing.fields import (
     FULL_SIZE,
     HALF_SIZE,
@@ -16,14 +17,14 @@ from drawing.fields import (
     smoothstep,
 )
 from drawing.flow import compute_flow, sample_seeds, trace_through_seeds
-from drawing.geometry import smooth_path
+from drawing.geometry import compute_outward_normals, smooth_path, split_path
 from drawing.illustration import Illustration
 from drawing.illustration.marks import build_line_strokes, paint_hair_strands, paint_tinted_lines
 from drawing.illustration.relief import emboss_surface
 from drawing.illustration.stitches import paint_threads
 from drawing.lines import SILHOUETTE_WEIGHT, Line
 from drawing.noise import get_noise
-from drawing.pen import Pen, build_outline
+from drawing.pen import Pen, build_marks, build_outline
 from drawing.raster import (
     blend_layer,
     grow_mask,
@@ -36,6 +37,7 @@ from drawing.regions import Kind
 
 FOIL_COLORS = parse_colors("ffb8e4 c9b5ff 9fe0ff b6ffe0 fff4b8")
 FOIL_SHADOW = parse_color("2a1a6e")
+LIGHT_DIRECTION = np.array([-0.66, -0.75])
 MIN_ENAMEL_CELL_AREA = 5000
 
 
@@ -53,6 +55,21 @@ def build_contour(illustration: Illustration, width: float) -> list[FloatArray]:
     contours = trace_contours(illustration.area, 1500, includes_holes=True) if pen.width else []
     outlines = [smooth_path(contour, 7, is_closed=True) for contour in contours]
     return [stroke for outline in outlines for stroke in build_outline(outline, pen, rng)]
+
+
+def draw_flat_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
+    """Color with a few broad lines, which survive a coarse grid."""
+    art = illustration.flat_colors.copy()
+    paint_hair_strands(art, illustration, width=17)
+    pen = Pen(11 * min(illustration.config.line_weight, 1), taper=0.2)
+    paint_tinted_lines(
+        art,
+        extract_inner_lines(illustration, 1500),
+        pen,
+        illustration.create_rng("lines"),
+        depth=0.4,
+    )
+    return art
 
 
 def draw_cel_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
@@ -109,13 +126,27 @@ def inflate_mask(mask: FloatArray, radius: float) -> FloatArray:
     return height
 
 
+def build_glints(mask: FloatArray, inset: int) -> list[FloatArray]:
+    """Highlights inset half-size pixels inside the edges of mask that face the light."""
+    glints = []
+    for contour in trace_contours(measure_depth(mask) > inset, min_area=9000):
+        outline = smooth_path(contour, 22, is_closed=True)
+        is_lit = compute_outward_normals(outline) @ LIGHT_DIRECTION > 0.72
+        glints += [
+            build_marks(part[None], 15, taper=0.6)[0] for part in split_path(outline, is_lit, 22)
+        ]
+    return glints
+
+
 def draw_puffy_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
-    """Glossy vinyl that is inflated between welded seams around the face and the hair."""
+    """Glossy inflated vinyl, with the face as a cushion of its own."""
     art, scene = draw_soft_art(illustration, ink), illustration.scene
-    body = illustration.area * (1 - scene.face_mask) * (1 - grow_mask(scene.hair_mask, 1))
-    height = 7 * inflate_mask(body, 60) + 4.5 * inflate_mask(illustration.hair, 34)
-    height += 2.4 * inflate_mask(grow_mask(scene.face_mask, -1), 40)
-    emboss_surface(art, blur_field(height, 5), gloss=0.75)
+    height = 5 * inflate_mask(illustration.area, 55) + 1.5 * inflate_mask(scene.face_mask, 36)
+    emboss_surface(art, blur_field(height, 5))
+    glints = rasterize_polygons(build_glints(illustration.area, inset=15), 0.72, size=HALF_SIZE)
+    blend_layer(
+        art, WHITE, resize_field(blur_field(glints, 1.2) * (1 - scene.skin_mask), FULL_SIZE)
+    )
     return art
 
 

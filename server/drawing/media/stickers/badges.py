@@ -17,16 +17,20 @@ HEAD_RADIUS = 0.95
 
 
 def find_close_ups(illustration: Illustration) -> list[tuple[FloatArray, float]]:
-    """Centers and radii of the faces, or of the busiest or most colorful part of the subject."""
+    """Centers and radii of the faces, or of a pet's head and of the whole subject."""
     scene = illustration.scene
     if scene.people:
         return [
             (person.mesh[face_mesh.NOSE_ROOT], HEAD_RADIUS * person.size) for person in scene.people
         ]
-    interest = scene.focus + 0.002 * np.hypot(scene.lab[..., 1], scene.lab[..., 2])
-    center = 2.0 * np.array(cv2.minMaxLoc(blur_field(interest * illustration.area, 40))[3])
-    extent = float(measure_box(illustration.area)[1].min())
-    return [(center, max(ratio * extent, 60)) for ratio in (0.85, 0.55)]
+    center = 2.0 * np.array(cv2.minMaxLoc(blur_field(scene.focus * illustration.area, 40))[3])
+    middle, extent = measure_box(illustration.area)
+    whole = (
+        middle,
+        max(1.1 * float(extent.max()) if scene.has_subject else 0.9 * float(extent.min()), 60),
+    )
+    is_head = scene.has_subject and center[1] < middle[1]
+    return [(center, max(0.85 * float(extent.min()), 60)), whole] if is_head else [whole]
 
 
 def build_badge_outlines() -> list[FloatArray]:

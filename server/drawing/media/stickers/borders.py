@@ -7,7 +7,7 @@ import numpy as np
 
 from drawing.accents import WHITE
 from drawing.fields import FULL_SIZE, HALF_SIZE, FloatArray, Size, blur_field, resize_field
-from drawing.geometry import compute_normals, smooth_path
+from drawing.geometry import Role, compute_normals, smooth_path
 from drawing.illustration import Illustration
 from drawing.illustration.relief import cast_shadow, emboss_surface
 from drawing.illustration.stitches import choose_grid_size, count_colors, paint_threads
@@ -18,10 +18,18 @@ from drawing.media.stickers.artwork import (
     inflate_mask,
     measure_depth,
 )
-from drawing.raster import blend_layer, grow_mask, paint_polygons, rasterize_mask, trace_contours
+from drawing.raster import (
+    blend_layer,
+    grow_mask,
+    paint_polygons,
+    rasterize_mask,
+    rasterize_polygons,
+    trace_contours,
+)
 
 MERROW_SPACING = 5.0
-PIXEL_SIZE = 16
+PIXEL_SIZE = 15
+MIN_CELL_COVERAGE = 0.4
 
 
 @dataclass(frozen=True)
@@ -101,15 +109,25 @@ def pixelate_image(image: FloatArray, grid_size: Size, output_size: Size) -> Flo
     return cv2.resize(cells, output_size, interpolation=cv2.INTER_NEAREST)
 
 
+def stamp_features(sprite: FloatArray, illustration: Illustration) -> None:
+    """Paint each feature in whole cells, with lines widened to fill one."""
+    size = sprite.shape[1], sprite.shape[0]
+    for shape in illustration.build_features(line_scale=2.1):
+        coverage = rasterize_polygons([shape.points], size=size)
+        if shape.role is not Role.WHITE or coverage.sum() > 1:  # A catchlight would erase its eye.
+            blend_layer(sprite, shape.color, (coverage > MIN_CELL_COVERAGE) * shape.opacity)
+
+
 def paste_pixels(canvas: FloatArray, sticker: Sticker) -> None:
     """The artwork as a coarse sprite with a stepped outline and a stepped white border."""
     illustration = sticker.illustration
     size = choose_grid_size(illustration, PIXEL_SIZE)
     inside = (resize_field(illustration.area, size) > 0.5).astype(np.float32)
     canvas[:] = pixelate_image(canvas, size, FULL_SIZE)
-    # Erosion widens thin dark features, so that sampling the cells' centers cannot miss them.
-    widened = cv2.erode(sticker.art, np.ones((round(0.36 * FULL_SIZE[0] / size[0]),) * 2, np.uint8))
-    sprite = count_colors(pixelate_image(widened, size, size), illustration, size, color_count=12)
+    sprite = count_colors(
+        pixelate_image(sticker.art, size, size), illustration, size, color_count=12
+    )
+    stamp_features(sprite, illustration)
     cross = cv2.getStructuringElement(cv2.MORPH_CROSS, (3, 3))
     outlined = cv2.dilate(inside, cross, iterations=round(illustration.config.line_weight + 0.2))
     sprite[inside == 0] = WHITE

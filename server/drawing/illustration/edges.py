@@ -6,7 +6,6 @@ from drawing.fields import FloatArray
 from drawing.geometry import (
     compute_outward_normals,
     measure_area,
-    resample_path,
     simplify_polygon,
     smooth_path,
 )
@@ -43,8 +42,3 @@ def tear_outline(
     )
     core *= 1 + 0.3 * generate_curve_noise(rng, count, 2)
     return outline + normals * tear[:, None], outline + normals * (tear + core)[:, None]
-
-
-def inset_outline(points: FloatArray, distance: float) -> FloatArray:
-    outline = resample_path(points, 4, is_closed=True)
-    return smooth_path(outline - compute_outward_normals(outline) * distance, 5, is_closed=True)
