@@ -56,7 +56,6 @@ STYLES = (
             paper=Paper.SMOOTH,
             face_treatment=FaceTreatment.LIKENESS,
             saturation=0.2,
-            line_weight=0,
         ),
     ),
     BuiltInStyle(

@@ -18,7 +18,11 @@ def find_dark_details(reference: Reference) -> FloatArray:
     contrast = (surround - blur_field(lightness, sigma)) / (surround + 25)
     contrast = smooth_along_flow(contrast, reference.flow, 2.2)
     subject_weight = (0.45 if scene.people else 0.75) * (0.5 + reference.config.detail)
-    weight = subject_weight * smoothstep(0.2, 0.6, reference.importance) * (1 - reference.skin)
+    weight = (
+        subject_weight
+        * smoothstep(0.2, 0.6, reference.importance)
+        * (1 - np.maximum(reference.skin, 0.5 * reference.protected))
+    )
     if reference.layout.is_flat:
         weight *= 0.55
     weight = np.maximum(np.maximum(weight, 0.8 * scene.focus), 1.15 * reference.features)

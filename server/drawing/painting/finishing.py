@@ -61,7 +61,7 @@ def build_face_shapes(reference: Reference, line_scale: float) -> list[Shape]:
         if is_drawn_from_mesh(person, treatment):
             shapes += build_features(person, scene, treatment, rng, line_scale=line_scale)
         else:
-            shapes += build_likeness_accents(person)
+            shapes += build_likeness_accents(person, reference.lab)
     return shapes
 
 

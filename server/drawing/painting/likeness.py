@@ -9,6 +9,18 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
+from drawing.face_mesh import (
+    CHEEK_CENTERS,
+    INNER_LOWER_LIP,
+    INNER_UPPER_LIP,
+    LOWER_LIDS,
+    NOSE_BASE,
+    NOSE_TIP,
+    OUTER_LIPS,
+    TEMPLES,
+    UPPER_BROWS,
+    UPPER_LIDS,
+)
 from drawing.fields import (
     FloatArray,
     Window,
@@ -20,7 +32,7 @@ from drawing.fields import (
 )
 from drawing.geometry import build_ellipse, compute_hull
 from drawing.raster import grow_mask, rasterize_mask, shift_field
-from drawing.scene import Person
+from drawing.scene import Eyewear, Person
 
 SHADING_GAIN = 0.6
 # The form of dark skin shows in its highlights, and that of light skin in its shadows.
@@ -28,17 +40,17 @@ HIGHLIGHT_GAINS = (32, 60), (0.8, 0.4)
 MIN_EYE_CONTRAST = 0.62
 MAX_EYE_CONTRAST_GAIN = 2.2
 CHIN_SHADOW_DEPTH = 6
-MIN_LIGHTNESS = 14
-SHADOW_WARMTH = np.array([-0.22, -0.2], np.float32)
+MIN_LIGHTNESS = 9
+LIP_TINT = np.array([-3, 7, 0], np.float32)
+BEARD_PHOTO_WEIGHT = 0.8
+SHADOW_WARMTH = np.array([-0.24, -0.28], np.float32)
 BLUSH = np.array([-2, 11, -1], np.float32)
 NEUTRAL_CHROMA = 4
 
-EYES = ([33, 160, 159, 158, 133, 153, 145, 144], [263, 387, 386, 385, 362, 380, 374, 373])
-EYES_AND_BROWS = ([70, 105, 107, 133, 145, 33], [300, 334, 336, 362, 374, 263])
-NOSTRILS = [64, 1, 294, 327, 2, 98]
-LIPS = [61, 40, 37, 267, 270, 291, 321, 314, 84, 91]
-MOUTH_OPENING = [78, 80, 82, 312, 310, 308, 318, 317, 87, 88]
-CHEEK_CENTERS = ([50, 205], [280, 425])
+EYES = [upper + lower for upper, lower in zip(UPPER_LIDS, LOWER_LIDS, strict=True)]
+EYES_AND_BROWS = [eye + brow for eye, brow in zip(EYES, UPPER_BROWS, strict=True)]
+EYEWEAR_AREA = [*TEMPLES, *UPPER_BROWS[0], *UPPER_BROWS[1], *CHEEK_CENTERS[0], *CHEEK_CENTERS[1]]
+MOUTH_OPENING = INNER_UPPER_LIP[1:-1] + INNER_LOWER_LIP[1:-1]
 
 
 @dataclass(frozen=True)
@@ -51,6 +63,9 @@ class FaceParts:
     blush: FloatArray
     features: FloatArray
     """Eyes, brows, nostrils and mouth."""
+    eyewear: FloatArray
+    """Where the frame of the person's glasses can be; empty without glasses."""
+    beard: FloatArray
     skin: FloatArray
     """The face, neck and ears."""
 
@@ -75,11 +90,13 @@ def find_face_parts(person: Person, window: Window) -> FaceParts:
     ]
     blush_strength = float(np.interp(person.skin_lab[0], (35, 75), (0.5, 1)))
     return FaceParts(
-        eyes=rasterize_hulls(list(EYES), 0.016),
-        lips=rasterize_hulls([LIPS], 0.016),
+        eyes=rasterize_hulls(EYES, 0.016),
+        lips=rasterize_hulls([OUTER_LIPS], 0.016),
         mouth_opening=rasterize_hulls([MOUTH_OPENING], 0.005),
         blush=blur_field(rasterize_mask(cheeks)[window], 0.024 * person.size) * blush_strength,
-        features=rasterize_hulls([*EYES_AND_BROWS, NOSTRILS, LIPS], 0.034),
+        features=rasterize_hulls([*EYES_AND_BROWS, [NOSE_TIP, *NOSE_BASE], OUTER_LIPS], 0.034),
+        eyewear=rasterize_hulls([] if person.eyewear is Eyewear.NONE else [EYEWEAR_AREA], 0.02),
+        beard=blur_field(rasterize_mask(person.beard_outlines)[window], 0.015 * person.size),
         skin=np.maximum(person.face_mask[window], person.neck_mask[window]),
     )
 
@@ -94,9 +111,10 @@ def smooth_skin(lab: FloatArray, parts: FaceParts, size: float) -> FloatArray:
     """Remove pores and the gaps between teeth; size is the face's height in pixels of lab."""
     filtered = cv2.bilateralFilter(lab, 7, 12, 0.011 * size + 0.5)
     smooth = blend_fields(filtered, lab, 0.8 * parts.features)
-    kernel = np.ones((1, int(0.022 * size) * 2 + 1), np.uint8)
+    kernel = np.ones((1, int(0.012 * size) * 2 + 3), np.uint8)
+    is_teeth = smoothstep(40, 62, cv2.blur(smooth[..., 0], kernel.shape[::-1]))
     closed = cv2.morphologyEx(smooth[..., 0], cv2.MORPH_CLOSE, kernel)
-    smooth[..., 0] += (closed - smooth[..., 0]) * parts.mouth_opening
+    smooth[..., 0] += (closed - smooth[..., 0]) * parts.mouth_opening * is_teeth
     return smooth
 
 
@@ -133,8 +151,8 @@ def compute_chroma(
     is_dark = find_dark_features(contrast, shading, skin)
     eye_whites = parts.eyes * smoothstep(0.05, 0.3, contrast)
     neutral_weight = np.maximum(0.55 * parts.eyes * is_dark, 0.6 * eye_whites)
-    photographed = smooth[..., 1:] + 0.4 * parts.lips[..., None] * (
-        skin[1:] * (1.6, 0.6) - smooth[..., 1:]
+    photographed = smooth[..., 1:] + 0.35 * parts.lips[..., None] * (
+        skin[1:] * (1.3, 0.8) - smooth[..., 1:]
     )
     photographed = blend_fields(
         photographed.astype(np.float32), np.full_like(even, NEUTRAL_CHROMA), neutral_weight
@@ -152,33 +170,44 @@ def whiten_teeth(lab: FloatArray, parts: FaceParts, skin: FloatArray) -> None:
     lab += (0.85 * opening * is_bright * is_neutral)[..., None] * (white - lab)
 
 
-def simplify_face(lab: FloatArray, person: Person, window: Window) -> SimplifiedFace:
-    """Return window of the HALF_SIZE image lab with the face of person simplified."""
-    parts, size = find_face_parts(person, window), person.size / 2
-    skin = convert_to_lab(person.skin_color)
-    smooth = smooth_skin(lab[window], parts, size)
-    lightness = np.ascontiguousarray(smooth[..., 0])
-    is_lit = smoothstep(0.35, 0.7, lightness / float(person.skin_lab[0] + 1))
-    base = blur_masked(lightness, parts.skin * is_lit * (1 - 0.8 * parts.features), 0.055 * size)
+def separate_shading(
+    lightness: FloatArray, parts: FaceParts, person: Person
+) -> tuple[FloatArray, FloatArray]:
+    """Return the simplified lightness relative to the skin's, and the local contrast."""
+    skin_lightness = float(person.skin_lab[0])
+    is_lit = smoothstep(0.35, 0.7, lightness / (skin_lightness + 1))
+    base_weight = parts.skin * is_lit * (1 - 0.8 * parts.features)
+    base = blur_masked(lightness, base_weight, 0.028 * person.size)
     contrast_unit = 0.6 * base + 26
     contrast = restore_eye_contrast((lightness - base) / contrast_unit, parts)
-
-    is_dark = smoothstep(0.08, 0.45, -contrast)
-    highlight_gain = float(np.interp(skin[0], *HIGHLIGHT_GAINS))
+    is_dark = np.maximum(smoothstep(0.08, 0.45, -contrast), parts.lips)
+    highlight_gain = float(np.interp(skin_lightness, *HIGHLIGHT_GAINS))
     light_gain = np.maximum(np.maximum(0.85 * parts.eyes, parts.mouth_opening), highlight_gain)
     detail = contrast * contrast_unit * np.where(contrast > 0, light_gain, 0.7 + 0.3 * is_dark)
     shading_gain = SHADING_GAIN + (1 - SHADING_GAIN) * is_dark
-    shading = (
-        (base - float(person.skin_lab[0])) * shading_gain
-        + detail
-        - CHIN_SHADOW_DEPTH * find_chin_shadow(person, window)
-    )
+    return (base - skin_lightness) * shading_gain + detail, contrast
+
+
+def simplify_face(lab: FloatArray, person: Person, window: Window) -> SimplifiedFace:
+    """Return window of the HALF_SIZE image lab with the face of person simplified."""
+    parts, skin = find_face_parts(person, window), convert_to_lab(person.skin_color)
+    smooth = smooth_skin(lab[window], parts, person.size / 2)
+    shading, contrast = separate_shading(np.ascontiguousarray(smooth[..., 0]), parts, person)
+    shading -= CHIN_SHADOW_DEPTH * find_chin_shadow(person, window)
     chroma = compute_chroma(smooth, shading, contrast, parts, skin)
     result = np.dstack([np.clip(skin[0] + shading, MIN_LIGHTNESS, 99), chroma])
     whiten_teeth(result, parts, skin)
     result += (parts.blush * (1 - parts.features))[..., None] * BLUSH
+    lip_tint = LIP_TINT * (1, person.lip_redness, 1)
+    result += (parts.lips * parts.lips * (1 - parts.mouth_opening))[..., None] * lip_tint
+    beard = BEARD_PHOTO_WEIGHT * parts.beard * (1 - parts.lips)
+    result = blend_fields(result, blur_field(smooth, 1), beard)
+    # The skin fades into the hair, because a hard hairline looks like the edge of a mask.
+    near_hair = np.minimum(2 * blur_field(person.hair_mask[window], 0.012 * person.size), 1)
+    dark_features = find_dark_features(contrast, shading, skin)
+    frame = parts.eyewear * grow_mask(smoothstep(0.2, 0.45, -contrast), 2)
     return SimplifiedFace(
-        lab=blend_fields(lab[window], result, parts.skin),
-        bare_skin=parts.skin * (1 - find_dark_features(contrast, shading, skin)),
-        features=parts.features,
+        lab=blend_fields(lab[window], result, parts.skin * (1 - near_hair)),
+        bare_skin=parts.skin * (1 - np.maximum(dark_features, 0.7 * beard)),
+        features=np.maximum(parts.features, frame),
     )

@@ -4,13 +4,11 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from drawing.face_mesh import NOSE_TIP
 from drawing.fields import FloatArray, parse_color, sample_field
 from drawing.geometry import compute_normals, perturb_path
 from drawing.lines import Line, clip_lines, extract_lines, split_into_strokes
 from drawing.options import Background, Paper
 from drawing.painting.reference import Reference
-from drawing.painting.skin import is_drawn_from_mesh
 from drawing.painting.surroundings import find_surroundings
 from drawing.raster import grow_mask
 
@@ -18,6 +16,7 @@ SIDE_OFFSET = 7.0
 # Gains on the Lab color of a shape that give the color of its outline.
 OUTLINE_SHADE = np.array([0.55, 1.3, 1.2], np.float32)
 WOBBLE_WAVELENGTH = 22
+MIN_LINE_EXTENT = 34
 # Extra line length for a photo without a subject, which has no silhouette to carry the drawing.
 SILHOUETTE_LENGTH = 6000
 
@@ -36,14 +35,11 @@ class Outline:
     smoothing: float = 5.0
 
 
-def find_soft_hairlines(reference: Reference) -> FloatArray:
-    """The upper edge of each face painted from the photo, where a line would look like a mask."""
-    hairlines = np.zeros_like(reference.skin)
-    for person in reference.scene.people:
-        if not is_drawn_from_mesh(person, reference.config.face_treatment):
-            rows = slice(0, max(int(person.mesh[NOSE_TIP, 1] / 2), 1))
-            hairlines[rows] += grow_mask(person.face_mask[rows], 4)
-    return hairlines * grow_mask(reference.scene.subject, -4)
+def find_painted_faces(reference: Reference) -> FloatArray:
+    """The faces that are painted from the photo, on which an outline would look like a mask."""
+    faces = grow_mask(reference.scene.face_mask * (1 - reference.drawn_skin), 4)
+    interior: FloatArray = faces * grow_mask(reference.scene.subject, -4)
+    return interior
 
 
 def trace_outlines(reference: Reference, outline: Outline, rng: np.random.Generator) -> list[Line]:
@@ -60,7 +56,8 @@ def trace_outlines(reference: Reference, outline: Outline, rng: np.random.Genera
     if not scene.has_subject:
         budget += SILHOUETTE_LENGTH
     lines = extract_lines(scene, visibility, length_budget=budget, smoothing=outline.smoothing)
-    lines = clip_lines(lines, 1 - find_soft_hairlines(reference))
+    lines = clip_lines(lines, 1 - find_painted_faces(reference))
+    lines = [line for line in lines if np.ptp(line.points, axis=0).max() > MIN_LINE_EXTENT]
     strokes, faces = [], np.maximum(reference.skin, scene.focus)
     for line in split_into_strokes(lines, outline.stroke_length, rng):
         face = float(sample_field(faces, line.points).max())

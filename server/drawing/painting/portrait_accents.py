@@ -18,28 +18,40 @@ MIN_ACCENTED_FACE_SIZE = 120
 LASH_COLOR = parse_color("2e1f1f")
 MOUTH_SHADE = np.array([0.55, 0.3, 0.3], np.float32)
 # Line widths in face heights, at even steps from the first landmark to the last.
-LASH_WIDTHS = (0.004, 0.014, 0.013, 0.009, 0.003)
-MOUTH_WIDTHS = (0.011, 0.006, 0.008, 0.006, 0.011)
+LASH_WIDTHS = np.array([0.004, 0.013, 0.012, 0.009, 0.003])
+MOUTH_WIDTHS = np.array([0.012, 0.005, 0.006, 0.005, 0.012])
+SNAP_STEP_COUNT = 9
 MIN_HAIR_FACE_SIZE = 90
 
 
+def snap_to_darkest(path: FloatArray, lab: FloatArray, reach: float) -> FloatArray:
+    """Shift path up or down by at most reach pixels, to where it is darkest on average."""
+    shifts = np.outer(np.linspace(-reach, reach, SNAP_STEP_COUNT), (0, 1))
+    candidates = path + shifts[:, None]
+    lightness = sample_field(lab, candidates.reshape(-1, 2))[:, 0].reshape(SNAP_STEP_COUNT, -1)
+    snapped: FloatArray = candidates[lightness.mean(1).argmin()]
+    return snapped
+
+
 def build_accent_line(
-    person: Person, landmarks: list[int], widths: tuple[float, ...], color: FloatArray
+    path: FloatArray, widths: FloatArray, color: FloatArray, lab: FloatArray
 ) -> Shape:
-    path = smooth_path(person.mesh[landmarks], person.size / 90, spacing=1.5)
+    path = snap_to_darkest(smooth_path(path, 3, spacing=1.5), lab, 1.8 * widths.max())
     profile = np.interp(np.linspace(0, 1, len(path)), np.linspace(0, 1, len(widths)), widths)
-    return Shape(expand_path(path, profile * person.size), color, Role.INK, opacity=0.8)
+    return Shape(expand_path(path, profile), color, Role.INK, opacity=0.75)
 
 
-def build_likeness_accents(person: Person) -> list[Shape]:
-    """Lines over a face that was painted from the photo."""
+def build_likeness_accents(person: Person, lab: FloatArray) -> list[Shape]:
+    """Lines over a face that was painted from the HALF_SIZE image lab."""
     if not person.is_mesh_reliable or person.size < MIN_ACCENTED_FACE_SIZE:
         return []
     lids = () if person.eyewear is Eyewear.SUNGLASSES else UPPER_LIDS
     lash_color = np.minimum(LASH_COLOR, 0.35 * person.skin_color)
+    lash_widths, mouth_widths = LASH_WIDTHS * person.size, MOUTH_WIDTHS * person.size
+    mouth_color = person.skin_color * MOUTH_SHADE
     return [
-        *(build_accent_line(person, lid, LASH_WIDTHS, lash_color) for lid in lids),
-        build_accent_line(person, INNER_UPPER_LIP, MOUTH_WIDTHS, person.skin_color * MOUTH_SHADE),
+        *(build_accent_line(person.mesh[lid], lash_widths, lash_color, lab) for lid in lids),
+        build_accent_line(person.mesh[INNER_UPPER_LIP], mouth_widths, mouth_color, lab),
     ]
 
 

@@ -32,7 +32,7 @@ DARK_STICKS = parse_colors("4f2e22 8f4a2a c0332f 7f2446 21613f 25489c 2b2a45 5f4
 BRIGHT_STICKS = parse_colors("ff6fa8 ffd93b 5ee6d0 8fe05a 62b8ff ff8f45 c89bff")
 DECORATION_GRAIN = Grain(dropout=0.5, edge_roughness=1.2)
 BACKDROP_ANGLES = (-0.35, -1.05, 0.7)
-OUTLINE_PRESSURE = 1.15
+OUTLINE_PRESSURE = 1.08
 # Gains on the photographed Lab color of a small detail, and the offset of a light one.
 DARK_DETAIL_SHADE = np.array([[0.72, 0, 0], [0, 1.1, 0], [0, 0, 1.0]], np.float32)
 LIGHT_DETAIL_TINT = np.array([[0.6, 0, 0, 42], [0, 1.2, 0, 0], [0, 0, 1.2, 0]], np.float32)

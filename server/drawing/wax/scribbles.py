@@ -31,7 +31,7 @@ class Scribble(NamedTuple):
     flow_gain: float = 0.2
     """0 draws straight rows, 1 follows the direction field exactly."""
     angle_jitter: float = 0.12
-    max_overlap: float = 0.9
+    max_overlap: float = 0.7
     """Fraction of a row on earlier scribbles at which the scribble ends."""
 
 

@@ -11,14 +11,14 @@ from drawing.fields import (
     scale_channels,
     smoothstep,
 )
+from drawing.painting.likeness import get_shading_chroma
 from drawing.wax.deposition import Material
 from drawing.wax.directions import HATCHING_ANGLE, follow_forms, generate_hatching_angles
 from drawing.wax.drawing import Layer, WaxDrawing
 from drawing.wax.scribbles import Scribble
 
-UNDERLAYER_OPACITY = 0.92
-# Lighter skin is also less saturated.
-TONE_AXIS = (1, -0.45, -0.5)
+UNDERLAYER_OPACITY = 0.97
+
 # How much of the reference's local color a stroke takes, on bare skin and on the features.
 SKIN_GUIDANCE = 0.3
 FEATURE_GUIDANCE = 0.72
@@ -45,7 +45,8 @@ def draw_skin(drawing: WaxDrawing, strokes: SkinStrokes, material: Material) -> 
     lab = reference.abstract_lab
     skin = smoothstep(0.3, 0.7, reference.skin) * smoothstep(-6, 12, reference.border)
     details = np.maximum(reference.features, skin * (1 - reference.bare_skin))
-    split = scale_channels(np.full_like(lab, TONE_AXIS), strokes.tone_split * (1 - 0.3 * details))
+    tone_axis = (1, *get_shading_chroma(reference.scene.people[0].skin_lab))
+    split = scale_channels(np.full_like(lab, tone_axis), strokes.tone_split * (1 - 0.3 * details))
     drawing.rub_in(convert_to_rgb(lab + split), UNDERLAYER_OPACITY * skin)
     lab = lab - 0.6 * split
     drawing.guide_colors(

@@ -47,7 +47,7 @@ BARE_PAPER_LIGHTNESS = 90
 NEUTRAL_CHROMA = 8
 BACKGROUND_CHROMA = 22
 DARK_SATURATION = 0.7
-SKY_BLUE = (-10, -22)
+SKY_BLUE = (86, -10, -16)
 SKIN = SkinStrokes(
     Scribble(radius=9, half_length=110, row_count=30, spacing=1.6, flow_gain=0, max_overlap=0.6),
     pressure=0.72,
@@ -84,7 +84,7 @@ def brighten_colors(lab: FloatArray, subject: FloatArray, saturation: float) -> 
     gain += (DARK_SATURATION - gain) * subject * smoothstep(38, 24, lab[:, 0])
     gain += background * np.minimum(BACKGROUND_CHROMA / chroma, 2.0)
     brightened = np.column_stack([0.95 * lab[:, 0] + 4, lab[:, 1:] * gain[:, None]])
-    brightened[(background > 0.5) & (chroma < NEUTRAL_CHROMA), 1:] = SKY_BLUE
+    brightened[(background > 0.5) & (chroma < NEUTRAL_CHROMA)] = SKY_BLUE
     return brightened
 
 
@@ -222,7 +222,9 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
         pressure=technique.background_pressure,
         loop_radius=technique.loop_radius * scale,
     )
-    underlayer = np.maximum(0.8 * (1 - reference.color_freedom), 0.7 * scene.focus)
+    underlayer = np.maximum(
+        np.minimum(1.2 * (1 - reference.color_freedom), 0.88), 0.7 * scene.focus
+    )
     drawing.rub_in(
         convert_to_rgb(reference.abstract_lab), underlayer * smoothstep(0, 30, reference.border)
     )

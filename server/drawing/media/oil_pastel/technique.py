@@ -45,8 +45,8 @@ class PastelTechnique:
 TECHNIQUES = {
     "classic": PastelTechnique(
         scribbles=(
-            Scribble(radius=11, half_length=77, row_count=11),
-            Scribble(radius=7.5, half_length=38, row_count=5),
+            Scribble(radius=11, half_length=77, row_count=11, max_overlap=0.65),
+            Scribble(radius=7.5, half_length=38, row_count=3, max_overlap=0.5),
             Scribble(radius=4.8, half_length=22, row_count=2),
             Scribble(radius=3, half_length=12, row_count=1),
         ),

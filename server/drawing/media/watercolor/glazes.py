@@ -31,10 +31,11 @@ from drawing.raster import paint_polygons, rasterize_mask
 MARK_RADII = (15, 10, 6)
 # RGB density per unit of gray. A neutral shadow on skin looks dirty.
 SKIN_SHADOW = np.array([0.6, 1.15, 1.3], np.float32)
-SKIN_SHADOW_WEIGHTS = (0.55, 0.3, 0.1)
+SKIN_SHADOW_WEIGHTS = (0.4, 0.25, 0.1)
 SKIN_THRESHOLDS = np.array([0.12, 0.2, 0.32])
 # Smaller isolated shapes on skin, in half-size pixels, look like blemishes.
 MIN_SKIN_SHAPE_AREA = 260
+SKIN_SOFTNESS = 4.0
 FAR_OUTSIDE = -40
 # Each layer of dabs: its radius relative to the technique's, and the missing density it needs.
 DAB_LAYERS = ((1.0, 0.03), (0.75, 0.17), (0.45, 0.22))
@@ -62,13 +63,13 @@ def paint_skin_glazes(painting: Painting) -> None:
     window = find_window(area > 0.1, 8)
     bare_skin, features = reference.bare_skin[window], reference.features[window]
     inside = np.minimum(40 * (area[window] - 0.4), reference.border[window])
-    painting.sheet.controls[window][..., SOFTNESS] = 2.5 * bare_skin * (1 - features)
+    painting.sheet.controls[window][..., SOFTNESS] = SKIN_SOFTNESS * bare_skin * (1 - features)
     brush = Brush(wobble=2.2, wetness=0.6, edge_darkening=0.7, turbulence=0.25)
     # The same step in lightness is a larger step in density on darker skin.
     skin_density = cv2.mean(
         compute_gray(painting.target[window]), (bare_skin > 0.5).view(np.uint8)
     )[0]
-    thresholds = SKIN_THRESHOLDS * np.float32(np.interp(skin_density, (0.3, 1.2), (0.8, 1.35)))
+    thresholds = SKIN_THRESHOLDS * np.float32(np.interp(skin_density, (0.3, 1.2), (0.85, 1.15)))
     for index, threshold in enumerate(thresholds.tolist()):
         missing = painting.measure_missing_density(window)
         gray = compute_gray(missing)

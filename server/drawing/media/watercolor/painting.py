@@ -93,6 +93,8 @@ def compute_target_density(reference: Reference, technique: WashTechnique) -> Fl
     if technique.melting:
         density = melt_colors(density, technique.melting * find_surroundings(reference.scene), rng)
     subject = smoothstep(0.1, 0.55, reference.importance)
+    if not reference.scene.has_subject:
+        subject = 0.5 + 0.5 * subject
     strength = technique.background_density * (1 - subject) + technique.subject_density * subject
     strength += (HAIR_DENSITY - strength) * reference.scene.hair_mask
     strength += (1 - strength) * protected

@@ -81,7 +81,7 @@ TECHNIQUES = {
     "dabs": WashTechnique(
         layout=Layout(Border(margin=58, roundness=0.6), tint=Tint("6fcfc8 8fc3ee a9e0b0", 0.4)),
         brush=Brush(wobble=0.9, wetness=0.0, edge_darkening=0.9, turbulence=0.2, dryness=0.4),
-        outline=Outline(width=2.6, length=3000, color="3b4a8a", opacity=0.6),
+        outline=Outline(width=3.6, length=4000, color="33508f", opacity=0.75, stroke_length=140),
         glaze_thresholds=(0.45,),
         background_density=0.95,
         subject_density=0.95,

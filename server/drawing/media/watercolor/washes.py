@@ -128,16 +128,25 @@ def paint_region_washes(painting: Painting, border: FloatArray) -> None:
         painting.add_wash(np.minimum(distance, limit[window]), pigment, window, brush)
 
 
+def lighten_skin(density: FloatArray, bare_skin: FloatArray) -> FloatArray:
+    """The skin's lightest tone. Removing gray, unlike thinning, keeps dark skin from ashiness."""
+    even = blur_masked(density, bare_skin, 3)
+    gray = compute_gray(even)
+    light_tone = 0.88 * blur_field(cv2.erode(gray, np.ones((21, 21), np.uint8)), 16)
+    thinned = scale_channels(even, np.minimum(light_tone / (gray + 1e-3), 1))
+    without_gray = even - np.maximum(gray - light_tone, 0)[..., None]
+    # On dark skin a glaze's edge looks like a patch, so most shading goes into the wet wash.
+    wet_shading = 0.1 + 0.55 * smoothstep(0.35, 0.9, light_tone)
+    return np.clip(blend_fields(0.5 * (thinned + without_gray), even, wet_shading), 0, density)
+
+
 def mix_head_pigment(painting: Painting, window: Window) -> FloatArray:
     """Skin at its light tone and hair with its sheen softened, or both as they are when flat."""
     reference, target = painting.reference, painting.target[window]
     skin, hair = reference.skin[window], reference.scene.hair_mask[window]
     skin_pigment, hair_pigment = blur_masked(target, skin, 1), blur_masked(target, hair, 5)
     if painting.technique.glaze_thresholds:
-        gray = compute_gray(skin_pigment)
-        even = blur_masked(gray, reference.bare_skin[window], 4)
-        light_tone = 0.8 * blur_field(cv2.erode(even, np.ones((21, 21), np.uint8)), 16)
-        lightened = scale_channels(skin_pigment, np.minimum(light_tone / (gray + 1e-3), 1))
+        lightened = lighten_skin(skin_pigment, reference.bare_skin[window])
         skin_pigment = blend_fields(lightened, skin_pigment, reference.drawn_skin[window])
         hair_pigment *= 0.6
     return blend_fields(
