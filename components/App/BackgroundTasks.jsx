@@ -1,3 +1,4 @@
+import { useAlbumPrefetch } from "../../hooks/useAlbumPrefetch";
 import { useAutomaticSave } from "../../hooks/useAutomaticSave";
 import { useDownloadCleanup } from "../../hooks/useDownloadCleanup";
 import { useDraftSupport } from "../../hooks/useDraftSupport";
@@ -11,6 +12,7 @@ import { useTitleSync } from "../../hooks/useTitleSync";
 
 /** Runs the work that belongs to no screen. It renders nothing, so its updates cost no layout. */
 export default function BackgroundTasks() {
+  useAlbumPrefetch();
   useAutomaticSave();
   useDownloadCleanup();
   useDraftSupport();

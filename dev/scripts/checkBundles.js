@@ -29,7 +29,7 @@ function checkBundle(platform, bundlePath) {
 }
 
 execFileSync("npx", ["expo", "export", "--source-maps", "--output-dir", OUTPUT_DIRECTORY], {
-  stdio: ["ignore", "ignore", "inherit"],
+  stdio: "inherit",
   env: { ...process.env, EXPO_OFFLINE: "1" }
 });
 
