@@ -13,12 +13,17 @@ import { meKey } from "./me";
 const UPLOAD_TIMEOUT_MS = 60_000;
 const MAX_RESEND_COUNT = 1;
 
-/** Returns the options shared by every request that starts a drawing. All are idempotent. */
-function createDrawingOptions(queryClient) {
+/**
+ * Returns the options shared by every request that starts a drawing. All are idempotent.
+ *
+ * @param {(variables: object) => void} [onAccepted] Runs even if the caller has been unmounted.
+ */
+function createDrawingOptions(queryClient, onAccepted) {
   return {
     retry: (failureCount, error) =>
       getErrorCode(error) === "network_error" && failureCount < MAX_RESEND_COUNT,
-    onSuccess: async (entry) => {
+    onSuccess: async (entry, variables) => {
+      onAccepted?.(variables);
       await storeEntry(queryClient, entry);
       // The reply to a resent request can show a job that has already finished.
       const isFinished = !entry.active_job_id && !entry.error_code;
@@ -35,9 +40,8 @@ function createDrawingOptions(queryClient) {
 export function useCreateEntryMutation() {
   const queryClient = useQueryClient();
   const { draftPhoto } = useServices();
-  const drawingOptions = createDrawingOptions(queryClient);
   return useMutation({
-    ...drawingOptions,
+    ...createDrawingOptions(queryClient, completeDraft),
     /** @param {import("../stores/draftStore").Draft} draft */
     mutationFn: async ({ entryId, date, title, style, photoKey }) => {
       const form = new FormData();
@@ -47,20 +51,16 @@ export function useCreateEntryMutation() {
       form.append(style.isCustom ? "custom_style_id" : "style_id", style.id);
       form.append("photo", await draftPhoto.getUploadPart(photoKey));
       return (await apiClient.post("/entries", form, { timeout: UPLOAD_TIMEOUT_MS })).data;
-    },
-    onSuccess: (entry, draft) => {
-      completeDraft(draft);
-      return drawingOptions.onSuccess(entry);
     }
   });
 }
 
 /** Posts a job to `path`. Its id is kept until a reply arrives, so a resend adds no second job. */
-function useJobMutation(path) {
+function useJobMutation(path, onAccepted) {
   const queryClient = useQueryClient();
   const jobIdRef = useRef(null);
   return useMutation({
-    ...createDrawingOptions(queryClient),
+    ...createDrawingOptions(queryClient, onAccepted),
     mutationFn: async (fields) => {
       jobIdRef.current ??= randomUUID();
       const { data: entry } = await apiClient.post(path, { ...fields, id: jobIdRef.current });
@@ -75,6 +75,6 @@ export function useRetryMutation(entryId) {
 }
 
 /** Takes `{ feedback_chips, feedback_note }`. */
-export function useRedrawMutation(entryId) {
-  return useJobMutation(`/entries/${entryId}/redraws`);
+export function useRedrawMutation(entryId, onAccepted) {
+  return useJobMutation(`/entries/${entryId}/redraws`, onAccepted);
 }

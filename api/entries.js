@@ -99,7 +99,8 @@ export function useRestoreVersionMutation(entryId) {
   });
 }
 
-export function useDeleteEntryMutation(entryId) {
+/** `onDeleted` runs even if a live update has already unmounted the caller. */
+export function useDeleteEntryMutation(entryId, onDeleted) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () =>
@@ -107,6 +108,9 @@ export function useDeleteEntryMutation(entryId) {
         // After a lost reply, the entry is already gone.
         if (getErrorCode(error) !== "not_found") throw error;
       }),
-    onSuccess: () => removeEntry(queryClient, entryId)
+    onSuccess: () => {
+      removeEntry(queryClient, entryId);
+      onDeleted();
+    }
   });
 }

@@ -9,5 +9,9 @@ export const browserCamera = {
   async takePhoto() {
     const response = await fetch(listAllPhotos().at(-1).uri);
     return URL.createObjectURL(await response.blob());
+  },
+
+  async recoverPhoto() {
+    return null;
   }
 };

@@ -2,12 +2,27 @@ import { usePrefetchQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { stylesQueryOptions } from "../api/styles";
 import { useServices } from "../contexts/ServicesContext";
-import { useDraftStore } from "../stores/draftStore";
+import { setDraftPhoto, useDraftStore } from "../stores/draftStore";
+import { getTodayIsoDate } from "../utils/dates";
+import { reportError } from "../utils/monitoring";
 
-/** Caches the styles so that a draft can be made offline, and deletes an ended draft's photo. */
+async function recoverDraft(camera, draftPhoto) {
+  const photo = await camera.recoverPhoto();
+  if (photo?.date !== getTodayIsoDate()) return;
+  const photoKey = await draftPhoto.save(photo.uri);
+  setDraftPhoto({ date: photo.date, sourceUri: photo.uri, photoKey });
+}
+
+/** The background work of the entry draft. */
 export function useDraftSupport() {
-  const { draftPhoto } = useServices();
+  const { camera, draftPhoto } = useServices();
+
+  // With the styles in the cache, a draft can be completed offline.
   usePrefetchQuery(stylesQueryOptions);
+
+  useEffect(() => {
+    recoverDraft(camera, draftPhoto).catch(reportError);
+  }, [camera, draftPhoto]);
 
   useEffect(
     () =>

@@ -20,15 +20,15 @@ import DeleteEntryDialog from "../Entry/DeleteEntryDialog";
 const FAILURE_TEXTS = {
   drawing_failed: {
     title: DRAWING_FAILED_MESSAGE,
-    message: "Your photo is kept, and this didn't use a drawing."
+    message: "Your photo is kept. No drawing was used."
   },
   drawing_timeout: {
     title: DRAWING_FAILED_MESSAGE,
-    message: "It took too long. Your photo is kept, and this didn't use a drawing."
+    message: "It took too long. No drawing was used."
   },
   unsafe_photo: {
     title: UNSAFE_PHOTO_MESSAGE,
-    message: "We deleted our copy of it. This didn't use a drawing."
+    message: "We deleted our copy. No drawing was used."
   }
 };
 
@@ -37,7 +37,10 @@ export default function DrawingFailure({ entry }) {
   const isOffline = useIsOffline();
   const startEntry = useStartEntry();
   const retryMutation = useRetryMutation(entry.id);
-  const deleteMutation = useDeleteEntryMutation(entry.id);
+  const deleteMutation = useDeleteEntryMutation(entry.id, () => {
+    goBack();
+    startEntry();
+  });
   const [isDeleting, setIsDeleting] = useState(false);
   const error = retryMutation.error ?? deleteMutation.error;
 
@@ -45,15 +48,6 @@ export default function DrawingFailure({ entry }) {
     retryMutation.mutate(undefined, {
       onError: (retryError) => {
         if (getErrorCode(retryError) === "quota_exceeded") router.push("/quota");
-      }
-    });
-  }
-
-  function replacePhoto() {
-    deleteMutation.mutate(undefined, {
-      onSuccess: () => {
-        goBack();
-        startEntry();
       }
     });
   }
@@ -68,7 +62,7 @@ export default function DrawingFailure({ entry }) {
             label="Pick another photo"
             isDisabled={isOffline}
             isLoading={deleteMutation.isPending}
-            onPress={replacePhoto}
+            onPress={() => deleteMutation.mutate()}
           />
         ) : (
           <Button

@@ -48,7 +48,7 @@ export default function DrawingProgress({ entry }) {
         <Mascot
           pose={isFinished ? "waving" : "drawing"}
           size={width * MASCOT_WIDTH_RATIO}
-          style={{ position: "absolute", right: -width * 0.25, bottom: width * 0.12 }}
+          style={{ position: "absolute", right: -width * 0.25, bottom: width * 0.27 }}
         />
       </View>
       <Status>

@@ -11,17 +11,11 @@ const FAILED_MESSAGE = "It goes from your diary. The photo in your library stays
 
 /** Confirms, deletes `entry` and leaves its screen. */
 export default function DeleteEntryDialog({ entry, isVisible, onClose }) {
-  const mutation = useDeleteEntryMutation(entry.id);
-
-  function deleteEntry() {
-    mutation.mutate(undefined, {
-      onSuccess: () => {
-        onClose();
-        goBack();
-        showToast("Entry deleted");
-      }
-    });
-  }
+  const mutation = useDeleteEntryMutation(entry.id, () => {
+    onClose();
+    goBack();
+    showToast("Entry deleted");
+  });
 
   return (
     <ConfirmDialog
@@ -32,7 +26,7 @@ export default function DeleteEntryDialog({ entry, isVisible, onClose }) {
       confirmLabel="Delete"
       isDestructive
       isLoading={mutation.isPending}
-      onConfirm={deleteEntry}
+      onConfirm={() => mutation.mutate()}
       onCancel={onClose}
     />
   );

@@ -1,11 +1,12 @@
-import Flag from "lucide-react-native/icons/flag";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
+import { View } from "react-native";
+import { spacing } from "../../constants/theme";
 import { useRedrawAnnouncement } from "../../hooks/useRedrawAnnouncement";
 import { useIsOffline } from "../../stores/connectivityStore";
 import { formatDayHeading } from "../../utils/dates";
-import Button from "../common/Button";
 import IconButton from "../common/IconButton";
+import OfflineBanner from "../common/OfflineBanner";
 import Screen from "../common/Screen";
 import StackHeader from "../Header/StackHeader";
 import ReportSheet from "../Reports/ReportSheet";
@@ -15,6 +16,7 @@ import EntryCard from "./EntryCard";
 import EntryNotices from "./EntryNotices";
 import RedrawButton from "./RedrawButton";
 import RedrawSheet from "./RedrawSheet";
+import ReportLink from "./ReportLink";
 import RestoreVersionButton from "./RestoreVersionButton";
 import TitleSheet from "./TitleSheet";
 import VersionSummary from "./VersionSummary";
@@ -44,7 +46,10 @@ export default function EntryDetail({ entry }) {
     />
   );
   const footer = isCurrent ? (
-    <RedrawButton entry={entry} onPress={() => setOpenModal("redraw")} />
+    <View style={{ gap: spacing.sm }}>
+      <EntryNotices entry={entry} />
+      <RedrawButton entry={entry} onPress={() => setOpenModal("redraw")} />
+    </View>
   ) : (
     <RestoreVersionButton entryId={entry.id} versionIndex={version.index} />
   );
@@ -54,7 +59,7 @@ export default function EntryDetail({ entry }) {
       header={<StackHeader title={formatDayHeading(entry.date)} action={deleteButton} />}
       footer={footer}
     >
-      <EntryNotices entry={entry} />
+      <OfflineBanner message="You can still edit the title." />
       <EntryCard
         entry={entry}
         version={version}
@@ -62,15 +67,7 @@ export default function EntryDetail({ entry }) {
         onEditTitle={() => setOpenModal("title")}
       />
       {isCurrent ? <EntryActions entry={entry} /> : <VersionSummary version={version} />}
-      {isCurrent && (
-        <Button
-          label="Report this drawing"
-          icon={Flag}
-          variant="text"
-          isDisabled={isOffline}
-          onPress={() => setOpenModal("report")}
-        />
-      )}
+      {isCurrent && !isOffline && <ReportLink onPress={() => setOpenModal("report")} />}
       <TitleSheet entry={entry} {...getModalProps("title")} />
       <RedrawSheet key={entry.redraws_used} entry={entry} {...getModalProps("redraw")} />
       <ReportSheet entryId={entry.id} {...getModalProps("report")} />

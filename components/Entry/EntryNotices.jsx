@@ -3,21 +3,19 @@ import { LIBRARY_ALBUM_NAME } from "../../constants/photos";
 import { useServices } from "../../contexts/ServicesContext";
 import { useSaveOutcome } from "../../stores/savingStore";
 import Notice from "../common/Notice";
-import OfflineBanner from "../common/OfflineBanner";
 
 const SAVE_PERMISSION_MESSAGES = {
-  savedWithoutAlbum: `Saved without the ${LIBRARY_ALBUM_NAME} album, which needs full access.`,
-  denied: "Not saved. Allow Crayday to add to your photos."
+  savedWithoutAlbum: `Saved without the ${LIBRARY_ALBUM_NAME} album.`,
+  denied: "Not saved. Crayday needs photo access."
 };
 
-/** What needs attention on an entry: no connection, a failed redraw, or an incomplete save. */
+/** What needs attention on an entry: a failed redraw or an incomplete save. */
 export default function EntryNotices({ entry }) {
   const { systemSettings } = useServices();
   const saveOutcome = useSaveOutcome(entry);
 
   return (
     <>
-      <OfflineBanner message="You can still edit the title." />
       {entry.error_code === "unsafe_photo" && (
         <Notice tone="error" message={UNSAFE_PHOTO_MESSAGE} />
       )}
@@ -30,7 +28,7 @@ export default function EntryNotices({ entry }) {
       {saveOutcome in SAVE_PERMISSION_MESSAGES && (
         <Notice
           message={SAVE_PERMISSION_MESSAGES[saveOutcome]}
-          actionLabel="Open Settings"
+          actionLabel="Settings"
           onAction={() => systemSettings.open()}
         />
       )}

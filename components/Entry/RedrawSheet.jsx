@@ -1,9 +1,11 @@
 import { useController, useForm, useWatch } from "react-hook-form";
+import { View } from "react-native";
 import { useRedrawMutation } from "../../api/drawings";
 import { getErrorMessage } from "../../api/errors";
 import { DRAWING_ERROR_MESSAGES } from "../../constants/drawingMessages";
 import { MAX_REDRAW_COUNT, TEXT_LIMITS } from "../../constants/limits";
 import { FEEDBACK_CHIPS } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
 import { useIsOffline } from "../../stores/connectivityStore";
 import { formatCount } from "../../utils/text";
 import { createLengthRules } from "../../utils/validation";
@@ -21,7 +23,7 @@ const NOTE_RULES = createLengthRules(TEXT_LIMITS.redrawNote);
 /** Asks what to change and starts a redraw. The feedback stays until a redraw succeeds. */
 export default function RedrawSheet({ entry, isVisible, onClose }) {
   const isOffline = useIsOffline();
-  const mutation = useRedrawMutation(entry.id);
+  const mutation = useRedrawMutation(entry.id, onClose);
   const { control, handleSubmit } = useForm({
     defaultValues: { feedback_chips: [], feedback_note: "" },
     mode: "onChange"
@@ -36,7 +38,7 @@ export default function RedrawSheet({ entry, isVisible, onClose }) {
   }
 
   const footer = (
-    <>
+    <View style={{ gap: spacing.sm }}>
       <OfflineBanner />
       {mutation.isError && !isOffline && (
         <Notice tone="error" message={getErrorMessage(mutation.error, DRAWING_ERROR_MESSAGES)} />
@@ -45,9 +47,9 @@ export default function RedrawSheet({ entry, isVisible, onClose }) {
         label="Redraw"
         isDisabled={isOffline}
         isLoading={mutation.isPending}
-        onPress={handleSubmit((feedback) => mutation.mutate(feedback, { onSuccess: onClose }))}
+        onPress={handleSubmit((feedback) => mutation.mutate(feedback))}
       />
-    </>
+    </View>
   );
 
   return (

@@ -2,11 +2,13 @@ import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
 import { useEffect, useRef } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { styled } from "styled-components/native";
 import { getErrorMessage } from "../../api/errors";
 import { useMeQuery } from "../../api/me";
 import { useCreateCustomStyleMutation } from "../../api/styles";
 import { DRAWING_ERROR_MESSAGES } from "../../constants/drawingMessages";
 import { TEXT_LIMITS } from "../../constants/limits";
+import { spacing } from "../../constants/theme";
 import { useUnderstanding } from "../../hooks/useUnderstanding";
 import { useIsOffline } from "../../stores/connectivityStore";
 import { selectCustomStyle, setCustomDescription, useDraftStore } from "../../stores/draftStore";
@@ -20,6 +22,7 @@ import OfflineBanner from "../common/OfflineBanner";
 import Screen from "../common/Screen";
 import TextField from "../common/TextField";
 import StackHeader from "../Header/StackHeader";
+import Mascot from "../Mascot/Mascot";
 import ChipRow from "./ChipRow";
 import UnderstoodTerms from "./UnderstoodTerms";
 
@@ -73,6 +76,13 @@ export default function CustomStyleScreen() {
       {mutation.isError && (
         <Notice tone="error" message={getErrorMessage(mutation.error, DRAWING_ERROR_MESSAGES)} />
       )}
+      <Introduction>
+        <Mascot pose="drawing" size={84} />
+        <AppText color="textMuted" style={{ flex: 1 }}>
+          Name a medium, colors, a mood or a season. You see how it was understood before anything
+          is used.
+        </AppText>
+      </Introduction>
       <TextField
         control={control}
         name="description"
@@ -83,17 +93,12 @@ export default function CustomStyleScreen() {
         characterLimit={TEXT_LIMITS.customStyle.max}
         multiline
       />
-      {description.trim() ? (
+      {(terms.length > 0 || isUnusable) && (
         <UnderstoodTerms
           terms={terms}
           isUnusable={isUnusable}
           unusableMessage="Nothing here names a style yet. Try a medium, colors or a mood."
         />
-      ) : (
-        <AppText color="textMuted">
-          Name a medium, colors, a mood, a season or a paper. You&apos;ll see how it was understood
-          before anything is used.
-        </AppText>
       )}
       {suggestions.length > 0 && (
         <>
@@ -115,3 +120,9 @@ export default function CustomStyleScreen() {
     </Screen>
   );
 }
+
+const Introduction = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.md}px;
+`;

@@ -22,7 +22,7 @@ export default function PhotoGrid({ date, photos, selectedUri, onSelect, onCamer
         width={width}
         aria-label={`Photo ${index} of ${photos.length}`}
         isSelected={photo.uri === selectedUri}
-        onPress={() => onSelect(photo)}
+        onPress={() => onSelect(photo.uri)}
       />
     );
 

@@ -26,7 +26,8 @@ export default function PhotoScreen() {
   const today = useToday();
   const query = useLibraryQuery(today);
   const { access, photos = [] } = query.data ?? {};
-  const [selectedPhoto, setSelectedPhoto] = useState(null);
+  const [selectedUri, setSelectedUri] = useState(null);
+  const selectedPhoto = photos.find((photo) => photo.uri === selectedUri);
   const choice = usePhotoChoice();
 
   async function selectMorePhotos() {
@@ -39,7 +40,7 @@ export default function PhotoScreen() {
       isScrollable={false}
       header={<StepHeader title="Today's photos" stepIndex={0} />}
       footer={
-        (photos.length > 0 || selectedPhoto) && (
+        photos.length > 0 && (
           <Button
             label="Choose a style"
             isDisabled={!selectedPhoto}
@@ -84,8 +85,8 @@ export default function PhotoScreen() {
         <PhotoGrid
           date={today}
           photos={photos}
-          selectedUri={selectedPhoto?.uri}
-          onSelect={setSelectedPhoto}
+          selectedUri={selectedUri}
+          onSelect={setSelectedUri}
           onCamera={choice.takePhoto}
           onPicker={choice.pickPhoto}
         />

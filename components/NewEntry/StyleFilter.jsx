@@ -26,6 +26,7 @@ export default function StyleFilter({ tab, styleCount, hasCustomTab, onChange })
       role="radiogroup"
       aria-label="Style family"
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0, flexShrink: 0 }}
       contentContainerStyle={CONTENT_STYLE}
     >

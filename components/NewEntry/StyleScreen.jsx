@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useMeQuery } from "../../api/me";
 import { useStylesQuery } from "../../api/styles";
+import { spacing } from "../../constants/theme";
 import { updateDraft, useDraftStore } from "../../stores/draftStore";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
@@ -40,7 +41,13 @@ export default function StyleScreen() {
   const footer = (builtInStyle || customStyle) && (
     <>
       {builtInStyle && (
-        <AppText variant="caption" color="textMuted" align="center" numberOfLines={2}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          align="center"
+          numberOfLines={2}
+          style={{ marginBottom: spacing.xs }}
+        >
           {builtInStyle.description}
         </AppText>
       )}

@@ -1,9 +1,11 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { View } from "react-native";
 import { getErrorCode, getErrorMessage } from "../../api/errors";
 import { useMeQuery } from "../../api/me";
 import { DRAWING_ERROR_MESSAGES, WATERMARK_MESSAGE } from "../../constants/drawingMessages";
+import { spacing } from "../../constants/theme";
 import { useDraftSubmission } from "../../hooks/useDraftSubmission";
 import { useIsOffline } from "../../stores/connectivityStore";
 import { updateDraft } from "../../stores/draftStore";
@@ -28,12 +30,13 @@ export default function TitleForm({ draft }) {
     mode: "onChange"
   });
   const title = useWatch({ control, name: "title" });
+  const costText = me ? `1 of your ${me.remaining_entry_count} left` : "1 more drawing";
 
   useEffect(() => updateDraft({ title }), [title]);
 
   const footer = (
-    <>
-      <OfflineBanner message="Your draft is kept until you're back." />
+    <View style={{ gap: spacing.sm }}>
+      <OfflineBanner message="Your draft is kept." />
       {submission.error && !isOffline && (
         <Notice
           tone="error"
@@ -48,7 +51,7 @@ export default function TitleForm({ draft }) {
         isLoading={formState.isSubmitting || submission.isUploading}
         onPress={handleSubmit(submission.submit)}
       />
-    </>
+    </View>
   );
 
   return (
@@ -63,7 +66,7 @@ export default function TitleForm({ draft }) {
       <ConfirmDialog
         isVisible={submission.isConfirming}
         title="Draw another?"
-        message={`You already drew today. Another one uses 1 of your ${me?.remaining_entry_count} left.`}
+        message={`You already drew today. Another one uses ${costText}.`}
         confirmLabel="Draw another"
         onConfirm={submission.upload}
         onCancel={submission.cancel}

@@ -186,7 +186,7 @@ test("a guest's entry detail with every version", async ({ page }) => {
 
   await page.getByRole("radio", { name: "Version 3" }).click();
   await getButton(page, "Save to photos").click();
-  await captureWithText(page, "detail-save-denied", "Open Settings");
+  await captureWithText(page, "detail-save-denied", "Not saved.");
 
   await setServerReachable(page, false);
   await captureWithText(page, "detail-offline", "You can still edit the title.");
