@@ -1,4 +1,6 @@
+import { pressButton } from "../support/accounts";
 import { chooseCards, createDiary, listDailyEntries, setDate, TODAY } from "../support/diary";
+import { createSubscriber, prepareDraft } from "../support/entries";
 import {
   expect,
   failRequests,
@@ -16,8 +18,6 @@ const EXPORT_URL = /\/export\?size=print/;
 
 test.use({ timezoneId: "UTC" });
 test.beforeEach(({ page }) => setDate(page));
-
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 /** Captures the screen as `name` once it shows `content`, which is a text or a locator. */
 async function captureWhenVisible(page, name, content) {
@@ -61,9 +61,21 @@ test("Home, the calendar and the poster of a full diary", async ({ page }) => {
   await captureWhenVisible(page, "home-offline", "Offline.");
 });
 
+test("a day whose drawing failed", async ({ page }) => {
+  const user = await createSubscriber({ outcome: "failure" });
+  await page.clock.setSystemTime(new Date());
+  await openApp(page, { user, path: "/new/photo" });
+  await prepareDraft(page);
+  await pressButton(page, "Draw");
+  await expect(page.getByText("Couldn't draw — try again")).toBeVisible();
+
+  await page.goto("/");
+  await captureWhenVisible(page, "home-failed", page.getByLabel(/Couldn't draw$/));
+});
+
 test("an empty diary", async ({ page }) => {
   await openApp(page);
-  await captureWhenVisible(page, "home-empty", "No days yet");
+  await captureWhenVisible(page, "home-empty", "No days yet — draw today's photo.");
 
   await pressButton(page, "Print cards");
   await captureWhenVisible(page, "print-empty", "No cards to print yet");
@@ -78,6 +90,14 @@ test("an empty diary", async ({ page }) => {
   await captureWhenVisible(page, "calendar-offline", "This month loads when");
 });
 
+test("a day and a month without drawings", async ({ page }) => {
+  await openApp(page, { path: "/days/2027-01-02" });
+  await captureWhenVisible(page, "day-empty", "Nothing was drawn on this day.");
+
+  await page.goto("/poster?month=2026-03");
+  await captureWhenVisible(page, "poster-empty", "No drawings in March 2026");
+});
+
 test("a diary that is loading", async ({ page }) => {
   await holdRequests(page, LIST_URL);
   await holdRequests(page, CALENDAR_URL);
@@ -86,6 +106,9 @@ test("a diary that is loading", async ({ page }) => {
 
   await page.getByRole("button", { name: /open calendar$/ }).click();
   await captureWhenVisible(page, "calendar-loading", "Close calendar");
+
+  await page.goto("/poster?month=2026-03");
+  await captureWhenVisible(page, "poster-loading", page.getByLabel("Loading"));
 });
 
 test("a diary that fails to load", async ({ page }) => {
