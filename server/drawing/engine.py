@@ -8,14 +8,28 @@ from PIL import Image
 from threadpoolctl import threadpool_limits
 
 from drawing.analysis import PhotoAnalysis, analyze_photo
+from drawing.catalog import STYLES, get_style
 from drawing.composition import compose_scene
 from drawing.config import DrawingResult, RedrawNote, Stage, StyleConfig
 from drawing.fields import convert_to_bytes
 from drawing.grading import grade_drawing
 from drawing.media import get_framing, get_medium
+from drawing.networks import load_networks
+from drawing.photo import load_photo
 from drawing.redraw import apply_redraw_note
 from drawing.safety import check_content_safety
 from drawing.scene import Scene
+
+# One style of every family, and any other that is needed to call every Numba kernel.
+WARM_UP_STYLE_IDS = (
+    "soft_wash",
+    "velvet_pastel",
+    "crayon_box",
+    "diary_pen",
+    "torn_washi",
+    "die_cut",
+    "garden_wreath",
+)
 
 # Each worker process draws on one core; more processes, not threads, use the others.
 cv2.setNumThreads(1)
@@ -58,5 +72,10 @@ def render_scene(scene: Scene, config: StyleConfig) -> Image.Image:
 
 
 def warm_up() -> None:
-    """Load the models."""
-    analyze_photo(np.zeros((64, 64, 3), np.uint8))
+    """Load the models, compile the kernels and build the textures before the first drawing."""
+    load_networks()
+    with STYLES[0].sample_path.open("rb") as file:
+        analysis = analyze_photo(np.asarray(load_photo(file)))
+    for style_id in WARM_UP_STYLE_IDS:
+        config = get_style(style_id).config
+        render_scene(compose_style(analysis, config), config)

@@ -45,7 +45,7 @@ SEPIA_DIRECTION = np.array([0.33, 0.94], np.float32)
 def grade_scene(
     lab: FloatArray, config: StyleConfig, subject: FloatArray, protected: FloatArray
 ) -> FloatArray:
-    """Return the Lab image in the config's colors, except under the mask protected: skin and hair."""
+    """Return lab in the config's colors, except under protected, a mask of skin and hair."""
     if has_color_settings(config):
         retention = BOOSTED_SUBJECT_PROTECTION if config.boosted_hues else SUBJECT_PROTECTION
         is_dark = smoothstep(*DARK_LIGHTNESS_RANGE, lab[..., 0])

@@ -11,6 +11,7 @@ from drawing.resampling import limit_long_side
 __all__ = ["PhotoAnalysis", "analyze_photo"]
 
 ANALYSIS_LONG_SIDE = 640
+CROWD_FACE_COUNT = 13  # A crowd has no outline that separates it from its surroundings.
 
 
 def analyze_photo(rgb: FloatArray) -> PhotoAnalysis:
@@ -22,4 +23,6 @@ def analyze_photo(rgb: FloatArray) -> PhotoAnalysis:
     people_matte = predict_people_matte(small) if may_show_people else np.zeros_like(matte)
     scale = small.shape[1] / rgb.shape[1]
     subject_matte = select_subject(matte, people_matte, [face.mesh * scale for face in faces])
+    if len(faces) + len(uncertain_face_boxes) >= CROWD_FACE_COUNT:
+        subject_matte = np.zeros_like(matte)
     return PhotoAnalysis(rgb, subject_matte, people_matte, faces, uncertain_face_boxes)

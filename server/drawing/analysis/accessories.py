@@ -108,7 +108,10 @@ def detect_eyewear(crop: FaceCrop) -> Eyewear | None:
     if depth >= FRAME_DEPTH and bridge[0].max() >= POSSIBLE_FRAME_DEPTH:
         is_thick = (bridge[0] > FRAME_DEPTH).sum() >= THICK_FRAME_SAMPLE_COUNT
         return Eyewear.THICK if is_thick else Eyewear.THIN
-    return None if min(depth, bridge[0].max()) >= POSSIBLE_FRAME_DEPTH else Eyewear.NONE
+    # Freckles, wrinkles and sensor noise leave valleys too.
+    noise_depth = 2 * crop.cheeks[1]
+    is_possible = min(depth, bridge[0].max()) >= POSSIBLE_FRAME_DEPTH + noise_depth
+    return None if is_possible else Eyewear.NONE
 
 
 def detect_beard(crop: FaceCrop) -> Beard:

@@ -1,7 +1,6 @@
 """Detects faces with YuNet (Wu et al. 2023) and fits a Face Mesh to each."""
 
 from dataclasses import dataclass
-from functools import cache
 
 import cv2
 import numpy as np
@@ -50,12 +49,6 @@ class MeshFit:
     mesh: FloatArray
     presence_logit: float
     is_stable: bool
-
-
-@cache
-def load_detector() -> cv2.FaceDetectorYN:
-    model_path = str(MODEL_DIRECTORY / "yunet.onnx")
-    return cv2.FaceDetectorYN.create(model_path, "", (320, 320), CANDIDATE_SCORE, OVERLAP_THRESHOLD)
 
 
 def find_faces(rgb: FloatArray, small_rgb: FloatArray) -> tuple[list[Face], list[FloatArray]]:
@@ -114,8 +107,14 @@ def run_detector(rgb: FloatArray) -> FloatArray:
     no_faces = np.zeros((0, 15))
     if min(rgb.shape[:2]) < MIN_DETECTOR_SIDE:
         return no_faces
-    detector = load_detector()
-    detector.setInputSize((rgb.shape[1], rgb.shape[0]))
+    # A detector keeps its activations, 80 MB at FINE_LONG_SIDE, and takes only 5 ms to create.
+    detector = cv2.FaceDetectorYN.create(
+        str(MODEL_DIRECTORY / "yunet.onnx"),
+        "",
+        (rgb.shape[1], rgb.shape[0]),
+        CANDIDATE_SCORE,
+        OVERLAP_THRESHOLD,
+    )
     _, rows = detector.detect(cv2.cvtColor(rgb, cv2.COLOR_RGB2BGR))
     return no_faces if rows is None else rows.astype(float)
 

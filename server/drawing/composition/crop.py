@@ -3,7 +3,7 @@
 A box is a (2, 2) array of its top left and bottom right corners, in the photo's pixels.
 """
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
@@ -30,15 +30,19 @@ EDGE_TOLERANCE = 0.01
 
 # Margins around a face in face heights: (left, top), (right, bottom).
 HEAD_MARGINS = np.array([[-0.3, -0.5], [0.3, 0.25]])
-SINGLE_PORTRAIT_MARGINS = np.array([[-1.15, -1.2], [1.15, 2.4]])
+SINGLE_PORTRAIT_MARGINS = np.array([[-1.05, -1.2], [1.05, 2.2]])
 GROUP_PORTRAIT_MARGINS = np.array([[-0.7, -1.2], [0.7, 2.4]])
 CLOSE_UP_STRENGTH = 0.75  # How far face_emphasis 1 shrinks the portrait toward the heads.
+CUTOUT_FACE_EMPHASIS = 0.3  # A cut-out has a margin around it, so it is framed more closely.
 BODY_HALF_WIDTH = 1.7
 # Below this fraction of the largest face's height, a face belongs to a bystander.
 MIN_REQUIRED_FACE_RATIO = 0.33
 MIN_COMPANION_AREA = 0.6  # In squared face heights.
 COMPANION_OPENING = 0.3  # In face heights. Removes slivers on which the two mattes disagree.
 
+# People who stand far apart would be tiny islands as a cut-out.
+MIN_CUTOUT_FRACTION = 0.15  # Of the card's area.
+MIN_CUTOUT_FACE = 100  # Output pixels.
 TALL_SUBJECT_RATIO = 1.6
 BUST_RATIO = 1.5
 CUT_EDGE_ZOOM = 1.14
@@ -52,6 +56,8 @@ class Crop:
 
     scale: float
     offset: FloatArray
+    isolates_subject: bool = True
+    """False when the photo must be drawn as a whole scene although it has a subject."""
 
     def transform_points(self, points: FloatArray) -> FloatArray:
         return np.asarray(points * self.scale + self.offset)
@@ -64,18 +70,32 @@ def choose_crop(
     photo_size = np.array(analysis.rgb.shape[1::-1], float)
     subject_box = find_mask_box(analysis.subject_matte, photo_size)
     if analysis.faces:
-        required_box, preferred_box = find_people_boxes(analysis, companion, photo_size)
-        preferred_box += face_emphasis * CLOSE_UP_STRENGTH * (required_box - preferred_box)
-    elif subject_box is None:
+        return crop_people(analysis, framing, companion, face_emphasis)
+    if subject_box is None:
         return crop_whole_scene(photo_size, analysis.uncertain_face_boxes)
-    else:
-        required_box = preferred_box = subject_box
-    if framing.subject_box and subject_box is not None:
-        return fit_cutout(analysis, preferred_box, framing.subject_box, framing.aligns_cut_edge)
-    if not analysis.faces:
-        required_box = narrow_cut_subject(required_box, photo_size)
-    max_zoom = MAX_PORTRAIT_ZOOM * (1 + face_emphasis) if analysis.faces else MAX_SUBJECT_ZOOM
-    return fill_card(photo_size, required_box, preferred_box, max_zoom)
+    if framing.subject_box:
+        return fit_cutout(analysis, subject_box, framing.subject_box, framing.aligns_cut_edge)
+    required_box = narrow_cut_subject(subject_box, photo_size)
+    return fill_card(photo_size, required_box, subject_box, MAX_SUBJECT_ZOOM)
+
+
+def crop_people(
+    analysis: PhotoAnalysis, framing: Framing, companion: FloatArray, face_emphasis: float
+) -> Crop:
+    photo_size = np.array(analysis.rgb.shape[1::-1], float)
+    required_box, portrait_box = find_people_boxes(analysis, companion, photo_size)
+    close_up_step = CLOSE_UP_STRENGTH * (required_box - portrait_box)
+    preferred_box = portrait_box + face_emphasis * close_up_step
+    max_zoom = MAX_PORTRAIT_ZOOM * (1 + face_emphasis)
+    full_crop = fill_card(photo_size, required_box, preferred_box, max_zoom)
+    if not framing.subject_box:
+        return full_crop
+    cutout_box = portrait_box + min(face_emphasis + CUTOUT_FACE_EMPHASIS, 1) * close_up_step
+    cutout = fit_cutout(analysis, cutout_box, framing.subject_box, framing.aligns_cut_edge)
+    subject_area = analysis.subject_matte.mean() * photo_size.prod() * cutout.scale**2
+    face_height = np.ptp(analysis.faces[0].mesh[:, 1]) * cutout.scale
+    is_tiny = subject_area < MIN_CUTOUT_FRACTION * WIDTH * HEIGHT or face_height < MIN_CUTOUT_FACE
+    return replace(full_crop, isolates_subject=False) if is_tiny else cutout
 
 
 def get_bounding_box(points: FloatArray) -> FloatArray:

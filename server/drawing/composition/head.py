@@ -237,8 +237,9 @@ class HeadSegmenter:
         is_skin = blur_field(score.astype(np.float32), 1.2) > 0.004
         candidate = is_skin & ((self.body & is_in_reach) | ears)
         # Beside short hair the silhouette ends at the ear, which is often in shadow.
-        is_at_silhouette = self.measure_gap(~self.silhouette) + self.oval_gap < 0.15
+        is_at_silhouette = self.measure_gap(~self.silhouette) + self.oval_gap < 0.17
         is_like_skin = self.has_skin_hue & (self.skin_distance < 2 * MAX_SKIN_DISTANCE)
+        is_like_skin |= self.skin_distance < self.hair_distance
         candidate |= ears & is_at_silhouette & is_like_skin
         return select_connected(candidate, self.oval_gap < 0.03)
 

@@ -46,7 +46,7 @@ def build_layers(
     analysis: PhotoAnalysis, companion: FloatArray, crop: Crop, head_scale: float
 ) -> Layers:
     is_caricature = head_scale > 1 and len(analysis.faces) == 1 and analysis.subject_matte.any()
-    if not is_caricature or companion.any():
+    if not is_caricature or companion.any() or not crop.isolates_subject:
         return apply_crop(analysis, companion, crop)
     zoom = 1 / (1 + HEADROOM_ZOOM * (head_scale - 1))
     bottom_center = np.array([WIDTH / 2, HEIGHT])
@@ -76,7 +76,7 @@ def apply_crop(analysis: PhotoAnalysis, companion: FloatArray, crop: Crop) -> La
     return Layers(
         rgb=rgb,
         coverage=coverage,
-        subject=crop_mask(analysis.subject_matte),
+        subject=crop_mask(analysis.subject_matte * crop.isolates_subject),
         companion=crop_mask(companion),
         people_matte=crop_mask(analysis.people_matte),
         faces=[face for face in faces if is_drawable(face.mesh)],

@@ -46,7 +46,7 @@ def parse_description(text: str) -> ParsedDescription:
     reading = read_text(text)
     meanings = resolve_meanings(reading.matches)
     medium = choose_medium(meanings)
-    meanings = [pair for pair in meanings if pair[1].family is None or pair[1] is medium]
+    meanings = drop_overridden(meanings, medium)
     ordered = [meaning for _, meaning in sorted(meanings, key=lambda pair: pair[0])]
     labels = [meaning.label for _, meaning in meanings]
     return ParsedDescription(
@@ -114,6 +114,22 @@ def resolve_meanings(matches: list[Match]) -> list[tuple[Precedence, Meaning]]:
             and match.term.topic in specific_topics
         )
     ]
+
+
+def drop_overridden(
+    meanings: list[tuple[Precedence, Meaning]], medium: Meaning | None
+) -> list[tuple[Precedence, Meaning]]:
+    """Remove what will have no effect, so that the user is not told that it was understood."""
+    single_colors = {Assign("palette", palette) for palette in SINGLE_COLOR_PALETTES}
+    is_single_color = any(single_colors.intersection(item.changes) for _, item in meanings)
+
+    def is_overridden(meaning: Meaning) -> bool:
+        is_hue = any(change.field == "boosted_hues" for change in meaning.changes)
+        return (meaning.family is not None and meaning is not medium) or (
+            is_hue and is_single_color
+        )
+
+    return [(precedence, item) for precedence, item in meanings if not is_overridden(item)]
 
 
 def choose_medium(meanings: list[tuple[Precedence, Meaning]]) -> Meaning | None:

@@ -8,7 +8,7 @@ MODIFIER_PHRASES = {
     Modifier.NONE: (
         "no, not, non, never, without, w o, dont, doesnt, isnt, arent, shouldnt, cant, nothing, "
         "none, zero, remove, delete, erase, drop, skip, omit, avoid, lose, ditch, hate, dislike, "
-        "rid of, take out, take away, leave out, instead of, rather than, anything but, except"
+        "rid of, dont want, take out, take away, leave out, instead of, rather than, anything but, except"
     ),
     Modifier.LESS: (
         "less, fewer, too, too much, too many, not so, not as, not too, not very, nothing too, "
@@ -27,8 +27,9 @@ TRAILING_MODIFIERS = {
     "gone": Modifier.NONE,
     "enough": Modifier.MORE,
 }
-CLAUSE_BREAKS = frozenset({",", "but", "with", "just", "only", "then", "add", "make", "on", "in"})
-# "The pencil is too dark" describes the last drawing; it does not ask for a pencil drawing.
+CLAUSE_BREAKS = frozenset({",", "but", "with", "just", "only", "then", "on", "in"})
+DISJUNCTIONS = frozenset({"or", "nor"})
+# "The pencil is too dark" and "on the flowers" point at the drawing; they ask for neither.
 DETERMINERS = frozenset({"the", "this", "that", "these", "my", "our"})
 COPULAS = frozenset({"is", "are", "was", "were", "isnt", "arent", "looks", "look", "seems"})
 # These occur in the styles' descriptions, but say nothing about which one is meant.

@@ -8,6 +8,7 @@ from drawing.descriptions.grammar import (
     CLAUSE_BREAKS,
     COPULAS,
     DETERMINERS,
+    DISJUNCTIONS,
     MODIFIER_PHRASES,
     TRAILING_MODIFIERS,
 )
@@ -31,8 +32,8 @@ class Token:
     """None for a word outside the vocabulary."""
 
     @property
-    def is_medium(self) -> bool:
-        return isinstance(self.value, Term) and self.value.topic == "family"
+    def topic(self) -> str | None:
+        return self.value.topic if isinstance(self.value, Term) else None
 
 
 @dataclass(frozen=True)
@@ -93,17 +94,20 @@ class PhraseMatcher:
 
 
 def drop_references(tokens: list[Token]) -> list[Token]:
-    """Remove each medium that stands between a determiner and a copula."""
-    return [
-        token
-        for index, token in enumerate(tokens)
-        if not (
-            token.is_medium
-            and index > 0
-            and tokens[index - 1].text in DETERMINERS
-            and any(later.text in COPULAS for later in tokens[index + 1 : index + 3])
+    return [token for index, token in enumerate(tokens) if not is_reference(tokens, index)]
+
+
+def is_reference(tokens: list[Token], index: int) -> bool:
+    """Return whether the medium or decoration at index names something that is already there."""
+    token = tokens[index]
+    if index == 0 or tokens[index - 1].text not in DETERMINERS:
+        return False
+    if token.topic == "decorations":
+        return not any(
+            isinstance(item.value, Modifier) for item in tokens[max(index - 2, 0) : index]
         )
-    ]
+    has_copula = any(item.text in COPULAS for item in tokens[index + 1 : index + 3])
+    return token.topic == "family" and has_copula
 
 
 def apply_modifiers(tokens: list[Token]) -> Reading:
@@ -111,7 +115,7 @@ def apply_modifiers(tokens: list[Token]) -> Reading:
     pending, gap = Modifier.PLAIN, 0
     previous: Match | None = None  # The last match of the current clause.
     for token in tokens:
-        if (token.is_medium or token.value is None) and pending not in NEGATIONS:
+        if (token.topic == "family" or token.value is None) and pending not in NEGATIONS:
             reading.technique_words.append(token.text)
         if isinstance(token.value, Modifier):
             pending, gap = combine_modifiers(pending, token.value), 0
@@ -122,6 +126,8 @@ def apply_modifiers(tokens: list[Token]) -> Reading:
         elif token.text in TRAILING_MODIFIERS and previous and gap <= 1:
             reading.matches[-1] = Match(previous.term, TRAILING_MODIFIERS[token.text])
             previous = None
+        elif token.text in DISJUNCTIONS and previous and previous.modifier in NEGATIONS:
+            pending, gap = previous.modifier, 0
         elif token.text in CLAUSE_BREAKS or gap >= MODIFIER_REACH:
             pending, gap, previous = Modifier.PLAIN, 0, None
         else:
@@ -137,7 +143,7 @@ def combine_modifiers(first: Modifier, second: Modifier) -> Modifier:
 
 
 def inherit_negation(modifier: Modifier, previous: Match | None, term: Term) -> Modifier:
-    """In "no hearts or stars", the second term shares the negation of the first."""
+    """In "no hearts and stars", the second term shares the negation of the first."""
     is_continuation = previous is not None and previous.term.topic == term.topic
     if modifier is Modifier.PLAIN and previous and is_continuation:
         return previous.modifier if previous.modifier in NEGATIONS else modifier

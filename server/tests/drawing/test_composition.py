@@ -116,3 +116,23 @@ def test_head_scale_enlarges_the_face():
     enlarged = compose_figure(Figure(), replace(CONFIG, head_scale=1.3))
 
     assert enlarged.people[0].size > 1.1 * normal.people[0].size
+
+
+def test_face_emphasis_crops_closer():
+    normal = compose_figure(Figure())
+
+    emphasized = compose_figure(Figure(), replace(CONFIG, face_emphasis=1))
+
+    assert emphasized.people[0].size > 1.3 * normal.people[0].size
+
+
+def test_head_scale_leaves_a_pet_on_the_card():
+    scene = compose_figure(Figure(face_x=480, has_pet=True), replace(CONFIG, head_scale=1.3))
+
+    assert is_on_card(locate_on_card(scene, np.add(PET_CENTER, (135, 0))))
+
+
+def test_people_who_would_be_tiny_as_a_cutout_are_drawn_as_a_scene():
+    small_box = Framing(subject_box=(550, 700, 300, 300))
+
+    assert not compose_scene(create_analysis(Figure()), CONFIG, small_box).has_subject

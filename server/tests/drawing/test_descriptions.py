@@ -28,8 +28,9 @@ def test_tuning_description_is_understood(text, checks):
     assert find_failed_checks(text, checks) == []
 
 
-def test_90_percent_of_held_out_descriptions_are_understood():
-    cases = read_cases(DATA_DIRECTORY / "descriptions_held_out.txt")
+@pytest.mark.parametrize("name", ["descriptions_held_out.txt", "descriptions_independent.txt"])
+def test_90_percent_of_other_descriptions_are_understood(name):
+    cases = read_cases(DATA_DIRECTORY / name)
 
     failed = [text for text, checks in cases if find_failed_checks(text, checks)]
 
@@ -52,6 +53,9 @@ def test_case_plurals_typos_and_accents_are_tolerated(text):
         ("no hearts or stars", ["no hearts", "no stars"]),
         ("no hearts, stars", ["no hearts", "stars"]),
         ("no outlines pastel colors", ["no outlines", "pastel colors"]),
+        ("no outlines or sparkles", ["no outlines", "no sparkles"]),
+        ("don't add hearts", ["no hearts"]),
+        ("remove the flowers", ["no flowers"]),
         ("no more pink", ["no pink"]),
         ("too pink", ["less pink"]),
         ("not enough pink", ["more pink"]),
@@ -91,6 +95,14 @@ def test_no_phrase_belongs_to_two_terms():
 
 def test_words_of_a_style_description_select_that_style():
     assert build_custom_config("stippled ink").technique == get_style("ink_dots").config.technique
+
+
+def test_flowers_of_the_photo_are_not_a_decoration():
+    assert get_terms("more detail on the flowers") == ["more detail"]
+
+
+def test_hue_that_monochrome_overrides_is_not_reported():
+    assert get_terms("black and white with red") == ["black and white"]
 
 
 def test_description_without_a_medium_is_a_watercolor():

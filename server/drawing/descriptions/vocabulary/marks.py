@@ -56,6 +56,7 @@ DETAIL = (
         LESS_DETAIL,
         MORE_DETAIL,
     ),
+    Term("like a blob, cant see, cant tell, hard to see, unrecognizable", MORE_DETAIL, LESS_DETAIL),
     Term("busy, clutter, messy, noisy, chaotic, crowded", MORE_DETAIL, QUIETER),
 )
 

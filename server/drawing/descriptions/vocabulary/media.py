@@ -18,7 +18,11 @@ TERMS = (
     ),
     define_medium("crayon", "crayon, crayola, wax, wax crayon", Family.CRAYON),
     Term("color pencil, pencil crayon", FINE_CRAYON, None),
-    define_medium("line art", "line art, lineart, line drawing", Family.LINE_ART),
+    define_medium(
+        "line art",
+        "line art, lineart, line drawing, just outline, only outline, outline only, just line, only line",
+        Family.LINE_ART,
+    ),
     define_medium(
         "pen and ink",
         "pen, ink, ballpoint, biro, fineliner, fountain pen, brush pen, marker, sharpie, felt tip, "
