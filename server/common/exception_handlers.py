@@ -46,7 +46,7 @@ def build_api_error_response(error: ApiError) -> Response:
 
 def serialize_framework_error(error: exceptions.APIException) -> dict[str, Any]:
     if isinstance(error, exceptions.ValidationError):
-        codes = error.get_codes()
+        codes: Any = error.get_codes()
         codes_by_field = codes if isinstance(codes, dict) else {"non_field_errors": codes}
         return {
             "code": "invalid_input",

@@ -23,7 +23,7 @@ def schedule_file_deletion(keys: Iterable[str]) -> None:
     FileDeletion.objects.bulk_create(FileDeletion(key=key) for key in keys if key)
 
 
-class FileKeyField(models.CharField):  # type: ignore[type-arg]
+class FileKeyField(models.CharField):
     """A storage key. Deleting the row, also by cascade, schedules the file's deletion."""
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
@@ -36,4 +36,4 @@ class FileKeyField(models.CharField):  # type: ignore[type-arg]
         post_delete.connect(self.schedule_deletion, sender=cls)
 
     def schedule_deletion(self, instance: models.Model, **kwargs: Any) -> None:
-        schedule_file_deletion([self.value_from_object(instance)])
+        schedule_file_deletion([getattr(instance, self.attname)])

@@ -21,7 +21,7 @@ class RedactingJsonFormatter(JsonFormatter):
             timestamp=True,
         )
 
-    def formatException(self, ei: Any) -> list[str]:  # noqa: N802
+    def formatException(self, ei: Any) -> list[str]:  # type: ignore[override]  # noqa: N802
         """Return one string per frame and message, so that each is redacted separately."""
         return traceback.format_exception(*ei)
 
