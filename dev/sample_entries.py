@@ -12,17 +12,18 @@ from django.utils import timezone
 from PIL import Image
 
 from accounts.models import User
-from dev.fake_drawing import DRAWING_PATH, DRAWING_SIZE
+from dev.fake_drawing import DRAWING_SIZE
 from drawing.catalog import STYLES, get_style
-from drawing.config import DrawingResult
+from drawing.config import DrawingResult, Family
 from entries.admission import store_photo
 from entries.models import Entry, EntryVersion
 from entries.versions import store_version_files
 
 PHOTO_DIRECTORY = Path(__file__).with_name("photos")
 SAMPLE_PHOTO_PATH = PHOTO_DIRECTORY / "street_old_town.jpg"
-# The first style of each family, in catalog order.
-DEFAULT_STYLE_IDS = list({style.family: style.id for style in STYLES[::-1]}.values())[::-1]
+DEFAULT_STYLE_IDS = [
+    next(style.id for style in STYLES if style.family == family) for family in Family
+]
 
 
 @dataclass(frozen=True)
@@ -47,9 +48,7 @@ def store_sample_drawings(style_ids: set[str]) -> Mapping[str, StoredDrawing]:
         photo_key = store_photo(photo_file)
     drawings = {}
     for style in map(get_style, style_ids):
-        with Image.open(
-            style.sample_path if style.sample_path.exists() else DRAWING_PATH
-        ) as sample:
+        with Image.open(style.sample_path) as sample:
             image = sample.convert("RGB").resize(DRAWING_SIZE)
         version = store_version_files(DrawingResult(image=image, config=style.config))
         drawings[style.id] = StoredDrawing(style.id, photo_key, version)

@@ -2,7 +2,7 @@
 
 import os
 from pathlib import Path
-from urllib.parse import urlsplit
+from urllib.parse import quote, urlsplit
 
 ENVIRONMENT_DEFAULTS = {
     "DATABASE_URL": "postgres:///crayday",
@@ -18,8 +18,9 @@ for name, value in ENVIRONMENT_DEFAULTS.items():
 
 DATABASE_NAME = urlsplit(os.environ["DATABASE_URL"]).path.lstrip("/")
 DATA_DIRECTORY = Path(__file__).resolve().parent.parent / ".data" / DATABASE_NAME
+MAIL_DIRECTORY = DATA_DIRECTORY / "mail"
 os.environ.setdefault("MEDIA_DIRECTORY", str(DATA_DIRECTORY / "media"))
-os.environ.setdefault("EMAIL_URL", f"filemail:///{DATA_DIRECTORY / 'mail'}")
+os.environ.setdefault("EMAIL_URL", f"filemail:///{quote(str(MAIL_DIRECTORY))}")
 os.environ.setdefault("REDIS_KEY_PREFIX", DATABASE_NAME)
 
 from config import settings as production  # noqa: E402

@@ -60,7 +60,7 @@ function buildExpoCommand(options) {
   const args = [require.resolve("expo/bin/cli"), "start", "dev", `--port=${options.expoPort}`];
   return {
     executable: process.execPath,
-    args: options.isTest ? [...args, "--no-dev", "--localhost"] : args,
+    args: options.isTest ? [...args, "--no-dev", "--localhost"] : [...args, "--dev-client"],
     cwd: ROOT_DIRECTORY,
     env: {
       ...process.env,

@@ -49,6 +49,12 @@ async function checkPrerequisites(options) {
   }
 }
 
+/** Fills the engine's kernel cache first, or every worker process would compile it at once. */
+async function startWorker(processes, options) {
+  await processes.runCommand(buildPythonCommand(options, "dev.warm_up"));
+  processes.startService(buildWorkerCommand(options));
+}
+
 async function runStack() {
   const { values } = parseArgs({ options: { test: { type: "boolean", default: false } } });
   const options = readOptions({ isTest: values.test });
@@ -57,10 +63,15 @@ async function runStack() {
 
   const processes = new ProcessGroup({ isDetached: !options.isTest });
   await processes.runTask(buildPythonCommand(options, "dev.prepare"));
-  processes.startService(buildWorkerCommand(options));
   processes.startService(buildApiCommand(options));
-  // Not awaited: on the first start, the seed draws for a while after creating the logins.
-  if (!options.isTest) processes.runTask(buildPythonCommand(options, "dev.seed"));
+  if (options.isTest) {
+    await startWorker(processes, options);
+  } else {
+    await processes.runTask(buildPythonCommand(options, "dev.seed", "accounts"));
+    startWorker(processes, options).then(() =>
+      processes.runCommand(buildPythonCommand(options, "dev.seed", "diaries"))
+    );
+  }
   while (!(await isPortListening(options.apiPort))) await sleep(POLL_INTERVAL_MS);
 
   console.log(`API:     ${options.apiUrl}/api/v1`);

@@ -23,13 +23,13 @@ class ProcessGroup {
 
   /** Runs a command to its end, and stops the group if it fails. */
   async runTask(command) {
-    const exitCode = await this.#spawnChild(command);
+    const exitCode = await this.runCommand(command);
     if (exitCode !== 0) await this.stop(1);
   }
 
   /** Starts a command that runs until the group stops. */
   async startService(command) {
-    const exitCode = await this.#spawnChild(command);
+    const exitCode = await this.runCommand(command);
     await this.stop(exitCode ?? 1);
   }
 
@@ -44,7 +44,8 @@ class ProcessGroup {
     process.exit(exitCode);
   }
 
-  async #spawnChild({ executable, args, cwd, env, isInteractive = false }) {
+  /** Runs a command to its end and returns its exit code. */
+  async runCommand({ executable, args, cwd, env, isInteractive = false }) {
     if (this.#isStopping) return null;
     const child = spawn(executable, args, {
       cwd,

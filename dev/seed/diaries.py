@@ -81,6 +81,7 @@ def draw_days() -> list[StoredDrawing]:
 
 
 def record_usage(user: User) -> None:
+    assert user.period_start is not None
     entry_count = user.entries.filter(date__gte=user.period_start).count()
     Usage.objects.update_or_create(
         user=user, period_start=user.period_start, defaults={"entries_used": entry_count}

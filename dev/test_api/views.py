@@ -1,10 +1,8 @@
 """Routes that arrange the bearer's state without drawing. e2e/support/devApi.js calls them."""
 
 from datetime import timedelta
-from pathlib import Path
 from typing import Any
 
-from django.conf import settings
 from rest_framework import serializers
 from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
@@ -15,6 +13,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 from accounts.permissions import get_request_user
 from dev.drawing_backend import OUTCOMES, set_drawing_outcome
 from dev.sample_entries import SampleEntry, create_sample_entries
+from dev.settings import MAIL_DIRECTORY
 from dev.test_api.mailbox import find_last_mail
 from drawing.catalog import STYLES_BY_ID
 from entries.models import MAX_REDRAW_COUNT, Usage
@@ -92,7 +91,7 @@ class LastMailView(APIView):
 
     def get(self, request: Request) -> Response:
         address = request.query_params.get("address", "")
-        message = find_last_mail(Path(settings.EMAIL_FILE_PATH), address)
+        message = find_last_mail(MAIL_DIRECTORY, address)
         if message is None:
             raise NotFound(f"No mail was sent to address={address}")
         return Response({"subject": message["Subject"], "body": message.get_content()})
