@@ -7,11 +7,10 @@ import numpy as np
 
 from drawing.color_reduction import mix_colors
 from drawing.fields import (
-    FULL_SIZE,
     FloatArray,
     blur_field,
+    convert_to_rgb,
     parse_color,
-    resize_field,
     sample_field,
 )
 from drawing.geometry import Role, Shape, build_ellipse, measure_area, smooth_path
@@ -19,6 +18,8 @@ from drawing.raster import trace_contours
 from drawing.scene import Scene
 
 WHITE = parse_color("fffdf8")
+MIN_FOCUS = 0.4
+CONTEXT_ROW_COUNT = 20
 MAX_DARK_AREA = 9000
 MAX_CATCHLIGHT_COUNT = 4
 MAX_CATCHLIGHT_RADIUS = 6.5
@@ -36,7 +37,7 @@ def find_darks(gray: FloatArray, opened: FloatArray, gate: FloatArray) -> list[F
     is_dark = blur_field(0.5 * (gray + opened), 1.2) < threshold
     depth = cv2.morphologyEx(gray, cv2.MORPH_BLACKHAT, np.ones((19, 19), np.uint8))
     is_pupil = depth > np.maximum(0.5 * gray, 0.26)
-    contours = trace_contours((is_dark | is_pupil) & (gate > 0.4), min_area=30)
+    contours = trace_contours((is_dark | is_pupil) & (gate > MIN_FOCUS), min_area=30)
     return [contour for contour in contours if measure_area(contour) < MAX_DARK_AREA]
 
 
@@ -67,24 +68,38 @@ def select_eye_pair(darks: list[FloatArray]) -> tuple[Circle, ...]:
     return ()
 
 
+def invent_catchlights(darks: list[FloatArray], found: list[Circle]) -> list[Circle]:
+    """A catchlight for each eye of a pair that has none in the photo."""
+    return [
+        (center + np.array([0.2, -0.3]) * radius, min(0.24 * radius, MAX_CATCHLIGHT_RADIUS))
+        for center, radius in select_eye_pair(darks)
+        if all(np.linalg.norm(center - other) > radius for other, _ in found)
+    ]
+
+
+def build_dark(scene: Scene, contour: FloatArray, ink: FloatArray) -> Shape:
+    points = smooth_path(contour, 1.5 + measure_area(contour) ** 0.5 / 16, is_closed=True)
+    measured = convert_to_rgb(sample_field(scene.lab, contour).mean(0))
+    return Shape(points, mix_colors(ink, measured, 0.35), Role.INK)
+
+
 def build_accents(scene: Scene, ink: FloatArray, *, expects_pet: bool = False) -> list[Shape]:
     """Accents within scene.focus. expects_pet adds catchlights to eyes that have none."""
-    if scene.focus.max() < 0.4:
+    focus_rows = np.flatnonzero(scene.focus.max(1) > MIN_FOCUS)
+    if len(focus_rows) == 0:
         return []
-    gray = blur_field(cv2.cvtColor(scene.rgb, cv2.COLOR_RGB2GRAY), 1.3)
+    top, bottom = max(focus_rows[0] - CONTEXT_ROW_COUNT, 0), focus_rows[-1] + CONTEXT_ROW_COUNT
+    lightness, gate = (
+        cv2.resize(field[top:bottom], None, fx=2, fy=2)
+        for field in (scene.lab[..., 0], scene.focus)
+    )
+    gray = blur_field((lightness + scene.fine_lightness[2 * top : 2 * bottom]) / 100, 1.3)
     opened = cv2.morphologyEx(gray, cv2.MORPH_OPEN, np.ones((11, 11), np.uint8))
-    gate = resize_field(scene.focus, FULL_SIZE)
     darks, catchlights = find_darks(gray, opened, gate), find_catchlights(gray, opened, gate)
-    for center, radius in select_eye_pair(darks) if expects_pet else ():
-        if all(np.linalg.norm(center - other) > radius for other, _ in catchlights):
-            position = center + np.array([0.2, -0.3]) * radius
-            catchlights.append((position, min(0.24 * radius, MAX_CATCHLIGHT_RADIUS)))
-    shapes = []
-    for contour in darks:
-        points = smooth_path(contour, 1.5 + measure_area(contour) ** 0.5 / 16, is_closed=True)
-        color = mix_colors(ink, sample_field(scene.rgb, contour).mean(0), 0.35)
-        shapes.append(Shape(points, color, Role.INK))
-    return shapes + [
-        Shape(build_ellipse(center, 1.1 * radius, radius), WHITE, Role.WHITE)
+    if expects_pet:
+        catchlights += invent_catchlights(darks, catchlights)
+    offset = np.array([0, 2 * top])
+    return [build_dark(scene, contour + offset, ink) for contour in darks] + [
+        Shape(build_ellipse(center + offset, 1.1 * radius, radius), WHITE, Role.WHITE)
         for center, radius in catchlights
     ]

@@ -1,6 +1,7 @@
 """The direction in which edges, hair and fur run, and paths that follow it."""
 
 from dataclasses import dataclass
+from functools import lru_cache
 
 import cv2
 import numpy as np
@@ -9,11 +10,13 @@ from drawing.fields import (
     HEIGHT,
     WIDTH,
     FloatArray,
+    Size,
     blur_field,
     create_pixel_grid,
     resize_field,
     sample_field,
 )
+from drawing.noise import freeze_texture
 
 # The tensor is computed at half the resolution when sigma, in pixels of the image, is this wide.
 MIN_REDUCED_SIGMA = 4
@@ -47,13 +50,26 @@ def compute_flow(lab: FloatArray, sigma: float) -> Flow:
     return Flow(tangents, anisotropy / (xx + yy + NOISE_ENERGY))
 
 
-def sample_both_sides(image: FloatArray, offsets: FloatArray) -> FloatArray:
-    """Sum of image at plus and minus the (height, width, 2) offsets from each pixel."""
-    x, y = create_pixel_grid((image.shape[1], image.shape[0]))
-    offset_x, offset_y = cv2.split(offsets)
+@lru_cache(maxsize=2)
+def get_pixel_grid(size: Size) -> tuple[FloatArray, ...]:
+    return tuple(freeze_texture(axis) for axis in create_pixel_grid(size))
+
+
+def sample_both_sides(image: FloatArray, offsets: FloatArray, scale: float) -> FloatArray:
+    """Sum of image at plus and minus scale times the (height, width, 2) offsets from each pixel."""
+    (x, y), (offset_x, offset_y) = (
+        get_pixel_grid((image.shape[1], image.shape[0])),
+        cv2.split(offsets),
+    )
     forward, backward = (
-        cv2.remap(image, map_x, map_y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)
-        for map_x, map_y in ((x + offset_x, y + offset_y), (x - offset_x, y - offset_y))
+        cv2.remap(
+            image,
+            cv2.scaleAdd(offset_x, step, x),
+            cv2.scaleAdd(offset_y, step, y),
+            cv2.INTER_LINEAR,
+            borderMode=cv2.BORDER_REPLICATE,
+        )
+        for step in (scale, -scale)
     )
     return cv2.add(forward, backward)
 
@@ -62,7 +78,7 @@ def smooth_along_flow(image: FloatArray, flow: Flow, step: float) -> FloatArray:
     """Two-pass line integral convolution (Cabral and Leedom 1993), step in pixels of image."""
     offsets = flow.tangents * cv2.merge([flow.coherence * step] * 2)
     for scale in (1.0, 0.5):
-        image = (image + sample_both_sides(image, offsets * scale)) / 3
+        image = (image + sample_both_sides(image, offsets, scale)) / 3
     return image
 
 

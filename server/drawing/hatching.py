@@ -76,7 +76,7 @@ def find_curly_hair(mask: FloatArray, coherence: FloatArray) -> FloatArray:
     areas = np.bincount(labels.ravel(), interior.ravel())
     coherence_sums = np.bincount(labels.ravel(), (coherence * interior).ravel())
     is_curly = (coherence_sums < CURLY_COHERENCE * areas) & (areas > MIN_CURLY_AREA)
-    curly: FloatArray = mask * is_curly[labels]
+    curly: FloatArray = mask * is_curly[labels.astype(int)]
     return curly
 
 

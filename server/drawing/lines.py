@@ -7,17 +7,17 @@ import numpy as np
 
 from drawing.fields import FloatArray, blur_field, sample_field
 from drawing.flow import compute_flow
-from drawing.geometry import close_path, measure_length, resample_path, smooth_path, split_path
+from drawing.geometry import close_path, resample_path, smooth_path, split_path
 from drawing.raster import grow_mask, trace_contours
 from drawing.regions import compute_face_shape
-from drawing.ridges import Ridge, compute_line_response, trace_ridges
+from drawing.ridges import Ridges, average_along_paths, compute_line_response, trace_ridges
 from drawing.scene import Person, Scene
 
 SILHOUETTE_WEIGHT = 1.45
 FACE_OUTLINE_WEIGHT = 0.85
 MIN_SILHOUETTE_AREA = 900
 MIN_RIDGE_SCORE = 7.5
-BACKGROUND_IMPORTANCE = 0.3
+BACKGROUND_IMPORTANCE = 0.4
 # Half-size pixels that are kept free of ridges around the silhouette and the face outline.
 OUTLINE_CLEARANCE = 6
 
@@ -67,7 +67,7 @@ def compute_ridge_gain(scene: Scene, visibility: FloatArray, outlines: list[Line
     return gain
 
 
-def find_ridges(scene: Scene, gain: FloatArray) -> list[Ridge]:
+def find_ridges(scene: Scene, gain: FloatArray) -> Ridges:
     lab = (scene.smooth_lab if scene.has_subject else scene.lab).copy()
     # The square root expands the contrast in dark clothes and fur.
     lab[..., 0] = 0.5 * lab[..., 0] + 5 * np.sqrt(np.maximum(lab[..., 0], 0) + 2)
@@ -79,28 +79,26 @@ def find_ridges(scene: Scene, gain: FloatArray) -> list[Ridge]:
 
 
 def select_ridges(
-    scene: Scene, ridges: list[Ridge], length_budget: float, smoothing: float
+    scene: Scene, ridges: Ridges, length_budget: float, smoothing: float
 ) -> list[Line]:
     """Rank by strength, length and importance, and keep length_budget pixels of the best."""
     importance_map = scene.importance + 0.4 * scene.focus + (0.1 if scene.has_subject else 0.35)
-    candidates = []
-    for ridge in ridges:
-        length = measure_length(ridge.points)
-        importance = float(sample_field(importance_map, ridge.points).mean())
-        is_background = scene.has_subject and importance < BACKGROUND_IMPORTANCE + 0.1
-        if is_background and (length < 80 or ridge.strength < 0.9):  # Grass or fabric texture.
-            continue
-        score = ridge.strength * min(length, 220) ** 0.75 * importance**0.8
-        candidates.append((score, length, importance, ridge))
-    lines = []
-    for score, length, importance, ridge in sorted(candidates, key=lambda item: -item[0]):
-        if length_budget <= 0 or score < MIN_RIDGE_SCORE:
-            break
-        length_budget -= length
-        weight = np.interp(ridge.strength, (0.5, 3.5), (0.55, 1.05))
-        weight *= np.interp(importance, (0.25, 0.7), (0.72, 1))
-        lines.append(Line(smooth_path(ridge.points, smoothing), float(weight)))
-    return lines
+    importances = average_along_paths(importance_map, ridges.points, ridges.offsets)
+    lengths, strengths = ridges.lengths, ridges.strengths
+    scores = strengths * np.minimum(lengths, 220) ** 0.75 * importances**0.8
+    if scene.has_subject:  # Short or weak ridges in the surroundings are grass or fabric.
+        scores[(importances < BACKGROUND_IMPORTANCE) & ((lengths < 80) | (strengths < 0.9))] = 0
+    ranking = np.argsort(-scores)
+    is_selected = (scores[ranking] >= MIN_RIDGE_SCORE) & (
+        np.cumsum(lengths[ranking]) < length_budget
+    )
+    weights = np.interp(strengths, (0.5, 3.5), (0.55, 1.05)) * np.interp(
+        importances, (0.25, 0.7), (0.72, 1)
+    )
+    return [
+        Line(smooth_path(ridges.get_path(index), smoothing), float(weights[index]))
+        for index in ranking[is_selected]
+    ]
 
 
 def extract_lines(

@@ -59,6 +59,19 @@ def scan_polygon(points: FloatArray, width: int, height: int) -> tuple[FloatArra
 
 
 @compile_kernel
+def blend_row(row: FloatArray, coverage: FloatArray, color: FloatArray, opacity: float) -> None:
+    """row has one or three channels, written out because an inner loop over them is slower."""
+    first, middle, last = color[0], color[len(color) // 2], color[-1]
+    for x in range(len(coverage)):
+        alpha = coverage[x] * opacity
+        if alpha > MIN_VISIBLE_COVERAGE:
+            row[x, 0] += alpha * (first - row[x, 0])
+            if len(color) == 3:
+                row[x, 1] += alpha * (middle - row[x, 1])
+                row[x, 2] += alpha * (last - row[x, 2])
+
+
+@compile_kernel
 def fill_polygons(
     target: FloatArray,
     points: FloatArray,
@@ -66,18 +79,12 @@ def fill_polygons(
     colors: FloatArray,
     opacities: FloatArray,
 ) -> None:
-    height, width, channel_count = target.shape
+    height, width = target.shape[:2]
     for index in range(len(colors)):
         polygon = points[offsets[index] : offsets[index + 1]]
         coverage, left, top = scan_polygon(polygon, width, height)
-        color, opacity = colors[index], opacities[index]
         for y in range(coverage.shape[0]):
-            row = target[top + y]
-            for x in range(coverage.shape[1]):
-                alpha = coverage[y, x] * opacity
-                if alpha > MIN_VISIBLE_COVERAGE:
-                    for channel in range(channel_count):
-                        row[left + x, channel] += alpha * (color[channel] - row[left + x, channel])
+            blend_row(target[top + y, left:], coverage[y], colors[index], opacities[index])
 
 
 def paint_polygons(
@@ -145,7 +152,9 @@ def blend_layer(canvas: FloatArray, layer: FloatArray, alpha: FloatArray) -> Non
     """Paint layer, one color or an image, over canvas in place with coverage alpha."""
     if layer.ndim == 1:
         layer = np.tile(layer, (1, canvas.shape[1], 1))
-    composite_rows(canvas, np.require(layer, np.float32, "CW"), np.require(alpha, np.float32, "CW"))
+    composite_rows(
+        canvas, np.require(layer, np.float32, ["C", "W"]), np.require(alpha, np.float32, ["C", "W"])
+    )
 
 
 def trace_contours(

@@ -70,15 +70,18 @@ def measure_complexity(scene: Scene) -> float:
     if scene.is_portrait:
         group_complexity = min(0.12 * (len(scene.people) - 1), 0.4)
         return max(group_complexity, float(np.interp(mean_energy, (4.5, 9), (0, 0.5))))
-    return float(np.interp(mean_energy, (3.2, 9), (0.2 if scene.has_subject else 0.6, 1)))
+    return float(np.interp(mean_energy, (3.2, 9), (0.2 if scene.has_subject else 0.75, 1)))
 
 
 def choose_abstraction(scene: Scene, detail: float, roundness: float) -> Abstraction:
-    complexity, scale = measure_complexity(scene), 2 ** (2.6 * (detail - 0.5))
+    """A complex scene is simplified less than a portrait, because it would become unreadable."""
+    complexity = measure_complexity(scene)
+    octave_count = 2.6 if detail > 0.5 else 2.6 - 1.5 * complexity
+    scale, roundness = 2 ** (octave_count * (detail - 0.5)), roundness ** (1 - 0.8 * complexity)
     return Abstraction(
-        region_count=int((48 + 270 * complexity) * scale) + 4 * len(scene.people),
+        region_count=int((48 + 330 * complexity) * scale) + 4 * len(scene.people),
         color_count=int((8 + 14 * complexity) * scale**0.4),
-        smoothing=float(roundness * np.interp(complexity, (0, 0.2, 1), (10, 7, 4.5)) / scale**0.5),
+        smoothing=float(roundness * np.interp(complexity, (0, 0.2, 1), (10, 7, 3.8)) / scale**0.5),
     )
 
 
@@ -129,9 +132,9 @@ def trace_color_areas(
     color_indices: FloatArray, colors: FloatArray, extent: FloatArray, kind: Kind, smoothing: float
 ) -> list[Region]:
     """Trace each color's area in extent. A blurred vote smooths boundaries without leaving gaps."""
-    window = (2 * int(smoothing / 2) + 3,) * 2
+    window = (2 * round(smoothing / 2) + 1,) * 2
     votes = [
-        cv2.GaussianBlur((color_indices == index).view(np.uint8) * 255, window, smoothing / 3.2)
+        cv2.blur((color_indices == index).view(np.uint8) * 255, window)
         for index in range(len(colors))
     ]
     winning_vote = np.maximum(np.maximum.reduce(votes), 1)

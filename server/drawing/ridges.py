@@ -22,20 +22,37 @@ CLEARANCE = 3
 
 
 @dataclass(frozen=True)
-class Ridge:
+class Ridges:
+    """Thousands of paths, stored end to end so that they can be ranked without a loop."""
+
     points: FloatArray
-    strength: float
+    offsets: FloatArray
+    """Where each path starts in points, followed by the length of points."""
+    strengths: FloatArray
+
+    @property
+    def lengths(self) -> FloatArray:
+        return np.asarray(np.diff(self.offsets) * 2 * STEP_LENGTH)
+
+    def get_path(self, index: int) -> FloatArray:
+        return self.points[self.offsets[index] : self.offsets[index + 1]]
+
+
+def average_along_paths(field: FloatArray, points: FloatArray, offsets: FloatArray) -> FloatArray:
+    sums = np.concatenate([[0], np.cumsum(sample_field(field, points), dtype=float)])
+    means: FloatArray = np.diff(sums[offsets]) / np.diff(offsets)
+    return means
 
 
 def compute_line_response(lab: FloatArray, flow: Flow, sigma: float = 1.3) -> FloatArray:
     """Flow-based difference of Gaussians (Kang 2007): positive on an edge's dark side."""
     normals = cv2.merge([flow.tangents[..., 1], -flow.tangents[..., 0]])
     blurred = cv2.GaussianBlur(lab, (7, 7), sigma)
-    contrast = 0.5 * sample_both_sides(blurred, normals * (2 * sigma)) - blurred
+    contrast = 0.5 * sample_both_sides(blurred, normals, 2 * sigma) - blurred
     lightness, red_green, yellow_blue = cv2.split(contrast)
     response = np.clip(np.maximum(lightness, 0.9 * np.maximum(-red_green, yellow_blue)), -4, 14)
     for step in (2.0, 3.0):
-        response = (response + sample_both_sides(response, flow.tangents * step)) / 3
+        response = (response + sample_both_sides(response, flow.tangents, step)) / 3
     return np.asarray(response, np.float32)
 
 
@@ -88,9 +105,13 @@ def follow_ridges(
     return paths
 
 
-def trace_ridges(response: FloatArray, flow: Flow) -> list[Ridge]:
+def trace_ridges(response: FloatArray, flow: Flow) -> Ridges:
     """Trace the ridges of a HALF_SIZE response, strongest first, in output coordinates."""
     seeds = np.argwhere((response > SEED_THRESHOLD) & (response >= grow_mask(response, 1)))
     order = np.argsort(-response[tuple(seeds.T)])[:MAX_SEED_COUNT]
     paths = follow_ridges(response.astype(np.float32), flow.tangents, seeds[order].copy())
-    return [Ridge(2 * path, float(sample_field(response, 2 * path).mean())) for path in paths]
+    points, offsets = (
+        2 * np.concatenate([np.zeros((0, 2)), *paths]),
+        np.cumsum([0, *map(len, paths)]),
+    )
+    return Ridges(points, offsets, average_along_paths(response, points, offsets))

@@ -1,5 +1,7 @@
 """Splits an image into areas of similar color: watershed superpixels, then greedy merging."""
 
+from functools import cache
+
 import cv2
 import numpy as np
 from scipy.sparse import coo_array
@@ -7,6 +9,8 @@ from scipy.sparse.csgraph import connected_components
 
 from drawing.color_reduction import CLUSTER_METRIC
 from drawing.fields import FloatArray
+from drawing.jit import compile_kernel
+from drawing.noise import freeze_texture
 
 EXCLUDED_LAYER = -1
 SEED_WINDOW = 9
@@ -22,11 +26,16 @@ def compute_gradient(lab: FloatArray) -> FloatArray:
     return cv2.sqrt(cv2.transform(dx * dx + dy * dy, np.ones((1, 3))))
 
 
+@cache
+def get_tie_breaker(shape: tuple[int, ...]) -> FloatArray:
+    """Faint noise that gives a flat area isolated minima."""
+    return freeze_texture(np.random.default_rng(0).random(shape, np.float32) * 0.02)
+
+
 def compute_superpixels(lab: FloatArray, gradient: FloatArray) -> FloatArray:
     """Watershed (Meyer 1992) from the local minima of gradient."""
-    tie_breaker = np.random.default_rng(0).random(gradient.shape, np.float32) * 0.02
-    height = gradient + tie_breaker
-    seeds = np.flatnonzero(height <= cv2.erode(height, np.ones((SEED_WINDOW, SEED_WINDOW))))
+    height = gradient + get_tie_breaker(gradient.shape)
+    seeds = np.flatnonzero(height <= cv2.erode(height, np.ones((SEED_WINDOW,) * 2, np.uint8)))
     markers = np.zeros(gradient.shape, np.int32)
     markers.flat[seeds] = np.arange(1, len(seeds) + 1)
     to_bytes = np.array([[2, 0, 0, 0], [0, 2, 0, 120], [0, 0, 2, 120]], np.float32)
@@ -43,10 +52,19 @@ def renumber_labels(labels: FloatArray) -> FloatArray:
     return renumbered
 
 
+@compile_kernel
+def accumulate_rows(labels: FloatArray, rows: FloatArray) -> FloatArray:
+    sums = np.zeros((labels.max() + 1, rows.shape[1]))
+    for index in range(len(labels)):
+        for column in range(rows.shape[1]):
+            sums[labels[index], column] += rows[index, column]
+    return sums
+
+
 def sum_by_label(labels: FloatArray, values: FloatArray) -> FloatArray:
     """Sum the (..., channels) values of each label."""
-    columns = values.reshape(labels.size, -1).T
-    return np.stack([np.bincount(labels.ravel(), column) for column in columns], 1)
+    rows = np.require(values.reshape(labels.size, -1), np.float32, ["C", "W"])
+    return accumulate_rows(np.require(labels.ravel(), np.int64, ["C", "W"]), rows)
 
 
 def find_boundaries(labels: FloatArray, layers: FloatArray, gradient: FloatArray) -> FloatArray:

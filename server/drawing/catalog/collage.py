@@ -72,7 +72,7 @@ STYLES: tuple[BuiltInStyle, ...] = (
             paper=Paper.SMOOTH,
             background=Background.WASH,
             detail=0.28,
-            intensity=0.36,
+            intensity=0.46,
             line_weight=0,
         ),
     ),

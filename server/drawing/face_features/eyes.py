@@ -58,8 +58,8 @@ def measure_iris_color(face: Face) -> FloatArray:
 
 
 def clip_to_hull(polygon: FloatArray, outline: FloatArray) -> FloatArray:
-    hulls = [cv2.convexHull(points.astype(np.float32)) for points in (polygon, outline)]
-    area, intersection = cv2.intersectConvexConvex(*hulls)
+    first, second = (cv2.convexHull(points.astype(np.float32)) for points in (polygon, outline))
+    area, intersection = cv2.intersectConvexConvex(first, second)
     return convert_to_path(intersection[:, 0]) if area > 0 else polygon[:1]
 
 

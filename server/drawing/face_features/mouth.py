@@ -14,6 +14,7 @@ from drawing.options import FaceTreatment
 OPEN_GAP = 0.028
 MAX_TEETH_HEIGHT = 0.062
 MOUTH_COLOR = parse_color("6e2a30")
+DARK_SKIN_LIP_COLOR = parse_color("8a4f4c")
 TONGUE_COLOR = parse_color("d9706e")
 LIP_POSITIONS = np.linspace(-1, 1, len(face_mesh.INNER_UPPER_LIP))[:, None]
 
@@ -26,7 +27,10 @@ def measure_lip_gap(face: Face) -> float:
 def choose_lip_color(face: Face) -> FloatArray:
     redness = 0.45 + 0.6 * face.person.lip_redness
     color: FloatArray = face.skin * (0.96, 1 - 0.36 * redness, 1 - 0.27 * redness)
-    return color
+    # Lips that are darker than very dark skin would not show.
+    return mix_colors(
+        color, DARK_SKIN_LIP_COLOR, float(np.interp(face.person.skin_lab[0], (25, 42), (0.8, 0)))
+    )
 
 
 def place_mouth_points(face: Face, indices: list[int], scale: float, smile: float) -> FloatArray:

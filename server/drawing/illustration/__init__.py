@@ -65,7 +65,7 @@ def model_skin(person: Person, scene: Scene, treatment: FaceTreatment) -> FloatA
     lightness = blur_masked(scene.lab[..., 0], skin, max(sigma * person.size, 0.8))
     shade = (person.skin_lab[0] - lightness) / (person.skin_lab[0] + 14)
     level = np.interp(person.skin_lab[0], *SKIN_DARKNESS_CURVE)
-    return np.clip(level + gain * np.clip(shade, -0.32, 0.4), 0, 1).astype(np.float32)
+    return np.asarray(np.clip(level + gain * np.clip(shade, -0.32, 0.4), 0, 1).astype(np.float32))
 
 
 @dataclass(frozen=True)
@@ -149,7 +149,9 @@ class Illustration:
 
     @cached_property
     def fading(self) -> FloatArray:
-        return self.fading_strength * (1 - np.maximum(self.scene.subject, self.scene.skin_mask))
+        return np.asarray(
+            self.fading_strength * (1 - np.maximum(self.scene.subject, self.scene.skin_mask))
+        )
 
     @cached_property
     def possible_skin(self) -> FloatArray:

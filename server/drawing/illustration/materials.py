@@ -50,7 +50,9 @@ def generate_washi() -> FloatArray:
 def generate_felt() -> FloatArray:
     fibers = get_fibers()
     matting = fibers[TILE] + fibers[::-1, ::-1][TILE] - fibers[::-1][TILE] - fibers[:, ::-1][TILE]
-    return 0.13 * matting + 0.05 * get_tooth()[TILE] + 0.025 * get_noise(24, variant=4)[TILE]
+    return np.asarray(
+        0.13 * matting + 0.05 * get_tooth()[TILE] + 0.025 * get_noise(24, variant=4)[TILE]
+    )
 
 
 def generate_painted() -> FloatArray:
@@ -84,7 +86,9 @@ def compute_bands(coordinate: FloatArray, period: float, width: float) -> FloatA
 
 def generate_gingham() -> FloatArray:
     x, y = create_pixel_grid((TILE_SIZE, TILE_SIZE))
-    return generate_card() + 0.22 * (compute_bands(x, 32, 16) + compute_bands(y, 32, 16)) - 0.14
+    return np.asarray(
+        generate_card() + 0.22 * (compute_bands(x, 32, 16) + compute_bands(y, 32, 16)) - 0.14
+    )
 
 
 def generate_dots() -> FloatArray:

@@ -28,7 +28,7 @@ CUT_OUT_BOX = (550, 735, 930, 1090)
 MARGIN = 40
 POSTER_PAPERS = (
     "fffaf0 f6dfae f7c81e f08a24 e23d28 9e2b2b ee6f9c f7b9c4 6a3fa0 16265e 1f4fb5 5aa9e6 c3e2f5 "
-    "13a3a0 1f9a62 0f5340 a6cf3c 8a4a26 1c1a22"
+    "13a3a0 1f9a62 0f5340 a6cf3c 8a4a26 1c1a22 dedad2 8d8a90"
 )
 
 

@@ -41,12 +41,14 @@ COLOR_BLOCKS = (
 FRONDS = (((215, 470), -0.25, 1.0), ((900, 420), 0.3, 0.85), ((150, 1280), 0.05, 0.8))
 FROND_LOBES = ((20, 125), (110, 112), (195, 74))
 APERTURE_COUNT = 5
+MAX_COOL_SHARE = 0.25
 
 
 def paste_disc(board: Board, illustration: Illustration, material: Material) -> None:
     """One large disc in a color that contrasts with the subject's."""
     scene = illustration.scene
-    is_warm = float((scene.lab[..., 2] * scene.subject).sum()) > 7 * float(scene.subject.sum())
+    is_cool = (scene.lab[..., 1] + scene.lab[..., 2] < 0) * illustration.area
+    is_warm = is_cool.sum() < MAX_COOL_SHARE * illustration.area.sum()
     disc = build_wash(illustration.choose_colors("7fc8d4" if is_warm else "fbc94a")[0], board.rng)[
         0
     ]

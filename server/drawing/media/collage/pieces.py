@@ -30,8 +30,9 @@ def match_stock(illustration: Illustration, stock: str) -> list[Region]:
         return illustration.regions
     papers, regions = parse_colors(stock), []
     for region in illustration.regions:
-        # More chroma keeps pale colors from all matching the white paper.
-        lab = convert_to_lab(region.color[None]) * (1, 1.5, 1.5)
+        # Grays stay neutral, and anything with a clear hue takes a strong paper.
+        lab = convert_to_lab(region.color[None])
+        lab[:, 1:] *= np.interp(np.hypot(*lab[0, 1:]), (8, 16), (0.6, 1.5))
         paper = papers[find_nearest_colors(lab, convert_to_lab(papers))[0]]
         pull = (
             0.5
@@ -49,10 +50,13 @@ def choose_material(
 ) -> Piece:
     """One material per color. Skin, hair, hands, a pet's face and small pieces get no print."""
     scene, material = illustration.scene, materials[int(region.color.sum() * 97) % len(materials)]
-    is_detailed = sample_field(scene.focus, region.points).mean() > 0.15
+    is_detailed = sample_field(scene.focus, region.points).mean() > 0.05
     may_be_skin = illustration.may_be_skin(region)
     is_plain = (
-        region.kind >= Kind.HAIR or is_detailed or may_be_skin or region.area < MIN_PRINT_AREA
+        region.kind >= Kind.HAIR
+        or is_detailed
+        or may_be_skin
+        or region.area < MIN_PRINT_AREA * (1 + 3 * illustration.complexity)
     )
     if material in PRINTS and is_plain:
         material = materials[0]

@@ -24,7 +24,7 @@ from drawing.lines import clip_lines, split_into_strokes
 from drawing.media.pets.portrait import Portrait
 from drawing.noise import get_noise
 from drawing.options import Palette
-from drawing.paper import get_tooth
+from drawing.paper import get_tooth, is_toned_paper
 from drawing.pen import Pen, build_marks
 from drawing.raster import (
     blend_layer,
@@ -168,7 +168,7 @@ def lay_ink_washes(portrait: Portrait) -> FloatArray:
         marks = build_marks(portrait.trace_fur(tangents, seeds, 3.2 * widths, rng), widths)
         wash = rasterize_polygons(marks, rng.uniform(0.55, 1, len(seeds)), size=HALF_SIZE)
         wash += is_exact * ((lightness < threshold) - wash)
-        bleed = blur_field(wash, 4.5 - index)
+        bleed = blur_field(wash, (4.5 - index) * portrait.mark_scale)
         # Pigment collects at the edge of a wash as it dries.
         density = 0.6 * wash + 0.45 * bleed + 0.7 * np.maximum(wash - bleed, 0)
         transmission *= 1 - np.minimum(opacity * illustration.strength**0.7 * density, 1)
@@ -182,7 +182,8 @@ def paint_ink_wash(canvas: FloatArray, portrait: Portrait) -> None:
     """Sumi-e: washes of thinned ink and a few dry, swelling strokes."""
     illustration, scene = portrait.illustration, portrait.scene
     rng, ink = illustration.create_rng("lines"), illustration.choose_ink("1b1a1f", Palette.MUTED)
-    blend_layer(canvas, RICE_PAPER, resize_field(blur_field(portrait.area, 2), FULL_SIZE))
+    if scene.has_subject or is_toned_paper(illustration.config.paper):
+        blend_layer(canvas, RICE_PAPER, resize_field(blur_field(portrait.area, 2), FULL_SIZE))
     coverage = resize_field(lay_ink_washes(portrait), FULL_SIZE)
     blend_layer(canvas, ink, np.clip(coverage * (1 + 0.07 * get_tooth()), 0, 1))
     lines = split_into_strokes(illustration.extract_lines(2200, smoothing=9), 300, rng)

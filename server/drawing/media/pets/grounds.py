@@ -29,6 +29,7 @@ from drawing.raster import (
 )
 
 HALO_CENTER = np.array([550.0, 560.0])
+BLOCK_COLOR = "d9432f"
 RULE_PERIOD = 9
 RAY_MARK_COUNT = 420
 
@@ -63,7 +64,7 @@ def paint_carved_ground(canvas: FloatArray, illustration: Illustration) -> None:
     rays = HALO_CENTER + directions[:, None] * radii[..., None]
     gouges = rasterize_polygons(build_marks(rays, rng.uniform(5, 13, RAY_MARK_COUNT), taper=1))
     coverage = (1 - gouges) * smoothstep(2.8, 1.5, get_tooth())
-    blend_layer(canvas, illustration.choose_colors("d9432f")[0], coverage)
+    blend_layer(canvas, illustration.choose_colors(BLOCK_COLOR)[0], coverage)
 
 
 def paint_quadrants(canvas: FloatArray, illustration: Illustration) -> None:

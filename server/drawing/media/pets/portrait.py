@@ -105,7 +105,7 @@ class Portrait:
     def origin(self) -> FloatArray:
         """The center of the face, which fur points away from."""
         moments = cv2.moments((self.scene.focus + self.scene.face_mask) * self.area + 1e-5)
-        return 2 * np.array([moments["m10"], moments["m01"]]) / float(moments["m00"])
+        return np.asarray(2 * np.array([moments["m10"], moments["m01"]]) / float(moments["m00"]))
 
     def compute_fur_tangents(self, sigma: float, prior_weight: float) -> FloatArray:
         """The measured flow where it is coherent; elsewhere away from the face and downward."""
@@ -121,7 +121,7 @@ class Portrait:
             tangent_y * weight + prior_weight * prior_y,
         )
         length = cv2.magnitude(x, y) + 1e-6
-        return cv2.merge([x / length, y / length])
+        return np.asarray(cv2.merge([x / length, y / length]))
 
     def trace_fur(
         self, tangents: FloatArray, seeds: FloatArray, lengths: FloatArray, rng: np.random.Generator

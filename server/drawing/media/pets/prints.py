@@ -18,6 +18,7 @@ from drawing.fields import (
 )
 from drawing.flow import compute_flow, sample_seeds, smooth_along_flow
 from drawing.illustration.marks import build_line_strokes, compute_halftone, convert_to_single_ink
+from drawing.media.pets.grounds import BLOCK_COLOR
 from drawing.media.pets.portrait import Portrait
 from drawing.options import Palette
 from drawing.paper import get_tooth, roughen_coverage
@@ -33,6 +34,8 @@ from drawing.raster import (
 
 PRINT_PAPER = parse_color("fbf4e2")
 ENGRAVING_PERIOD = 9.5
+# Affine map of Lab to the pale tint that is printed under an engraving.
+TINT_TRANSFORM = np.array([[0.2, 0, 0, 79], [0, 0.55, 0, 0], [0, 0, 0.55, 4]])
 SCREEN_LEVELS = (0.45, 0.68)
 SCREEN_OFFSET = (9, 6)
 POSTER_SATURATION = 1.1 * (1.9 * np.eye(3) - 0.3)
@@ -70,8 +73,7 @@ def print_engraving(canvas: FloatArray, portrait: Portrait) -> None:
         portrait.illustration.choose_ink("23395f", Palette.OCEAN),
     )
     tint = convert_to_rgb(
-        blur_masked(portrait.lab, portrait.area, 3) * np.float32((0.2, 0.55, 0.55))
-        + np.float32((79, 0, 4))
+        cv2.transform(blur_masked(portrait.lab, portrait.area, 3), TINT_TRANSFORM)
     )
     blend_layer(canvas, resize_field(tint, FULL_SIZE), illustration.alpha)
     darkness = (
@@ -133,6 +135,12 @@ def print_linocut(canvas: FloatArray, portrait: Portrait) -> None:
         portrait.lightness, compute_flow(portrait.lab, 4), 2 + 3 * portrait.furriness
     )
     threshold = 0.5 * illustration.strength**0.5
+    if portrait.furriness < 0.5:  # A meal or a scene needs the second block for its middle tones.
+        middle = sharpen_mask(
+            (lightness < 1.42 * threshold) * portrait.area * (1 - illustration.possible_skin)
+        )
+        blend_layer(canvas, illustration.choose_colors(BLOCK_COLOR)[0], middle)
+        threshold *= 0.8
     coverage = sharpen_mask(
         (lightness < threshold) * portrait.area * (1 - illustration.possible_skin)
     )

@@ -180,7 +180,9 @@ def draw_enamel_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
 
 def create_metal(color: FloatArray) -> FloatArray:
     sheen = get_noise(90, variant=3)
-    return cv2.merge([channel * (1 + 0.09 * sheen) for channel in color.astype(np.float32)])
+    return np.asarray(
+        cv2.merge([channel * (1 + 0.09 * sheen) for channel in color.astype(np.float32)])
+    )
 
 
 def draw_embroidered_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
