@@ -20,7 +20,8 @@ TERMS = (
     Term("color pencil, pencil crayon", FINE_CRAYON, None),
     define_medium(
         "line art",
-        "line art, lineart, line drawing, just outline, only outline, outline only, just line, only line",
+        "line art, lineart, line drawing, just outline, only outline, outline only, "
+        "just line, only line",
         Family.LINE_ART,
     ),
     define_medium(
