@@ -29,7 +29,9 @@ MAX_FACE_COUNT = 12
 MESH_INPUT_SIDE = 192
 MESH_CROP_MARGIN = 1.5
 MESH_PASS_COUNT = 3
-MAX_MESH_DRIFT = 0.035  # Between the last two passes, as a fraction of the face's size.
+# Mean movement between two passes, as a fraction of the face's size.
+MAX_MESH_DRIFT = 0.035
+CONVERGED_MESH_DRIFT = 0.012
 MIN_WHITE_LEVEL = 60
 
 
@@ -126,8 +128,10 @@ def fit_mesh(rgb: FloatArray, detection: Detection) -> MeshFit:
     for _ in range(MESH_PASS_COUNT):
         mesh, presence_logit = predict_mesh(rgb, outline, eyes)
         drift = np.linalg.norm(mesh - fits[-1].mesh, axis=1).mean() if fits else np.inf
-        is_stable = bool(drift < MAX_MESH_DRIFT * np.ptp(mesh, axis=0).max())
-        fits.append(MeshFit(mesh, presence_logit, is_stable))
+        drift /= np.ptp(mesh, axis=0).max()
+        fits.append(MeshFit(mesh, presence_logit, is_stable=bool(drift < MAX_MESH_DRIFT)))
+        if drift < CONVERGED_MESH_DRIFT:
+            break
         outline, eyes = mesh, mesh[list(OUTER_EYE_CORNERS)]
     # An unstable fit may have left the face; the first one was at least centered on it.
     return fits[-1] if fits[-1].is_stable else fits[0]
