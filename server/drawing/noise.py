@@ -9,6 +9,7 @@ from drawing.fields import FULL_SIZE, HEIGHT, WIDTH, FloatArray, Size
 
 # Cubic interpolation between knots scales their standard deviation by this factor.
 INTERPOLATION_GAIN = 0.86
+TEXTURE_STEP = np.float32(1 / 32)
 
 
 def generate_noise(
@@ -42,10 +43,23 @@ def freeze_texture(texture: FloatArray) -> FloatArray:
     return texture
 
 
-@lru_cache(maxsize=16)
-def get_noise(wavelength: float, wavelength_y: float | None = None, variant: int = 0) -> FloatArray:
-    """Cached full-size noise. Different values of variant give independent fields."""
+def quantize_texture(texture: FloatArray) -> FloatArray:
+    """Store a texture of unit variance in read-only bytes, in units of TEXTURE_STEP."""
+    return freeze_texture(np.clip(np.rint(texture / TEXTURE_STEP), -127, 127).astype(np.int8))
+
+
+def generate_stretched_noise(
+    wavelength: float, wavelength_y: float | None = None, variant: int = 0
+) -> FloatArray:
+    """Full-size noise of one octave. Different values of variant give independent fields."""
     shape = (int(HEIGHT / (wavelength_y or wavelength)) + 2, int(WIDTH / wavelength) + 2)
     knots = np.random.default_rng(variant).standard_normal(shape, np.float32)
     noise = cv2.resize(knots, FULL_SIZE, interpolation=cv2.INTER_CUBIC)
-    return freeze_texture(noise / noise[::7, ::7].std())
+    normalized: FloatArray = noise / noise[::7, ::7].std()
+    return normalized
+
+
+@lru_cache(maxsize=3)
+def get_noise(wavelength: float, wavelength_y: float | None = None, variant: int = 0) -> FloatArray:
+    """The cached, read-only result of generate_stretched_noise."""
+    return freeze_texture(generate_stretched_noise(wavelength, wavelength_y, variant))

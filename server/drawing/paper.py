@@ -1,17 +1,18 @@
-"""Papers: their color, height field and ruling. Textures are cached and read-only."""
+"""Papers: their color, height field and ruling. Textures are cached as bytes to save memory."""
 
 from dataclasses import dataclass
-from functools import cache, lru_cache
+from functools import cache
 
 import cv2
 import numpy as np
 
 from drawing.fields import HEIGHT, WIDTH, FloatArray, blur_field, parse_color, smoothstep
-from drawing.noise import freeze_texture, get_noise
+from drawing.noise import TEXTURE_STEP, freeze_texture, generate_stretched_noise, quantize_texture
 from drawing.options import Paper
 
 FIBER_COUNT = 5000
 WEAVE_PERIOD = 9.0
+FINE_TOOTH_WAVELENGTH = 3.6
 RULE_COLOR = parse_color("9dbfdc")
 MARGIN_RULE_COLOR = parse_color("ec9a9a")
 MARGIN_RULE_X = 150
@@ -53,35 +54,52 @@ def is_toned_paper(paper: Paper) -> bool:
     return paper in (Paper.KRAFT, Paper.GRAY, Paper.BLACK)
 
 
-@cache
-def get_tooth(wavelength: float = 3.6) -> FloatArray:
+def generate_tooth(wavelength: float) -> FloatArray:
     """Height field of unit variance: band-pass noise with bumps of about wavelength pixels."""
     white_noise = np.random.default_rng(0).standard_normal((HEIGHT, WIDTH), np.float32)
     bumps = cv2.GaussianBlur(white_noise, (0, 0), wavelength * 0.26)
     bumps -= 0.75 * cv2.GaussianBlur(white_noise, (0, 0), wavelength * 0.7)
-    height = 0.85 * bumps / bumps.std() + 0.52 * get_noise(1.7)
-    return freeze_texture(height)
+    height: FloatArray = 0.85 * bumps / bumps.std() + 0.52 * generate_stretched_noise(1.7)
+    return height
 
 
 @cache
-def get_weave() -> FloatArray:
+def get_tooth() -> FloatArray:
+    """The height field of smooth paper."""
+    return freeze_texture(get_paper_height(Paper.SMOOTH))
+
+
+def generate_weave() -> FloatArray:
     """Height field of plain-woven cloth with uneven threads, of unit variance."""
     y, x = np.ogrid[:HEIGHT, :WIDTH]
-    warp = np.sin(x * (2 * np.pi / WEAVE_PERIOD) + 0.5 * get_noise(12, 160, variant=5))
-    weft = np.sin(y * (2 * np.pi / WEAVE_PERIOD) + 0.5 * get_noise(160, 12, variant=6))
-    height = warp + weft + 0.6 * get_tooth()
-    return freeze_texture((height / height.std()).astype(np.float32))
+    warp = np.sin(
+        x * (2 * np.pi / WEAVE_PERIOD) + 0.5 * generate_stretched_noise(12, 160, variant=5)
+    )
+    weft = np.sin(
+        y * (2 * np.pi / WEAVE_PERIOD) + 0.5 * generate_stretched_noise(160, 12, variant=6)
+    )
+    height = warp + weft + 0.6 * generate_tooth(FINE_TOOTH_WAVELENGTH)
+    return np.asarray(height / height.std(), np.float32)
+
+
+def get_weave() -> FloatArray:
+    return get_paper_height(Paper.CANVAS)
+
+
+@cache
+def get_height_bytes(tooth_wavelength: float, *, is_woven: bool) -> FloatArray:
+    return quantize_texture(generate_weave() if is_woven else generate_tooth(tooth_wavelength))
 
 
 def get_paper_height(paper: Paper) -> FloatArray:
-    if paper is Paper.CANVAS:
-        return get_weave()
-    return get_tooth(PAPER_STOCKS[paper].tooth_wavelength)
+    """Return a new FULL_SIZE height field of unit variance."""
+    stock = PAPER_STOCKS[paper]
+    return get_height_bytes(stock.tooth_wavelength, is_woven=paper is Paper.CANVAS) * TEXTURE_STEP
 
 
 @cache
-def get_fibers() -> FloatArray:
-    """Coverage of short curved fibers, each a random walk."""
+def get_fiber_bytes() -> FloatArray:
+    """Coverage from 0 to 255 of short curved fibers, each a random walk."""
     rng = np.random.default_rng(2)
     turns = np.cumsum(rng.normal(0, 0.3, (FIBER_COUNT, 9)), axis=1)
     angles = rng.uniform(0, 2 * np.pi, (FIBER_COUNT, 1)) + turns
@@ -91,7 +109,11 @@ def get_fibers() -> FloatArray:
     coverage = np.zeros((HEIGHT, WIDTH), np.uint8)
     for group, opacity in zip(np.split(paths, [3000, 4400]), (70, 130, 220), strict=True):
         cv2.polylines(coverage, list(group), False, opacity, 1, cv2.LINE_AA)
-    return freeze_texture(coverage.astype(np.float32) / 255)
+    return freeze_texture(coverage)
+
+
+def get_fibers() -> FloatArray:
+    return get_fiber_bytes() * np.float32(1 / 255)
 
 
 def compute_relief(height: FloatArray) -> FloatArray:
@@ -109,13 +131,15 @@ def draw_rules(canvas: FloatArray, paper: Paper) -> None:
         canvas[:, MARGIN_RULE_X : MARGIN_RULE_X + 3] = MARGIN_RULE_COLOR
 
 
-@lru_cache(maxsize=len(Paper))
+@cache
 def get_paper_shading(paper: Paper) -> FloatArray:
     """Brightness of paper under side light, in units of 1/128 to keep the cache small."""
     stock = PAPER_STOCKS[paper]
     shading = 1 + stock.relief * compute_relief(get_paper_height(paper))
     if stock.fiber_contrast:
-        shading += stock.fiber_contrast * (get_fibers() + 0.08 * get_noise(90, variant=3))
+        shading += stock.fiber_contrast * (
+            get_fibers() + 0.08 * generate_stretched_noise(90, variant=3)
+        )
     return freeze_texture(cv2.convertScaleAbs(shading, alpha=128))
 
 

@@ -26,7 +26,7 @@ MIN_VIGNETTE_SUBJECT_FRACTION = 0.12
 PHOTO_EDGE_MARGIN = 25
 BORDER_WAVELENGTH = 60
 # Fraction of a photo's edge under the subject from which the subject counts as cut.
-MIN_CUT_FRACTION = 0.08
+MIN_CUT_FRACTION = 0.05
 
 
 @dataclass(frozen=True)
@@ -53,15 +53,10 @@ def compute_frame_distance(border: Border, half_extent: tuple[float, float]) -> 
 
 
 def extend_coverage(scene: Scene) -> FloatArray:
-    """scene.coverage, continued to the card's top and bottom unless the subject is cut there."""
-    coverage = scene.coverage.copy()
-    rows = np.flatnonzero(coverage.max(1) > 0.5)
-    top, bottom = rows[0], rows[-1]
-    if scene.has_subject and scene.subject[top : top + 4].mean() < MIN_CUT_FRACTION:
-        coverage[:top] = coverage[top]
-    if scene.has_subject and scene.subject[max(bottom - 4, 0) : bottom].mean() < MIN_CUT_FRACTION:
-        coverage[bottom:] = coverage[bottom]
-    return coverage
+    """The whole card if the subject stands free of the photo's edges, else scene.coverage."""
+    rim = scene.coverage - cv2.erode(scene.coverage, np.ones((9, 9), np.uint8))
+    is_cut = (rim * scene.subject).sum() > MIN_CUT_FRACTION * rim.sum()
+    return scene.coverage if is_cut or not scene.has_subject else np.ones_like(scene.coverage)
 
 
 def compute_area_distance(

@@ -35,8 +35,13 @@ def find_light_details(reference: Reference) -> FloatArray:
     lightness = np.ascontiguousarray(reference.lab[..., 0])
     surround = blur_field(lightness, 4)
     excess = blur_field(lightness - surround, 0.8) * smoothstep(75, 45, surround)
-    weight = smoothstep(0.25, 0.5, reference.importance) * smoothstep(0, 24, reference.border)
+    weight = smoothstep(0.15, 0.4, reference.importance) * smoothstep(0, 24, reference.border)
     if reference.scene.people:
         weight *= reference.scene.focus
-    strength = cv2.dilate(smoothstep(9, 21, excess) * weight, np.ones((2, 2), np.uint8))
+    elif reference.scene.has_subject:
+        weight *= reference.scene.subject
+    strength = cv2.dilate(
+        smoothstep(9, 21, excess) * weight,
+        np.ones((3, 3) if reference.layout.is_flat else (2, 2), np.uint8),
+    )
     return resize_field(strength, FULL_SIZE)

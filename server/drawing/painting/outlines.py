@@ -18,7 +18,7 @@ OUTLINE_SHADE = np.array([0.55, 1.3, 1.2], np.float32)
 WOBBLE_WAVELENGTH = 22
 MIN_LINE_EXTENT = 34
 # Extra line length for a photo without a subject, which has no silhouette to carry the drawing.
-SILHOUETTE_LENGTH = 6000
+SILHOUETTE_LENGTH = 8000
 
 
 @dataclass(frozen=True)

@@ -35,6 +35,10 @@ from drawing.randomness import create_rng
 from drawing.regions import Region, extract_regions, paint_regions
 from drawing.scene import Scene
 
+# How much of its photographed color hair keeps when a medium or a setting changes colors.
+HAIR_FIDELITY = 0.75
+# A photo without a subject is only recognizable from its many small shapes.
+SCENERY_DETAIL_BOOST = 0.18
 # Lab to and from bytes, because OpenCV's fast median filter only takes 8-bit images.
 LAB_TO_BYTES = np.array([[2.5, 0, 0, 0], [0, 1.3, 0, 128], [0, 0, 1.3, 128]], np.float32)
 BYTES_TO_LAB = np.linalg.inv(np.vstack([LAB_TO_BYTES, (0, 0, 0, 1)]))[:3].astype(np.float32)
@@ -85,7 +89,7 @@ class Reference:
     @cached_property
     def color_freedom(self) -> FloatArray:
         """How far a medium may exaggerate or vary a color: not on skin, and little on hair."""
-        return 1 - np.maximum(self.protected, 0.75 * self.scene.hair_mask)
+        return 1 - np.maximum(self.protected, HAIR_FIDELITY * self.scene.hair_mask)
 
 
 def filter_median(lab: FloatArray, diameter: int) -> FloatArray:
@@ -124,7 +128,8 @@ def simplify_colors(
     """Return the Lab colors with less detail, and the regions when layout is flat."""
     has_surroundings = shows_surroundings(scene, config)
     if layout.is_flat:
-        regions = extract_regions(scene, detail=config.detail, includes_background=has_surroundings)
+        detail = config.detail + SCENERY_DETAIL_BOOST * (not scene.has_subject)
+        regions = extract_regions(scene, detail=detail, includes_background=has_surroundings)
         return blend_fields(flatten_colors(scene, regions), skin.lab, scene.skin_mask), regions
     lab = skin.lab if has_surroundings else remove_surroundings(skin.lab, scene.subject)
     return blend_fields(abstract_colors(lab, flow, scene, config.detail), lab, skin.features), []
@@ -136,7 +141,8 @@ def adjust_colors(
     if layout.tint is not None:
         lab = tint_surroundings(lab, scene, config, layout.tint)
     if config.intensity != StyleConfig.intensity:
-        lab = blend_fields(apply_intensity(lab, config.intensity), lab, protected)
+        kept = np.maximum(protected, HAIR_FIDELITY * scene.hair_mask)
+        lab = blend_fields(apply_intensity(lab, config.intensity), lab, kept)
     if config.background is Background.FADED:
         lab = fade_surroundings(lab, find_surroundings(scene), config.paper)
     return lab

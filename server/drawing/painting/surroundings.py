@@ -32,6 +32,7 @@ TINT_GRID_SIZE = (3, 4)
 TINT_PATCH_COUNT = TINT_GRID_SIZE[0] * TINT_GRID_SIZE[1]
 # Fraction of the photo's light and shade that shows through a tint at full strength.
 TINT_SHADING = 0.3
+SCENERY_TINT_GAIN = 0.55
 
 
 @dataclass(frozen=True)
@@ -47,7 +48,7 @@ def find_surroundings(scene: Scene) -> FloatArray:
     """The background, or without a subject the outer part of the photo."""
     if scene.has_subject:
         return smoothstep(0.6, 0.3, scene.subject)
-    return 0.8 * smoothstep(0.6, 0.2, scene.importance)
+    return 0.8 * smoothstep(0.55, 0.2, scene.importance)
 
 
 def fade_surroundings(lab: FloatArray, area: FloatArray, paper: Paper) -> FloatArray:
@@ -73,7 +74,11 @@ def tint_surroundings(lab: FloatArray, scene: Scene, config: StyleConfig, tint: 
     colors = np.resize(
         convert_to_lab(choose_colors(scene, config, tint.colors)), (TINT_PATCH_COUNT, 3)
     )
-    tinted = blur_field(colors.take(label_tint_patches(config), 0), tint.softness)
+    patches = colors.take(label_tint_patches(config), 0)
+    if not scene.has_subject:  # Shifting the mean color keeps every shape of the scenery.
+        shift = blur_field(patches, 60) - np.array(cv2.mean(lab)[:3], np.float32)
+        return lab + SCENERY_TINT_GAIN * tint.strength**2 * shift
+    tinted = blur_field(patches, tint.softness)
     # Where the photo has no pixels, its repeated edge would show as streaks.
     lab = blend_fields(blur_field(lab, 40), lab, scene.coverage)
     tinted[..., 0] += TINT_SHADING * (lab[..., 0] - cv2.mean(lab)[0])

@@ -19,6 +19,7 @@ from drawing.fields import (
 from drawing.geometry import transform_points
 from drawing.media.crayon.sticks import STICKS, choose_sticks
 from drawing.media.crayon.technique import TECHNIQUES, CrayonTechnique
+from drawing.options import Background
 from drawing.painting.finishing import FeatureStyle, draw_features, match_skin_tones
 from drawing.painting.overlay import Grain
 from drawing.painting.reference import Reference, label_regions, prepare_reference
@@ -62,6 +63,9 @@ FEATURE_STYLE = FeatureStyle(
     line_scale=1.7,
 )
 SHADOW_DEPTH = 7
+SCENERY_CONTRAST = 0.6
+SCENERY_STROKE_SCALE = 0.85
+FADED_PRESSURE_GAIN = 0.72
 
 
 @dataclass(frozen=True)
@@ -74,31 +78,49 @@ class Coloring:
     angles: FloatArray
 
 
-def brighten_colors(lab: FloatArray, subject: FloatArray, saturation: float) -> FloatArray:
+def brighten_colors(
+    lab: FloatArray, subject: FloatArray, saturation: float, *, is_faded: bool
+) -> FloatArray:
     """Exaggerate (n, 3) colors. A child turns a pale gray background into a clear color."""
     chroma = np.hypot(lab[:, 1], lab[:, 2]) + 1e-3
-    background = (1 - subject) * smoothstep(45, 65, lab[:, 0])
+    background = (1 - subject) * smoothstep(45, 65, lab[:, 0]) * (not is_faded)
     # Exaggerating cream or beige on the subject would turn it into a skin tone.
     is_beige = (lab[:, 2] > 0) * (lab[:, 1] > -4) * smoothstep(45, 25, chroma) * subject
     gain = saturation + (1 - saturation) * is_beige
-    gain += (DARK_SATURATION - gain) * subject * smoothstep(38, 24, lab[:, 0])
+    gain += (DARK_SATURATION - gain) * np.minimum(1.5 * subject, 1) * smoothstep(44, 24, lab[:, 0])
     gain += background * np.minimum(BACKGROUND_CHROMA / chroma, 2.0)
     brightened = np.column_stack([0.95 * lab[:, 0] + 4, lab[:, 1:] * gain[:, None]])
     brightened[(background > 0.5) & (chroma < NEUTRAL_CHROMA)] = SKY_BLUE
     return brightened
 
 
+def separate_neighbors(reference: Reference) -> FloatArray:
+    """Raise the local contrast of scenery, so that adjacent shapes get different sticks."""
+    lab = reference.abstract_lab
+    if reference.scene.has_subject:
+        return lab
+    return cv2.addWeighted(lab, 1 + SCENERY_CONTRAST, blur_field(lab, 30), -SCENERY_CONTRAST, 0)
+
+
 def plan_coloring(reference: Reference, saturation: float) -> Coloring:
     scene, labels = reference.scene, label_regions(reference.regions)
-    if reference.layout.tint is not None:
+    if reference.layout.tint is not None and scene.has_subject:
         patches = label_tint_patches(reference.config) * (find_surroundings(scene) > 0.4)
         labels = labels * TINT_PATCH_COUNT + patches
     is_subject = scene.subject if scene.has_subject else np.full_like(scene.subject, 0.6)
-    maps = [reference.abstract_lab, reference.color_freedom, is_subject, np.ones_like(is_subject)]
+    maps = [
+        separate_neighbors(reference),
+        reference.color_freedom,
+        is_subject,
+        np.ones_like(is_subject),
+    ]
     sums = sum_by_label(labels, cv2.merge(maps))
     means = sums / np.maximum(sums[:, -1:], 1)
     lab, is_natural = means[:, :3], means[:, 3] < 0.6
-    sticks, coverage = choose_sticks(brighten_colors(lab, means[:, 4], saturation))
+    is_faded = reference.config.background is Background.FADED
+    sticks, coverage = choose_sticks(
+        brighten_colors(lab, means[:, 4], saturation, is_faded=is_faded)
+    )
     rgb = np.where(is_natural[:, None], convert_to_rgb(lab * (0.97, 1.05, 1.05)), STICKS[sticks])
     if is_toned_paper(reference.config.paper):
         rgb = np.where(is_natural[:, None], rgb, mix_colors(rgb, 1.0, 1 - coverage[:, None]))
@@ -165,9 +187,12 @@ def color_shapes(drawing: WaxDrawing, coloring: Coloring, technique: CrayonTechn
     reference, scene = drawing.reference, drawing.reference.scene
     scale = 2 ** (0.7 * (0.5 - reference.config.detail))
     subject = scene.subject if scene.has_subject else np.ones_like(scene.subject)
+    if not scene.has_subject:
+        scale *= SCENERY_STROKE_SCALE
     is_subject, off_skin = subject > 0.5, 1 - reference.skin
     if scene.has_subject:
-        drawing.guide_pressure(1 - subject)
+        is_faded = reference.config.background is Background.FADED
+        drawing.guide_pressure((1 - subject) * (FADED_PRESSURE_GAIN if is_faded else 1))
         background_scale, pressure = (
             scale * technique.background_scale,
             technique.background_pressure,
@@ -182,6 +207,13 @@ def color_shapes(drawing: WaxDrawing, coloring: Coloring, technique: CrayonTechn
     drawing.guide_pressure(reach * off_skin)
     radius = technique.scribble.radius * scale + technique.loop_radius
     is_narrow = is_subject & (find_narrow_shapes(coloring, radius) | (scene.focus > 0.5))
+    if not scene.has_subject:
+        drawing.rub_in(
+            coloring.rgb,
+            0.5
+            * blur_field((is_narrow * coloring.coverage).clip(0, 1), 1.5)
+            * smoothstep(10, 50, reference.border),
+        )
     fine = replace(
         technique, scribble=Scribble(4.5, 50, 12), loop_radius=0, has_cross_hatching=False
     )
@@ -223,7 +255,8 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
         loop_radius=technique.loop_radius * scale,
     )
     underlayer = np.maximum(
-        np.minimum(1.2 * (1 - reference.color_freedom), 0.88), 0.7 * scene.focus
+        np.minimum(1.2 * (1 - reference.color_freedom), 0.88),
+        0.75 * smoothstep(0.03, 0.4, blur_field(scene.focus, 14)) * scene.subject,
     )
     drawing.rub_in(
         convert_to_rgb(reference.abstract_lab), underlayer * smoothstep(0, 30, reference.border)

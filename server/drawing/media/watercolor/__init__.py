@@ -42,7 +42,7 @@ from drawing.painting.outlines import (
 from drawing.painting.overlay import Grain, paint_grainy_shapes
 from drawing.painting.portrait_accents import trace_hair_strands
 from drawing.painting.reference import prepare_reference
-from drawing.paper import create_paper, is_toned_paper
+from drawing.paper import RULE_SPACINGS, create_paper, get_paper_color, is_toned_paper
 from drawing.pen import Pen, build_marks, build_stroke
 from drawing.randomness import create_rng
 from drawing.raster import blend_layer
@@ -104,15 +104,19 @@ def create_ground(painting: Painting, border: FloatArray) -> FloatArray:
             ground = np.maximum(ground, 0.85 * cv2.blur(area.mask.astype(np.float32), (3, 3)))
         alpha = resize_field(ground, FULL_SIZE) * (1 + 0.1 * painting.sheet.height)
         blend_layer(canvas, create_paper(Paper.COLD_PRESS), smoothstep(0.35, 0.6, alpha))
+    elif reference.config.paper in RULE_SPACINGS:  # Rules across a face would look like scars.
+        blend_layer(
+            canvas, get_paper_color(reference.config.paper), resize_field(reference.skin, FULL_SIZE)
+        )
     return canvas
 
 
 def dry_painting(painting: Painting, border: FloatArray) -> FloatArray:
-    """Return the RGB image of the pigment on its paper."""
+    """Return the RGB image of the pigment on its paper. It reuses the density buffer."""
     strength = painting.technique.granulation * (1 - 0.3 * painting.reference.skin)
     granulate(painting.sheet.density, painting.sheet.height, strength)
-    canvas = create_ground(painting, border)
-    canvas *= np.exp(painting.sheet.density)
+    canvas = np.exp(painting.sheet.density, out=painting.sheet.density)
+    canvas *= create_ground(painting, border)
     return canvas
 
 

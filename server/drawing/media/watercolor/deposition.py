@@ -8,20 +8,42 @@ compiled by Numba, so the numeric fields of Brush must be floats.
 from functools import cache
 from typing import NamedTuple
 
-import cv2
 import numpy as np
+from numpy import uintp
 
 from drawing.fields import HEIGHT, WIDTH, FloatArray, blur_field, smoothstep
 from drawing.jit import compile_kernel
-from drawing.noise import freeze_texture, generate_noise
+from drawing.noise import TEXTURE_STEP, freeze_texture, generate_noise, quantize_texture
 
 # The textures exceed the card by this many pixels, so that each wash samples its own offset.
 TEXTURE_PADDING = 160
-MAX_SPREAD = 26.0
+# Distances to a wash's boundary, in bleed widths plus pixels, beyond which it has no effect.
+MAX_SPREAD_RATIO = 0.62
+MAX_DISPLACEMENT = 10.0
 HARD_EDGE_WIDTH = 1.3
 
-WOBBLE, WETNESS, DRYNESS, TURBULENCE, FEATHERING = range(5)
-LOOSENESS, BLEED_WIDTH, ROUGHNESS, SOFTNESS = range(4)
+
+class Texture(NamedTuple):
+    """The channels of Sheet.textures, which are noise fields."""
+
+    wobble: float
+    wetness: float
+    dryness: float
+    turbulence: float
+    feathering: float
+
+
+class Control(NamedTuple):
+    """The channels of Sheet.controls, which adapt the brush to each part of the picture."""
+
+    looseness: float
+    bleed_width: float
+    roughness: float
+    softness: float
+    unevenness: float
+
+
+SOFTNESS_CHANNEL = Control._fields.index("softness")
 
 
 class Sheet(NamedTuple):
@@ -30,7 +52,7 @@ class Sheet(NamedTuple):
     height: FloatArray
     """FULL_SIZE paper height."""
     controls: FloatArray
-    """HALF_SIZE, with the channels LOOSENESS, BLEED_WIDTH, ROUGHNESS and SOFTNESS."""
+    """HALF_SIZE."""
     textures: FloatArray
 
 
@@ -59,14 +81,29 @@ def generate_backruns(rng: np.random.Generator, size: tuple[int, int]) -> FloatA
 def get_wash_textures() -> FloatArray:
     rng, size = np.random.default_rng(0), (WIDTH + TEXTURE_PADDING, HEIGHT + TEXTURE_PADDING)
     flow_pattern = generate_noise(rng, 150, octave_count=5, size=size, gain=0.58)
-    channels = {
-        WOBBLE: generate_noise(rng, 44, octave_count=4, size=size, gain=0.48),
-        WETNESS: generate_noise(rng, 170, size=size),
-        DRYNESS: 0.35 + 2.6 * smoothstep(0.5, 1.6, generate_noise(rng, 120, size=size)),
-        TURBULENCE: 0.75 * flow_pattern + generate_backruns(rng, size),
-        FEATHERING: generate_noise(rng, 18, octave_count=3, size=size, gain=0.7),
-    }
-    return freeze_texture(cv2.merge([channels[index] for index in sorted(channels)]))
+    wobble = generate_noise(rng, 44, octave_count=4, size=size, gain=0.48)
+    wetness = generate_noise(rng, 170, size=size)
+    dryness = 0.35 + 2.6 * smoothstep(0.5, 1.6, generate_noise(rng, 120, size=size))
+    turbulence = 0.75 * flow_pattern + generate_backruns(rng, size)
+    feathering = generate_noise(rng, 18, octave_count=3, size=size, gain=0.7)
+    channels = (wobble, wetness, dryness, turbulence, feathering)
+    return freeze_texture(np.dstack([quantize_texture(channel) for channel in channels]))
+
+
+@compile_kernel
+def read_texture(row: FloatArray, x: np.uintp) -> Texture:
+    return Texture(
+        wobble=TEXTURE_STEP * row[x, 0],
+        wetness=TEXTURE_STEP * row[x, 1],
+        dryness=TEXTURE_STEP * row[x, 2],
+        turbulence=TEXTURE_STEP * row[x, 3],
+        feathering=TEXTURE_STEP * row[x, 4],
+    )
+
+
+@compile_kernel
+def read_control(row: FloatArray, x: np.uintp) -> Control:
+    return Control(row[x, 0], row[x, 1], row[x, 2], row[x, 3], row[x, 4])
 
 
 @compile_kernel
@@ -78,8 +115,26 @@ def ease(value: float) -> float:
 @compile_kernel
 def compute_rim(distance: float, edge_width: float) -> float:
     """Pigment gathers at a boundary as it dries, unless the boundary bleeds."""
-    rim = 1 / (1 + 0.16 * distance * distance) + 0.3 / (1 + 0.008 * distance * distance)
-    return rim * min(2.2 / edge_width, 1.0)
+    line, halo = 1 + 0.16 * distance * distance, 1 + 0.008 * distance * distance
+    return 2.2 * (halo + 0.3 * line) / (line * halo * max(edge_width, 2.2))
+
+
+@compile_kernel
+def compute_amount(
+    distance: float, texture: Texture, control: Control, brush: Brush, height: float, gray: float
+) -> float:
+    """Multiple of a pigment of density gray that lands at distance inside the wash's boundary."""
+    roughness = height * control.roughness * texture.dryness * brush.dryness
+    distance += control.looseness * (texture.wobble * brush.wobble + roughness)
+    # Dark pigment bleeds and pools less, because its edges would look like dirt.
+    clarity = 1 / (1 + 1.5 * gray * gray)
+    wetness = ease((texture.wetness + 3 * brush.wetness - 1.25) * (1 / 1.3))
+    width = HARD_EDGE_WIDTH + wetness * control.bleed_width * clarity * clarity + control.softness
+    feathering = texture.feathering * min(0.01 * width, 0.12) * control.looseness
+    coverage = ease(distance / width + feathering + 0.5)
+    amount = 0.95 + compute_rim(distance, width) * brush.edge_darkening * clarity
+    amount += texture.turbulence * control.unevenness * brush.turbulence
+    return max(amount, 0.15) * coverage
 
 
 @compile_kernel
@@ -95,25 +150,17 @@ def deposit_wash(
     density, height, controls, textures = sheet
     for row in range(distances.shape[0]):
         y = origin[0] + row
+        density_row, height_row, control_row = density[y], height[y], controls[y >> 1]
+        texture_row, pigment_row = textures[y + texture_offset[0]], pigment[row >> 1]
         for column in range(distances.shape[1]):
-            if distances[row, column] < -MAX_SPREAD:
+            # Unsigned indices spare Numba the check for negative ones.
+            x, half_x = uintp(origin[1] + column), uintp((origin[1] + column) >> 1)
+            distance, control = distances[row, column], read_control(control_row, half_x)
+            if distance < -MAX_DISPLACEMENT - MAX_SPREAD_RATIO * control.bleed_width:
                 continue
-            x = origin[1] + column
-            texture = textures[y + texture_offset[0], x + texture_offset[1]]
-            control, color = controls[y >> 1, x >> 1], pigment[row >> 1, column >> 1]
-            roughness = height[y, x] * control[ROUGHNESS] * texture[DRYNESS] * brush.dryness
-            displacement = control[LOOSENESS] * (texture[WOBBLE] * brush.wobble + roughness)
-            distance = distances[row, column] + displacement
-            wetness = ease((texture[WETNESS] + 3 * brush.wetness - 1.25) / 1.3)
-            # Dark pigment bleeds and pools less, because its edges would look like dirt.
-            clarity = 1 / (1 + 1.5 * color[1] * color[1])
-            bleed = wetness * control[BLEED_WIDTH] * clarity * clarity
-            width = HARD_EDGE_WIDTH + bleed + control[SOFTNESS]
-            feathering = texture[FEATHERING] * min(0.01 * width, 0.12) * control[LOOSENESS]
-            coverage = ease(distance / width + feathering + 0.5)
-            amount = 0.95 + compute_rim(distance, width) * brush.edge_darkening * clarity
-            amount += texture[TURBULENCE] * (0.3 + 0.7 * control[LOOSENESS]) * brush.turbulence
-            amount = max(amount, 0.15) * coverage
-            merged = brush.merging * min(density[y, x, 1] / (color[1] * amount + 1e-3), 1.0)
+            texture = read_texture(texture_row, x + uintp(texture_offset[1]))
+            gray = pigment_row[column >> 1, 1]
+            amount = compute_amount(distance, texture, control, brush, height_row[x], gray)
+            amount -= brush.merging * min(density_row[x, 1] / (gray + 1e-3), amount)
             for channel in range(3):
-                density[y, x, channel] += color[channel] * amount * (1 - merged)
+                density_row[x, channel] += pigment_row[column >> 1, channel] * amount

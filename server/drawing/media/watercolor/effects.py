@@ -9,12 +9,12 @@ from drawing.fields import (
     FloatArray,
     blur_field,
     sample_field,
-    scale_channels,
 )
 from drawing.flow import sample_seeds
 from drawing.geometry import compute_directions
 from drawing.media.watercolor.painting import Painting, find_background
 from drawing.noise import generate_noise
+from drawing.paper import scale_brightness
 from drawing.pen import build_dots, expand_path
 from drawing.raster import paint_polygons, rasterize_polygons
 
@@ -30,12 +30,13 @@ def saturate_pigment(density: FloatArray) -> FloatArray:
 
 
 def add_pigment_shapes(painting: Painting, polygons: FloatArray, pigments: FloatArray) -> None:
-    """Add small shapes with a darker rim."""
+    """Drop small shapes with a darker rim onto what is already painted."""
     centers = polygons.mean(1, keepdims=True)
-    layer = np.zeros(painting.sheet.density.shape, np.float32)
-    paint_polygons(layer, polygons, pigments)
-    paint_polygons(layer, centers + (polygons - centers) * (0.7, 0.85), 0.7 * pigments)
-    painting.sheet.density[:] += layer
+    below = sample_field(painting.sheet.density, centers[:, 0])
+    paint_polygons(painting.sheet.density, polygons, below + pigments)
+    paint_polygons(
+        painting.sheet.density, centers + (polygons - centers) * (0.7, 0.85), below + 0.7 * pigments
+    )
 
 
 def paint_splatter(painting: Painting) -> None:
@@ -97,4 +98,4 @@ def sprinkle_salt(painting: Painting) -> None:
     stars = centers[:, None] + rays[..., None] * directions
     lifted = rasterize_polygons(stars, rng.uniform(0.55, 1, len(centers)))
     gain = 1 - blur_field(lifted, 0.9) + 0.5 * blur_field(lifted, 5) * (1 - lifted)
-    painting.sheet.density[:] = scale_channels(painting.sheet.density, gain)
+    scale_brightness(painting.sheet.density, gain)

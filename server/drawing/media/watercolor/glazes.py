@@ -17,7 +17,7 @@ from drawing.fields import (
     smoothstep,
 )
 from drawing.flow import sample_seeds
-from drawing.media.watercolor.deposition import SOFTNESS, Brush
+from drawing.media.watercolor.deposition import SOFTNESS_CHANNEL, Brush
 from drawing.media.watercolor.marks import build_brush_marks, compute_mark_angles, cover_with_marks
 from drawing.media.watercolor.painting import (
     HUE_DRIFT_AXES,
@@ -63,7 +63,9 @@ def paint_skin_glazes(painting: Painting) -> None:
     window = find_window(area > 0.1, 8)
     bare_skin, features = reference.bare_skin[window], reference.features[window]
     inside = np.minimum(40 * (area[window] - 0.4), reference.border[window])
-    painting.sheet.controls[window][..., SOFTNESS] = SKIN_SOFTNESS * bare_skin * (1 - features)
+    painting.sheet.controls[window][..., SOFTNESS_CHANNEL] = (
+        SKIN_SOFTNESS * bare_skin * (1 - features)
+    )
     brush = Brush(wobble=2.2, wetness=0.6, edge_darkening=0.7, turbulence=0.25)
     # The same step in lightness is a larger step in density on darker skin.
     skin_density = cv2.mean(

@@ -43,7 +43,7 @@ GRAY_WEIGHTS = np.array([[0.33, 0.42, 0.25]], np.float32)
 HUE_DRIFT_AXES = np.array([[0.8, -0.6], [0.15, 0.45], [-0.95, -0.1]], np.float32)
 # Outside the skin, darks are lifted and saturated so that they stay transparent.
 TRANSPARENT_DARKS = np.array([[0.93, 0, 0, 7], [0, 1.12, 0, 0], [0, 0, 1.12, 0]], np.float32)
-HAIR_DENSITY = 0.86
+HAIR_DENSITY = 0.92
 MELT_DISPLACEMENT = 8
 
 
@@ -88,6 +88,7 @@ def compute_target_density(reference: Reference, technique: WashTechnique) -> Fl
     rng, protected = create_rng(reference.config, "pigment"), reference.protected
     lifted = cv2.transform(reference.abstract_lab, TRANSPARENT_DARKS)
     is_kept = protected * (1 - reference.skin) + np.maximum(reference.bare_skin, reference.features)
+    is_kept += reference.scene.hair_mask * reference.layout.is_flat
     lab = blend_fields(lifted, reference.abstract_lab, np.minimum(is_kept, 1))
     density = convert_to_density(convert_to_rgb(lab))
     if technique.melting:
@@ -108,12 +109,16 @@ def compute_target_density(reference: Reference, technique: WashTechnique) -> Fl
 
 
 def compute_controls(reference: Reference) -> FloatArray:
-    """The hand is loose and wet on the background, and steady on faces."""
+    """The channels of Control: loose and wet on the background, steady on faces."""
     looseness = 1 - 0.4 * smoothstep(0.3, 1, reference.importance) - 0.4 * reference.features
     bleed_width = 7 + 24 * find_background(reference) + 10 * reference.bare_skin
     roughness = 1 - smoothstep(0, 0.4, reference.skin)
     softness = np.zeros_like(roughness)
-    return cv2.merge([looseness, bleed_width * (1 - reference.features), roughness, softness])
+    # A backrun on skin, above all on dark skin, would look like a loss of pigment.
+    evenness = reference.protected * (0.9 - 0.45 * smoothstep(50, 75, reference.lab[..., 0]))
+    unevenness = (0.3 + 0.7 * looseness) * (1 - evenness)
+    bleed_width *= 1 - reference.features
+    return cv2.merge([looseness, bleed_width, roughness, softness, unevenness])
 
 
 class Painting:
