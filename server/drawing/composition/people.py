@@ -62,7 +62,7 @@ def correct_skin_color(skin_lab: FloatArray) -> FloatArray:
     hue = np.clip(np.arctan2(skin_lab[2], skin_lab[1]), *SKIN_HUE_LIMITS)
     measured_chroma = np.hypot(skin_lab[1], skin_lab[2])
     healthy_chroma = np.interp(lightness, SKIN_LIGHTNESSES, SKIN_CHROMAS)
-    chroma = np.clip(measured_chroma, 0.88 * healthy_chroma, 1.1 * healthy_chroma)
+    chroma = np.clip(measured_chroma, 0.8 * healthy_chroma, 1.1 * healthy_chroma)
     chroma *= np.interp(measured_chroma, GRAYSCALE_CHROMA_RANGE, (0, 1))
     return np.array([lightness, chroma * np.cos(hue), chroma * np.sin(hue)], np.float32)
 

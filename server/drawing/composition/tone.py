@@ -24,10 +24,10 @@ SHADOW_TINT = (4, -15)
 SHARPENING_SIGMA = 3.5
 SHARPENING_GAIN = 0.7
 
-SKIN_LIFT = 1.5
-# Features are illegible on skin below this lightness, so it may gain up to DARK_SKIN_LIFT.
-LEGIBLE_SKIN_LIGHTNESS = 24
-DARK_SKIN_LIFT = 5
+# Lab lightness added to skin, by the lightness of the darkest cheek. Features are illegible on the
+# darkest values, and a light face in dim light would otherwise be drawn brown.
+CHEEK_LIGHTNESSES = (19, 23, 48, 58, 75, 85)
+SKIN_LIFTS = (5, 1.5, 1.5, 4, 3, 1)
 
 # By Lab hue in degrees. Screen greens, cyans and violets have no pigment equivalent.
 HUES = np.arange(361)
@@ -113,7 +113,7 @@ def restore_skin(
     toned: FloatArray, source: FloatArray, weight: FloatArray, darkest_cheek: float
 ) -> FloatArray:
     """Return toned with the colors of source where weight is 1."""
-    lift = float(np.clip(LEGIBLE_SKIN_LIGHTNESS - darkest_cheek, SKIN_LIFT, DARK_SKIN_LIFT))
+    lift = float(np.interp(darkest_cheek, CHEEK_LIGHTNESSES, SKIN_LIFTS))
     lifted = cv2.transform(source, np.array([[1, 0, 0, lift], [0, 1.1, 0, 0], [0, 0, 1.1, 0]]))
     return blend_fields(toned, lifted, weight)
 
