@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { createExportRequest } from "../api/diaryExport";
 import { useServices } from "../contexts/ServicesContext";
+import { showToast } from "../stores/toastStore";
 import { getTodayIsoDate } from "../utils/dates";
 
 /** Downloads the diary's ZIP and shares it. Unmounting aborts the download. */
@@ -21,6 +22,11 @@ export function useDiaryExport() {
         onProgress: setByteCount
       }),
     onSuccess: () => AccessibilityInfo.announceForAccessibility("Your diary is ready")
+  });
+
+  const share = useMutation({
+    mutationFn: () => files.shareZip(download.data),
+    onError: () => showToast("Couldn't open the share sheet. Try again.")
   });
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
@@ -43,6 +49,6 @@ export function useDiaryExport() {
     byteCount,
     startExport,
     cancelExport,
-    shareExport: () => files.shareZip(download.data)
+    shareExport: () => share.mutate()
   };
 }

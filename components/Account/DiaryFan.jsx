@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 import { styled } from "styled-components/native";
-import { useEntriesQuery } from "../../api/entries";
+import { useDiaryQuery } from "../../api/diary";
 import { CARD_ASPECT_RATIO } from "../../constants/card";
 import { spacing } from "../../constants/theme";
 import Card from "../Card/Card";
@@ -21,7 +21,7 @@ function selectNewestCards(data) {
 
 /** Decoration: the user's newest cards with the mascot, or the mascot alone without any. */
 export default function DiaryFan({ pose }) {
-  const { data: cards = [] } = useEntriesQuery({}, { select: selectNewestCards });
+  const { data: cards = [] } = useDiaryQuery({ select: selectNewestCards, refetchOnMount: false });
   const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
   const cardWidth = height * CARD_ASPECT_RATIO;
   const mascotSize = height * 0.46;

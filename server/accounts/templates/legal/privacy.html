@@ -72,7 +72,7 @@
 <p>
   Deleting an entry removes its photo and drawings from our servers and from every album. Account ›
   Delete account removes your account, your diary, the albums that you own, and your cards and
-  comments in other albums. Files are erased within minutes. If you no longer have the app, write to
+  comments in other albums. Files are erased within minutes, and backups expire within 30 days. If you no longer have the app, write to
   us from your account’s email and we will delete it for you.
 </p>
 <p>
