@@ -1,4 +1,4 @@
-import Heart from "lucide-react-native/icons/heart";
+import Sun from "lucide-react-native/icons/sun";
 import { styled, useTheme } from "styled-components/native";
 import { CARD_ASPECT_RATIO } from "../../constants/card";
 import Card from "../Card/Card";
@@ -6,7 +6,7 @@ import CardFrame from "../Card/CardFrame";
 
 export const COVER_ASPECT_RATIO = 0.81;
 const RADIUS_RATIO = 0.14;
-const HEART_SIZE_RATIO = 0.4;
+const SUN_SIZE_RATIO = 0.5;
 
 /** Back to front. `cardIndex` is an index of `preview_cards`; lengths are shares of the width. */
 const FAN_SLOTS = [
@@ -39,8 +39,8 @@ export default function AlbumCover({ cards = [], tintIndex = 0, width }) {
       <CardFrame key={cardIndex} width={cardWidth} style={style}>
         {cardIndex === 0 && (
           <Center>
-            <Heart
-              size={cardWidth * HEART_SIZE_RATIO}
+            <Sun
+              size={cardWidth * SUN_SIZE_RATIO}
               color={colors.accent}
               fill={colors.accent}
               fillOpacity={0.35}

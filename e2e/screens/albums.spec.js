@@ -99,6 +99,8 @@ test("Albums: loading, error, empty and its sheets", async ({ page }) => {
     openScreen: () => getButton(page, "Add cards").click()
   });
   await captureText(page, "No cards to add", "album-add-cards-empty");
+  await setServerReachable(page, false);
+  await captureText(page, "Offline.", "album-add-cards-offline");
 });
 
 test("Albums: the owner's screens", async ({ page }) => {
@@ -164,6 +166,8 @@ test("Members and invites", async ({ page }) => {
   await captureText(page, "Not used yet", "invites-open");
   await setServerReachable(page, false);
   await captureText(page, "Offline.", "invites-offline");
+  await getButton(page, "Back").click();
+  await captureText(page, "Offline.", "members-offline");
 });
 
 test("A member's card, reports and blocks", async ({ page }) => {
@@ -202,6 +206,9 @@ test("Blocked people", async ({ page }) => {
     openScreen: () => openApp(page, { user: owner, path: "/settings/blocked" })
   });
   await captureText(page, "Unblock", "blocked-full");
+  await setServerReachable(page, false);
+  await captureText(page, "Offline.", "blocked-offline");
+  await setServerReachable(page, true);
   await getButton(page, "Unblock Jo").click();
   await captureText(page, "You haven't blocked anyone", "blocked-empty");
 });
@@ -229,6 +236,8 @@ test("A guest's screens", async ({ page }) => {
   await page.getByLabel("Invite code").fill("ABCD2345");
   await getButton(page, "Continue").click();
   await captureText(page, "You're invited to an album", "invite-guest");
+  await page.goto("/settings/blocked");
+  await captureText(page, "Sign in to see who", "blocked-guest");
 });
 
 test("Accepting an invite", async ({ page }) => {
