@@ -8,7 +8,7 @@ import numpy as np
 from drawing.accents import build_accents
 from drawing.areas import compute_cut_area, compute_vignette
 from drawing.backgrounds import choose_colors, has_own_colors, shows_surroundings
-from drawing.color_reduction import apply_intensity, measure_luma, mix_colors, shade_color
+from drawing.color_reduction import apply_intensity, mix_colors
 from drawing.config import StyleConfig
 from drawing.face_features import FEATURE_INK, build_features
 from drawing.fields import (
@@ -17,19 +17,19 @@ from drawing.fields import (
     WIDTH,
     FloatArray,
     blur_field,
-    blur_masked,
     convert_to_lab,
     convert_to_rgb,
     parse_color,
     resize_field,
     sample_field,
 )
-from drawing.geometry import Shape, measure_area, smooth_path
+from drawing.geometry import Shape
+from drawing.illustration.tone import measure_darkness, model_skin, paint_cel_shading
 from drawing.lines import Line, extract_lines
 from drawing.noise import get_noise
-from drawing.options import Background, FaceTreatment, Family, Palette
+from drawing.options import Background, Family, Palette
 from drawing.randomness import create_rng
-from drawing.raster import grow_mask, paint_polygons, sharpen_mask, trace_contours
+from drawing.raster import grow_mask, sharpen_mask
 from drawing.regions import (
     Kind,
     Region,
@@ -38,34 +38,14 @@ from drawing.regions import (
     paint_regions,
     rasterize_regions,
 )
-from drawing.scene import Person, Scene, merge_masks
+from drawing.scene import Scene, merge_masks
 
 FADED_WHITENESS = 0.58
 FADED_DARKNESS = 0.3
 MIN_INK_LIGHTNESS = 20
 MAX_INK_CHROMA = 42
-CEL_SHADOW_DEPTH = 6.5
-CEL_SHADOW_AREAS = (90, 9000)
-# Hatching as dense as a measurement of light skin would hide the features.
-SKIN_DARKNESS_CURVE = (25, 45, 60, 72, 85), (0.6, 0.45, 0.24, 0.09, 0.03)
 LIMB_DARKNESS = 0.66
 SCENE_LINE_BONUS = 0.9
-# Blur, as a fraction of the face's height, and strength of the photo's shading on skin.
-SKIN_MODELING = {
-    FaceTreatment.LIKENESS: (0.006, 0.72),
-    FaceTreatment.ILLUSTRATED: (0.014, 0.5),
-    FaceTreatment.PICTURE_BOOK: (0.04, 0.2),
-}
-
-
-def model_skin(person: Person, scene: Scene, treatment: FaceTreatment) -> FloatArray:
-    """Darkness of the person's skin: its depth of tone, with the photo's light and shade."""
-    sigma, gain = SKIN_MODELING[treatment]
-    skin = np.maximum(person.face_mask, person.neck_mask)
-    lightness = blur_masked(scene.lab[..., 0], skin, max(sigma * person.size, 0.8))
-    shade = (person.skin_lab[0] - lightness) / (person.skin_lab[0] + 14)
-    level = np.interp(person.skin_lab[0], *SKIN_DARKNESS_CURVE)
-    return np.asarray(np.clip(level + gain * np.clip(shade, -0.32, 0.4), 0, 1).astype(np.float32))
 
 
 @dataclass(frozen=True)
@@ -102,6 +82,16 @@ class Illustration:
     def mark_scale(self) -> float:
         """Multiplier of the size of repeated marks: 1.5 at a detail of 0 and 0.67 at 1."""
         return float(1.5 ** (1 - 2 * self.config.detail))
+
+    @property
+    def line_weight(self) -> float:
+        """The config's line weight, thinned at high detail so that more lines do not clog."""
+        return float(self.config.line_weight * min(self.mark_scale, 1) ** 1.2)
+
+    @property
+    def liveliness(self) -> float:
+        """Multiplier of texture and shading: 1 from a detail of 0.5, falling to 0.35 at 0."""
+        return min(0.35 + 1.3 * self.config.detail, 1)
 
     @property
     def strength(self) -> float:
@@ -200,47 +190,23 @@ class Illustration:
 
     @cached_property
     def flat_colors(self) -> FloatArray:
-        """FULL_SIZE RGB of the regions and their cel shadows. Techniques must not modify it."""
-        image = np.ones((HEIGHT, WIDTH, 3), np.float32)
+        """FULL_SIZE RGB of the regions and their cel shading. Techniques must not modify it."""
+        scene, image = self.scene, np.ones((HEIGHT, WIDTH, 3), np.float32)
         paint_regions(image, self.regions)
-        shadows = self.trace_cel_shadows()
-        inner_points = np.array([shadow.mean(0) for shadow in shadows], int).reshape(-1, 2)
-        colors = shade_color(image[inner_points[:, 1], inner_points[:, 0]], 0.45)
-        paint_polygons(image, shadows, colors, 0.5)
-        return image
-
-    def trace_cel_shadows(self) -> list[FloatArray]:
-        """Small local shadows, which separate folds, fingers or vegetables of one flat color."""
-        lightness, scene = self.scene.smooth_lab[..., 0], self.scene
-        depth = blur_field(lightness, 9) - blur_field(lightness, 1.8)
         allowed = grow_mask(scene.subject, -3) if scene.has_subject else 1 - self.fading
-        allowed = allowed * (1 - grow_mask(np.maximum(scene.skin_mask, scene.hair_mask), 3))
-        threshold = CEL_SHADOW_DEPTH * self.mark_scale**1.5
-        contours = trace_contours(depth * allowed > threshold, CEL_SHADOW_AREAS[0])
-        return [
-            smooth_path(contour, 4, is_closed=True)
-            for contour in contours
-            if measure_area(contour) < CEL_SHADOW_AREAS[1]
-        ]
+        paint_cel_shading(image, scene, allowed, self.mark_scale)
+        return image
 
     @cached_property
     def darkness(self) -> FloatArray:
-        """How much of a single ink each point needs, from 0 to 1, with raised local contrast."""
-        scene = self.scene
-        lumas = [float(measure_luma(region.color)) for region in self.regions]
-        measured = blur_field(scene.smooth_lab[..., 0], 1.2) / 100
-        lightness = 0.55 * rasterize_regions(self.regions, lumas, fill=1) + 0.45 * measured
-        lightness += 0.8 * (measured - blur_field(measured, 14))
-        darkness = np.clip(1.1 - 1.18 * lightness, 0, 1)
-        if scene.has_subject:
-            darkness *= 0.5 + 0.5 * scene.subject
+        """How much of a single ink each point needs, from 0 to 1."""
+        darkness = measure_darkness(self.scene, self.regions)
         darkness *= 1 - (1 - FADED_DARKNESS) * self.fading
         darkness *= 1 - (1 - LIMB_DARKNESS) * self.possible_skin
-        for person in scene.people:
-            skin = np.maximum(person.face_mask, person.neck_mask)
-            darkness += skin * (model_skin(person, scene, self.config.face_treatment) - darkness)
-        masked: FloatArray = darkness * self.area
-        return masked
+        for person in self.scene.people:
+            modeled = model_skin(person, self.scene, self.config.face_treatment)
+            darkness += np.maximum(person.face_mask, person.neck_mask) * (modeled - darkness)
+        return np.asarray(darkness * self.area)
 
     def extract_lines(self, length: float, smoothing: float = 5.0) -> list[Line]:
         """Lines inside area, with about length pixels of interior ones for a simple subject."""

@@ -80,7 +80,7 @@ def paste_mosaic(canvas: FloatArray, illustration: Illustration) -> None:
     )
     paper = get_paper_color(illustration.config.paper)
     blend_layer(canvas, colors, illustration.alpha)
-    grout = illustration.area * (0.5 - 0.36 * illustration.possible_skin)
+    grout = illustration.area * (0.5 - 0.36 * illustration.possible_skin) * illustration.liveliness
     blend_layer(canvas, paper, resize_field(grout, FULL_SIZE))
     area, guides = illustration.area * (1 - scene.skin_mask), draw_guides(illustration)
     size = TILE_SIZE * illustration.mark_scale
@@ -89,6 +89,6 @@ def paste_mosaic(canvas: FloatArray, illustration: Illustration) -> None:
     )
     rows = np.concatenate([outer_tiles, lay_tiles(guides, area * scene.subject, 0.68 * size, rng)])
     for tiles in (fill_gaps(rows, area, 0.42 * size, rng), rows):
-        paint_tiles(canvas, tiles, colors, rng, variation=0.06)
+        paint_tiles(canvas, tiles, colors, rng, variation=0.06 * illustration.liveliness)
     skin_tiles = lay_tiles(guides, scene.skin_mask * illustration.area, 0.6 * size, rng)
     paint_tiles(canvas, skin_tiles, colors, rng, variation=0.018)

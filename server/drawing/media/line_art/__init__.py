@@ -11,13 +11,13 @@ from drawing.config import StyleConfig
 from drawing.decorations import build_decorations, outline_shapes
 from drawing.face_features import FEATURE_INK
 from drawing.fields import FloatArray, blur_field, parse_color, smoothstep
-from drawing.geometry import Shape
+from drawing.geometry import CARD_CENTER, Shape, build_rectangle
 from drawing.illustration import Illustration
 from drawing.illustration.marks import build_line_strokes, convert_to_single_ink
 from drawing.lines import split_into_strokes
 from drawing.media.line_art import colors, shading
 from drawing.media.line_art.continuous_line import join_lines
-from drawing.options import Background, Palette
+from drawing.options import SINGLE_COLOR_PALETTES, Background, Palette
 from drawing.paper import apply_grain, create_paper, get_paper_color, get_tooth
 from drawing.pen import Pen
 from drawing.raster import (
@@ -33,6 +33,7 @@ from drawing.scene import Framing, Scene
 MIN_LINE_WEIGHT = 0.4
 CUT_OUT_BOX = (550, 735, 950, 1130)
 PANEL_BOX = (550, 770, 900, 1080)
+PRIMED_SHEET = build_rectangle(CARD_CENTER, 515, 665)
 LIGHT_PRIMER, DARK_PRIMER = parse_color("f7f2e6"), parse_color("25302d")
 # Difference in luma below which ink does not show on the paper.
 MIN_INK_CONTRAST = 0.52
@@ -51,7 +52,7 @@ class Technique:
     is_sketched: bool = False
     """Whether each line is drawn lightly twice."""
     paint_color: Callable[[FloatArray, Illustration], None] | None = None
-    """None makes a drawing in the ink alone."""
+    """None makes a drawing in the ink alone, tinted only under another palette."""
     shade: Callable[[Illustration], FloatArray] | None = None
     apply_texture: Callable[[FloatArray], FloatArray] = shading.apply_wet_texture
     grain: float = 0.0
@@ -77,6 +78,7 @@ TECHNIQUES = {
     "graphite": Technique(
         Pen(3.3, taper=0.7, wobble=1.2, overshoot=10),
         ink="2c2b30",
+        palette=Palette.MONOCHROME,
         line_length=20000,
         stroke_length=160,
         is_sketched=True,
@@ -87,6 +89,7 @@ TECHNIQUES = {
     "stipple": Technique(
         Pen(4.4, taper=0.5, wobble=0.5),
         ink="141416",
+        palette=Palette.MONOCHROME,
         line_length=13000,
         shade=shading.shade_with_dots,
         apply_texture=partial(smoothstep, 0.1, 0.9),
@@ -137,14 +140,19 @@ def get_framing(config: StyleConfig) -> Framing:
     return Framing(PANEL_BOX, aligns_cut_edge=True)
 
 
-def prepare_paper(illustration: Illustration, ink: FloatArray) -> tuple[FloatArray, FloatArray]:
+def prepare_paper(
+    illustration: Illustration, technique: Technique, ink: FloatArray
+) -> tuple[FloatArray, FloatArray]:
     """Return the canvas and its color under the drawing, primed if ink would not show on it."""
     paper = illustration.config.paper
     canvas, ground = create_paper(paper), get_paper_color(paper)
     if abs(measure_luma(ground) - measure_luma(ink)) > MIN_INK_CONTRAST:
         return canvas, ground
     primer = DARK_PRIMER if measure_luma(ink) > 0.5 else LIGHT_PRIMER
-    patch = sharpen_mask(blur_field(grow_mask(illustration.area, 12), 8))
+    area = grow_mask(illustration.area, 12)
+    if technique.paint_color is None:  # The backdrop and the doodles are in the same ink.
+        area = rasterize_mask([PRIMED_SHEET])
+    patch = sharpen_mask(blur_field(area, 8))
     blend_layer(canvas, primer, np.clip(patch * (0.97 + 0.03 * get_tooth()), 0, 1))
     return canvas, primer
 
@@ -183,11 +191,13 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
     window = None if technique.panel is None else rasterize_mask([technique.panel])
     illustration = Illustration(scene, config, window)
     ink = illustration.choose_ink(technique.ink, technique.palette)
-    line_weight = max(config.line_weight, MIN_LINE_WEIGHT)
+    line_weight = max(illustration.line_weight, MIN_LINE_WEIGHT)
     pen = replace(technique.pen, width=technique.pen.width * line_weight)
-    canvas, ground = prepare_paper(illustration, ink)
+    canvas, ground = prepare_paper(illustration, technique, ink)
     if technique.paint_color:
         technique.paint_color(canvas, illustration)
+    elif config.palette not in (technique.palette, *SINGLE_COLOR_PALETTES):
+        colors.paint_tint(canvas, illustration)
     coverage = technique.shade(illustration) if technique.shade else np.zeros_like(canvas[..., 0])
     draw_lines(coverage, illustration, technique, pen)
     blend_layer(canvas, ink, technique.apply_texture(coverage))

@@ -52,6 +52,7 @@ MAX_SURROUNDINGS_DENSITY, MAX_SCENE_DENSITY = 0.2, 0.7
 MARKER_GROUND = parse_color("fdfbf4")
 # Affine map of Lab: chalk is never dark, and its hues are clear.
 CHALK_TRANSFORM = np.array([[0.5, 0, 0, 48], [0, 1.45, 0, 0], [0, 0, 1.45, 0]])
+TINT_TRANSFORM = np.array([[0.22, 0, 0, 77], [0, 0.9, 0, 0], [0, 0, 0.9, 0]])
 SHAPE_OPACITIES = {Kind.BACKGROUND: 0.7, Kind.SUBJECT: 0.42, Kind.HAIR: 0.85}
 COMIC_PANEL = build_rectangle(CARD_CENTER, 515, 665)
 ABSTRACT_SHAPES = (
@@ -185,3 +186,12 @@ def paint_color_shapes(canvas: FloatArray, illustration: Illustration) -> None:
         shift_field(layer, *SHAPE_OFFSET),
         0.97 * shift_field(illustration.alpha, *SHAPE_OFFSET),
     )
+
+
+def paint_tint(canvas: FloatArray, illustration: Illustration) -> None:
+    """A pale wash of the photo's hues, for a one-ink technique that was asked for colors."""
+    lab = convert_to_lab(resize_field(illustration.flat_colors, HALF_SIZE))
+    tint = resize_field(
+        convert_to_rgb(cv2.transform(blur_field(lab, 2), TINT_TRANSFORM)), FULL_SIZE
+    )
+    blend_layer(canvas, canvas * tint, illustration.loose_alpha)

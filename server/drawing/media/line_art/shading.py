@@ -10,6 +10,7 @@ from drawing.fields import (
     HEIGHT,
     WIDTH,
     FloatArray,
+    blend_fields,
     blur_field,
     convert_to_bytes,
     resize_field,
@@ -48,9 +49,12 @@ def compute_tone(illustration: Illustration) -> FloatArray:
         [shape.points for shape in shapes], [shape.opacity for shape in shapes]
     )
     backdrop *= 1 - grow_mask(illustration.area, 5)
-    strength = illustration.strength + (1 - illustration.strength) * illustration.scene.skin_mask
-    tone: FloatArray = (illustration.darkness + BACKDROP_DARKNESS * backdrop) * strength
-    return tone
+    # At low detail the light tones are left as paper.
+    shading = np.maximum(illustration.darkness - 0.5 * (1 - illustration.liveliness), 0)
+    tone = (
+        shading + BACKDROP_DARKNESS * illustration.liveliness * backdrop
+    ) * illustration.strength
+    return blend_fields(tone, illustration.darkness, illustration.scene.skin_mask)
 
 
 def build_hair_marks(
@@ -127,7 +131,7 @@ def shade_with_graphite(illustration: Illustration) -> FloatArray:
 def shade_with_dots(illustration: Illustration) -> FloatArray:
     """Stipple placed by error diffusion (Floyd and Steinberg 1976), then jittered."""
     rng, tone = illustration.create_rng("stipple"), compute_tone(illustration)
-    spacing = STIPPLE_SPACING * illustration.mark_scale**0.6
+    spacing = STIPPLE_SPACING * min(illustration.mark_scale, 1) ** 0.6
     grid_size = round(WIDTH / spacing), round(HEIGHT / spacing)
     density = convert_to_bytes(resize_field(np.maximum(tone - 0.03, 0) ** 1.1, grid_size))
     cells = np.argwhere(np.asarray(Image.fromarray(density).convert("1")))[:, ::-1]
@@ -199,9 +203,7 @@ def apply_dry_texture(coverage: FloatArray) -> FloatArray:
 
 def apply_ballpoint_texture(coverage: FloatArray) -> FloatArray:
     """A ballpoint's flow varies along the line."""
-    textured: FloatArray = coverage * (
-        0.92 + 0.09 * get_noise(12, 160, variant=5) + 0.06 * get_tooth()
-    )
+    textured: FloatArray = coverage * (0.92 + 0.07 * get_noise(24, variant=4) + 0.06 * get_tooth())
     return np.clip(textured, 0, 1)
 
 

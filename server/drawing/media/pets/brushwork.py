@@ -92,7 +92,11 @@ def build_fur_dashes(portrait: Portrait, width: float) -> Marks:
     body = grow_mask(portrait.coat * scene.subject, -6) * smoothstep(
         0.25, 0.05, blur_field(scene.focus, 10)
     )
-    centers = sample_seeds(0.75 * body * (not scene.people) * portrait.furriness, 12.5 * width, rng)
+    centers = sample_seeds(
+        0.75 * portrait.illustration.liveliness**2 * body * (not scene.people) * portrait.furriness,
+        12.5 * width,
+        rng,
+    )
     tangents, colors = portrait.compute_fur_tangents(14, 0.9), sample_field(portrait.lab, centers)
     is_lighter = rng.random(len(centers)) > smoothstep(35, 88, colors[:, 0])
     colors = np.repeat(colors + np.where(is_lighter[:, None], (15, -1, 2), (-12, 3, 5)), 3, 0)
@@ -114,7 +118,7 @@ def finish_painting(canvas: FloatArray, portrait: Portrait, line_width: float) -
     illustration, rng = portrait.illustration, portrait.illustration.create_rng("lines")
     paint_shapes(canvas, portrait.build_skin())
     lines = clip_lines(illustration.extract_lines(1800, smoothing=6), 1 - portrait.scene.focus)
-    pen = Pen(line_width * illustration.config.line_weight, taper=0.9, wobble=1.4, overshoot=7)
+    pen = Pen(line_width * illustration.line_weight, taper=0.9, wobble=1.4, overshoot=7)
     paint_tinted_lines(canvas, split_into_strokes(lines, 130, rng), pen, rng, depth=0.75)
     paint_shapes(canvas, illustration.build_features())
 
@@ -136,7 +140,11 @@ def paint_oil(canvas: FloatArray, portrait: Portrait) -> None:
         paint_polygons(canvas, polygons, colors, 0.88)
         paint_polygons(height, polygons, rng.random(len(polygons)))
     finish_painting(canvas, portrait, line_width=2.0)
-    relief = 0.2 * (1 - np.maximum(scene.skin_mask, 0.75 * scene.focus))
+    relief = (
+        0.2
+        * portrait.illustration.liveliness
+        * (1 - np.maximum(scene.skin_mask, 0.75 * scene.focus))
+    )
     emboss_surface(canvas, blur_field(height, 1.2) * resize_field(relief, FULL_SIZE))
     falloff = smoothstep(0.45, 1.0, np.linspace(0, 1, HALF_SIZE[1], dtype=np.float32))[:, None]
     shadow = 0.5 * falloff * (1 - portrait.illustration.possible_skin)
@@ -188,7 +196,7 @@ def paint_ink_wash(canvas: FloatArray, portrait: Portrait) -> None:
     blend_layer(canvas, ink, np.clip(coverage * (1 + 0.07 * get_tooth()), 0, 1))
     lines = split_into_strokes(illustration.extract_lines(2200, smoothing=9), 300, rng)
     pen, near_face = (
-        Pen(8.5 * illustration.config.line_weight, taper=0.95, wobble=1.2),
+        Pen(8.5 * illustration.line_weight, taper=0.95, wobble=1.2),
         grow_mask(scene.face_mask, 6),
     )
     strokes = build_line_strokes(

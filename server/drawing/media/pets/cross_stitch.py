@@ -30,7 +30,7 @@ def count_pattern(portrait: Portrait) -> FloatArray:
 
 def stitch_outlines(canvas: FloatArray, portrait: Portrait, stitch_length: float) -> None:
     width, rng = (
-        4.2 * portrait.illustration.config.line_weight,
+        4.2 * portrait.illustration.line_weight,
         portrait.illustration.create_rng("lines"),
     )
     lines = portrait.illustration.extract_lines(1500) if width else []
@@ -48,12 +48,18 @@ def stitch_crosses(canvas: FloatArray, portrait: Portrait) -> None:
     size = pattern.shape[1], pattern.shape[0]
     cell, is_stitched = np.divide(FULL_SIZE, size), resize_field(portrait.area, size) > 0.5
     is_skin = resize_field(portrait.scene.skin_mask, size) > 0.5
-    padding = np.where(is_skin, 1, 0.6).astype(np.float32) * is_stitched
+    padding = (
+        np.where(is_skin, 1, 1 - 0.4 * portrait.illustration.liveliness).astype(np.float32)
+        * is_stitched
+    )
     layers = pattern * np.where(is_skin, 0.95, 0.86)[..., None], padding
     blend_layer(
         canvas, *(cv2.resize(layer, FULL_SIZE, interpolation=cv2.INTER_NEAREST) for layer in layers)
     )
-    for cells, contrast in ((is_stitched & ~is_skin, 1), (is_stitched & is_skin, 0.4)):
+    for cells, contrast in (
+        (is_stitched & ~is_skin, portrait.illustration.liveliness),
+        (is_stitched & is_skin, 0.4),
+    ):
         centers = (np.argwhere(cells)[:, ::-1] + 0.5) * cell
         for direction in ((1, -1), (1, 1)):
             paths = centers[:, None] + np.linspace(-0.42, 0.42, 4)[:, None] * cell * direction

@@ -27,6 +27,7 @@ MIN_DIVIDED_AREA = 42000
 CUT_ERROR = 16
 # Pane numbers: the ground's gray levels come first, then the regions.
 GROUND_LEVEL_COUNT = 12
+GROUND_LEVEL_STEP = 0.13
 
 
 def compute_cells(seeds: FloatArray) -> FloatArray:
@@ -51,15 +52,17 @@ def divide_into_panes(
 ) -> FloatArray:
     """Pane numbers: the ground's shapes and the large regions, with the largest cut into shards."""
     gray = cv2.cvtColor(ground, cv2.COLOR_RGB2GRAY)
-    levels = cv2.medianBlur(cv2.convertScaleAbs(gray, alpha=GROUND_LEVEL_COUNT - 2), 5)
+    # The most common gray lies in the middle of a level, or the paper's grain would split it.
+    steps = (gray - np.median(gray[::8, ::8])) / GROUND_LEVEL_STEP + GROUND_LEVEL_COUNT // 2
+    levels = cv2.medianBlur(np.clip(steps.round(), 0, GROUND_LEVEL_COUNT - 1).astype(np.uint8), 5)
     panes = np.full(HALF_SIZE[::-1], GROUND_LEVEL_COUNT, np.int32)
     for index, region in enumerate(illustration.regions, GROUND_LEVEL_COUNT + 2):
-        if region.area > MIN_PANE_AREA * illustration.mark_scale * (
+        if region.area > MIN_PANE_AREA * illustration.mark_scale**4 * (
             1.1 - 0.8 * illustration.complexity
         ):
             stamp_polygon(panes, cut_outline(region.points, CUT_ERROR), index)
     panes = np.where(illustration.area > 0.5, panes, levels)
-    spacing, rng = SHARD_SIZE * illustration.mark_scale, illustration.create_rng("panes")
+    spacing, rng = SHARD_SIZE * illustration.mark_scale**2, illustration.create_rng("panes")
     shards = compute_cells(sample_seeds(np.ones_like(gray), spacing, rng))
     is_divided = 4 * np.bincount(panes.ravel())[panes] > MIN_DIVIDED_AREA
     panes += (panes.max() + 1) * shards * is_divided
@@ -99,6 +102,6 @@ def assemble_glass(canvas: FloatArray, portrait: Portrait) -> None:
         portrait.area, -4
     )
     closeness = resize_field(blur_field(seams * (1 - inner_face), 1.9), FULL_SIZE)
-    lead = np.clip(7 * (closeness - 0.62 + 0.38 * illustration.config.line_weight**0.5), 0, 1)
+    lead = np.clip(7 * (closeness - 0.62 + 0.38 * illustration.line_weight**0.5), 0, 1)
     blend_layer(canvas, LEAD_COLOR, lead * np.minimum(20 * closeness, 1))
     paint_shapes(canvas, illustration.build_features(line_scale=1.2))

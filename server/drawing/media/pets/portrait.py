@@ -77,7 +77,8 @@ class Portrait:
             lightness = np.interp(lightness, (low - 1, median, high + 1), targets).astype(
                 np.float32
             )
-        lightness += LOCAL_CONTRAST * (lightness - blur_masked(lightness, self.area, 20))
+        local_contrast = LOCAL_CONTRAST - 0.6 * (1 - self.illustration.liveliness)
+        lightness += local_contrast * (lightness - blur_masked(lightness, self.area, 20))
         warmth = 0.1 * (lightness - 45)
         lab = cv2.merge(
             [np.clip(lightness, 10, 99), 1.12 * green_red + 1, 1.12 * blue_yellow + warmth]

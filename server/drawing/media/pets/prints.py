@@ -6,11 +6,12 @@ import numpy as np
 from drawing.color_reduction import mix_colors
 from drawing.fields import (
     FULL_SIZE,
+    HEIGHT,
+    WIDTH,
     FloatArray,
     blur_field,
     blur_masked,
     convert_to_rgb,
-    create_pixel_grid,
     parse_color,
     resize_field,
     sample_field,
@@ -50,7 +51,7 @@ def compute_engraved_lines(phase: FloatArray, tone: FloatArray, period: float) -
 
 def draw_outlines(coverage: FloatArray, portrait: Portrait, pen: Pen, length: float) -> None:
     illustration = portrait.illustration
-    pen = Pen(pen.width * illustration.config.line_weight, pen.taper, pen.wobble)
+    pen = Pen(pen.width * illustration.line_weight, pen.taper, pen.wobble)
     strokes = build_line_strokes(
         illustration.extract_lines(length), pen, illustration.create_rng("lines")
     )
@@ -84,7 +85,8 @@ def print_engraving(canvas: FloatArray, portrait: Portrait) -> None:
     form = blur_field(portrait.area * (0.6 + 0.6 * portrait.lightness), 9) + 2.4 * blur_field(
         portrait.area, 45
     )
-    height, (x, y) = resize_field(34 * form, FULL_SIZE), create_pixel_grid(FULL_SIZE)
+    height = resize_field(34 * form, FULL_SIZE)
+    x, y = np.arange(WIDTH, dtype=np.float32), np.arange(HEIGHT, dtype=np.float32)[:, None]
     period = ENGRAVING_PERIOD * illustration.mark_scale**0.7
     coverage = np.maximum(
         compute_engraved_lines(0.94 * y + 0.34 * x + height, 0.04 + 0.9 * tone, period),

@@ -139,7 +139,7 @@ def paste_doodles(canvas: FloatArray, sticker: Sticker, technique: Technique) ->
         borders.paste_backing(
             canvas, rasterize_mask([shape.points for shape in doodles]), 13, height=5
         )
-    pen = Pen(technique.doodle_line_width * illustration.config.line_weight, taper=0.15)
+    pen = Pen(technique.doodle_line_width * illustration.line_weight, taper=0.15)
     paint_shapes(
         canvas, outline_shapes(doodles, pen, sticker.ink, illustration.create_rng("doodles"))
     )

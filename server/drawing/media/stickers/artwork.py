@@ -49,7 +49,7 @@ def extract_inner_lines(illustration: Illustration, length: float) -> list[Line]
 def build_contour(illustration: Illustration, width: float) -> list[FloatArray]:
     """Strokes around the whole sticker."""
     pen, rng = (
-        Pen(width * illustration.config.line_weight, taper=0.15),
+        Pen(width * illustration.line_weight, taper=0.15),
         illustration.create_rng("contour"),
     )
     contours = trace_contours(illustration.area, 1500, includes_holes=True) if pen.width else []
@@ -61,7 +61,7 @@ def draw_flat_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
     """Color with a few broad lines, which survive a coarse grid."""
     art = illustration.flat_colors.copy()
     paint_hair_strands(art, illustration, width=17)
-    pen = Pen(11 * min(illustration.config.line_weight, 1), taper=0.2)
+    pen = Pen(11 * min(illustration.line_weight, 1), taper=0.2)
     paint_tinted_lines(
         art,
         extract_inner_lines(illustration, 1500),
@@ -75,7 +75,7 @@ def draw_flat_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
 def draw_cel_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
     art, rng = illustration.flat_colors.copy(), illustration.create_rng("lines")
     paint_hair_strands(art, illustration)
-    pen = Pen(5.6 * illustration.config.line_weight, taper=0.7)
+    pen = Pen(5.6 * illustration.line_weight, taper=0.7)
     paint_polygons(
         art, build_line_strokes(extract_inner_lines(illustration, 8000), pen, rng), ink, 0.88
     )
@@ -87,7 +87,7 @@ def draw_soft_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
     """Cel art whose lines are shades of the colors that they lie on."""
     art, rng = illustration.flat_colors.copy(), illustration.create_rng("lines")
     paint_hair_strands(art, illustration, width=10)
-    pen = Pen(6 * illustration.config.line_weight, taper=0.7)
+    pen = Pen(6 * illustration.line_weight, taper=0.7)
     paint_tinted_lines(art, extract_inner_lines(illustration, 5000), pen, rng, depth=0.5)
     paint_shapes(art, illustration.build_features(line_scale=1.15))
     return art
@@ -108,7 +108,10 @@ def draw_foil_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
     """Translucent color printed on foil, which tints the lights and glints in the darks."""
     art, scene = draw_cel_art(illustration, ink), illustration.scene
     foil = create_foil(illustration)
-    iridescent = art * (0.3 + 0.78 * foil) + (1 - art) * (0.45 * FOIL_SHADOW) * foil
+    shadow = 0.45 * FOIL_SHADOW
+    iridescent = cv2.transform(art, np.column_stack([np.diag(0.78 - shadow), shadow]))
+    iridescent *= foil
+    cv2.scaleAdd(art, 0.3, iridescent, iridescent)
     opaque = np.maximum(illustration.possible_skin, 0.6 * scene.focus)
     blend_layer(art, iridescent, resize_field(0.95 * (1 - opaque), FULL_SIZE))
     return art
@@ -153,7 +156,7 @@ def draw_puffy_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
 def draw_enamel_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
     """Cells of glossy enamel between raised metal walls (cloisonné); ink is the metal."""
     art, rng = illustration.flat_colors.copy(), illustration.create_rng("lines")
-    scene, width = illustration.scene, 6 * illustration.config.line_weight
+    scene, width = illustration.scene, 6 * illustration.line_weight
     cells = [region for region in illustration.regions if region.area > MIN_ENAMEL_CELL_AREA]
     walls = np.zeros_like(art[..., 0])
     for region in cells if width else ():
@@ -204,7 +207,7 @@ def draw_embroidered_art(illustration: Illustration, ink: FloatArray) -> FloatAr
     seeds = sample_seeds(grow_mask(scene.skin_mask, -4), 8.5, rng)
     paths = seeds[:, None] + np.linspace(-1, 1, 5)[:, None] * (5, 12)
     paint_threads(art, paths, sample_field(colors, seeds), rng, width=5.2, contrast=0.42)
-    pen = Pen(6 * illustration.config.line_weight, taper=0.3, wobble=0.8)
+    pen = Pen(6 * illustration.line_weight, taper=0.3, wobble=0.8)
     paint_tinted_lines(art, extract_inner_lines(illustration, 3500), pen, rng, depth=0.75)
     paint_shapes(art, illustration.build_features(line_scale=1.35))
     return art

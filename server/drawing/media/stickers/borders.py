@@ -129,7 +129,7 @@ def paste_pixels(canvas: FloatArray, sticker: Sticker) -> None:
     )
     stamp_features(sprite, illustration)
     cross = cv2.getStructuringElement(cv2.MORPH_CROSS, (3, 3))
-    outlined = cv2.dilate(inside, cross, iterations=round(illustration.config.line_weight + 0.2))
+    outlined = cv2.dilate(inside, cross, iterations=round(illustration.line_weight + 0.2))
     sprite[inside == 0] = WHITE
     sprite[outlined > inside] = sticker.ink
     border = cv2.dilate(grow_mask(outlined, 1), cross, iterations=size[0] // 60)
