@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { callApi } from "./support/api";
-import { createDiary, getDateBeforeToday, listDailyEntries, setDate, TODAY } from "./support/diary";
+import { addDays, createDiary, listDailyEntries, setDate, TODAY } from "./support/diary";
 import { prepareDraft } from "./support/entries";
 import {
   expect,
@@ -83,7 +83,7 @@ test("offline after three days, Home and albums show their images", async ({ pag
   await waitForStoredCache(page, `["albums","${album.id}","cards"]`);
   await waitForPinnedImages(page, 2);
   await setServerReachable(page, false);
-  await setDate(page, getDateBeforeToday(-3));
+  await setDate(page, addDays(TODAY, 3));
 
   await page.reload();
   await expectLoadedImage(getTiles(page));

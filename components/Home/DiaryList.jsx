@@ -4,6 +4,7 @@ import { useMemo, useRef } from "react";
 import { dropOlderDiaryPages } from "../../api/diary";
 import { sizes, spacing } from "../../constants/theme";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
+import { useIsOffline } from "../../stores/connectivityStore";
 import { buildDiaryRows } from "../../utils/diaryRows";
 import CardGridSkeleton from "../Card/CardGridSkeleton";
 import QueryFallback from "../common/QueryFallback";
@@ -11,16 +12,22 @@ import StateView from "../common/StateView";
 import CardList from "../Diary/CardList";
 import ScrollingState from "../Diary/ScrollingState";
 import EntryTile from "../Entry/EntryTile";
+import Mascot from "../Mascot/Mascot";
 import HomeNotices from "./HomeNotices";
 import MemoryPanel from "./MemoryPanel";
 
 const COLUMN_COUNT = 2;
 const MEMORY_STYLE = { marginTop: spacing.lg, marginHorizontal: spacing.screen };
 
+function describeError(query) {
+  if (query.isLoadingError) return "Couldn't load your diary.";
+  return query.isRefetchError ? "Couldn't refresh your diary." : null;
+}
+
 function DiaryPlaceholder({ query }) {
   if (query.data) return <StateView title="No days yet — draw today's photo." />;
   // HomeNotices offers the retry, because on a small phone the + would cover a button here.
-  if (query.isError) return <StateView pose="error" title="Your cards aren't here yet." />;
+  if (query.isError) return <Mascot pose="error" size={132} style={{ margin: "auto" }} />;
   return <QueryFallback query={query} skeleton={<CardGridSkeleton />} />;
 }
 
@@ -34,12 +41,20 @@ export default function DiaryList({ query, today, refreshControl }) {
     () => buildDiaryRows(entries ?? [], { today, columnCount: COLUMN_COUNT }),
     [entries, today]
   );
+  const isOffline = useIsOffline();
   useScrollToTop(listRef);
+
+  const notices = (
+    <HomeNotices
+      errorMessage={isOffline ? null : describeError(query)}
+      onRetry={() => queryClient.refetchQueries({ type: "active" })}
+    />
+  );
 
   if (rows.length === 0) {
     return (
       <ScrollingState refreshControl={refreshControl} bottomPadding={sizes.floatingButtonClearance}>
-        <HomeNotices query={query} />
+        {notices}
         <DiaryPlaceholder query={query} />
       </ScrollingState>
     );
@@ -54,7 +69,7 @@ export default function DiaryList({ query, today, refreshControl }) {
       renderCard={(entry) => <EntryTile entry={entry} width={tileWidth} />}
       ListHeaderComponent={
         <>
-          <HomeNotices query={query} />
+          {notices}
           <MemoryPanel today={today} style={MEMORY_STYLE} />
         </>
       }

@@ -1,24 +1,22 @@
 import { styled } from "styled-components/native";
 import { spacing } from "../../constants/theme";
-import { useIsOffline } from "../../stores/connectivityStore";
 import Notice from "../common/Notice";
 import OfflineBanner from "../common/OfflineBanner";
 import DraftBanner from "../NewEntry/DraftBanner";
 
 const NOTICE_STYLE = { marginTop: spacing.lg };
 
-/** The messages above Home's content. `query` is the diary's list. */
-export default function HomeNotices({ query }) {
-  const isOffline = useIsOffline();
+/** The messages above Home's content, with `errorMessage` and its retry if there is one. */
+export default function HomeNotices({ errorMessage, onRetry }) {
   return (
     <Container>
       <OfflineBanner style={NOTICE_STYLE} />
-      {(query.isLoadingError || query.isRefetchError) && !isOffline && (
+      {errorMessage && (
         <Notice
           tone="error"
-          message={`Couldn't ${query.data ? "refresh" : "load"} your diary.`}
+          message={errorMessage}
           actionLabel="Try again"
-          onAction={() => query.refetch()}
+          onAction={onRetry}
           style={NOTICE_STYLE}
         />
       )}

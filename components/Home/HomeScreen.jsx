@@ -61,7 +61,7 @@ export default function HomeScreen() {
     >
       {isCalendarOpen ? (
         <ScrollView refreshControl={refreshControl}>
-          <HomeNotices query={diaryQuery} />
+          <HomeNotices />
           <CalendarContent>
             <MonthCalendar today={today} />
             <MemoryPanel today={today} />

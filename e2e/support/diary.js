@@ -18,14 +18,14 @@ const TITLES = [
   "By the sea"
 ];
 
-export function getDateBeforeToday(dayCount) {
-  return new Date(Date.parse(TODAY) - dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+export function addDays(date, dayCount) {
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
-/** Returns one entry for each of the `dayCount` days that end on TODAY, newest first. */
-export function listDailyEntries(dayCount) {
+/** Returns one entry for each of the `dayCount` days that end on `lastDate`, newest first. */
+export function listDailyEntries(dayCount, lastDate = TODAY) {
   return Array.from({ length: dayCount }, (_, index) => ({
-    date: getDateBeforeToday(index),
+    date: addDays(lastDate, -index),
     title: TITLES[index % TITLES.length]
   }));
 }
