@@ -1,11 +1,13 @@
 import { randomUUID } from "node:crypto";
 import {
+  createEntitlement,
   createUsedAccount,
   createUsedGuest,
   fillFields,
   getVisibleText,
   openTab,
   pressButton,
+  setStoreEntitlement,
   setStoreOutcome,
   submitSignIn,
   TODAY
@@ -17,6 +19,7 @@ import {
   failRequests,
   holdRequests,
   openApp,
+  setAppState,
   setServerReachable,
   test
 } from "../support/fixtures";
@@ -111,9 +114,13 @@ test("a Basic user at the limit, with the longest name", async ({ page }) => {
   await captureWithText(page, "Change password", "profile-longest");
 });
 
-test("a Premium user at the limit", async ({ page }) => {
+test("a Premium user at the limit, then renewed", async ({ page }) => {
   await openQuota(page, await createUsedAccount({ plan: "premium", entriesUsed: 30 }));
   await captureWithText(page, "That's all 30 for this month", "quota-premium");
+  await setStoreEntitlement(page, createEntitlement({ plan: "premium", endDay: 31 }));
+  await setAppState(page, "background");
+  await setAppState(page, "active");
+  await captureWithText(page, "You have 30 of 30 left this month.", "quota-renewed");
 });
 
 test("a subscriber's account, profile and deletion", async ({ page }) => {
