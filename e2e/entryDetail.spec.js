@@ -74,7 +74,10 @@ test("with add-only access, the screen says that the save has no album", async (
   expect(await listSavedAlbums(page)).toEqual([null]);
 });
 
-test("a drawing that finished while the app was closed is saved at launch", async ({ page }) => {
+test("a drawing that finished while the app was closed is saved at launch", async ({
+  page,
+  context
+}) => {
   const user = await createSubscriber();
   await openNewEntry(page, user);
   await getButton(page, "Redraw · 2 left").click();
@@ -82,13 +85,14 @@ test("a drawing that finished while the app was closed is saved at launch", asyn
   await getButton(page, "Redraw").click();
   await expect(getButton(page, "Redrawing…")).toBeVisible();
   await page.waitForFunction(() => localStorage.getItem("crayday.saving")?.includes('":1}'));
-  await page.goto("about:blank");
-  await page.unrouteAll({ behavior: "ignoreErrors" });
+  await page.close();
   await expect.poll(async () => (await listEntries(user))[0].redraws_used).toBe(1);
 
-  await page.goto("/");
+  const relaunchedPage = await context.newPage();
+  await relaunchedPage.goto("/");
+  await expect(getButton(relaunchedPage, "New entry")).toBeVisible();
 
-  await expect.poll(() => listSavedAlbums(page)).toEqual(["Crayday"]);
+  await expect.poll(() => listSavedAlbums(relaunchedPage)).toEqual(["Crayday"]);
 });
 
 test("an earlier version can be used again", async ({ page }) => {
@@ -127,9 +131,15 @@ test("a lost reply to an upload makes one entry and one charge", async ({ page }
     };
   });
 
+  const uploads = [];
+  page.on("request", (request) => {
+    if (request.method() === "POST" && request.url().endsWith("/entries")) uploads.push(request);
+  });
+
   await getButton(page, "Draw").click();
 
   await waitForEntryDetail(page);
+  expect(uploads).toHaveLength(2);
   expect(await listEntries(user)).toHaveLength(1);
   expect((await callApi(user, "GET", "/me")).remaining_entry_count).toBe(3);
 });
@@ -161,6 +171,8 @@ test("offline renames survive a restart and a list reply that arrives first", as
     await renameEntry(page, `${title} renamed`);
     await getButton(page, "Back").click();
   }
+  // An hour later the cached list is stale, so reconnecting fetches it.
+  await page.clock.setSystemTime(Date.now() + 60 * 60_000);
   await page.reload();
   const listReply = page.waitForResponse((reply) => reply.url().endsWith("/api/v1/entries"));
   await page.route(/\/api\/v1\/entries\/[\w-]+$/, (route) =>
