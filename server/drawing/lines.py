@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 import cv2
 import numpy as np
 
-from drawing.fields import FloatArray, blur_field, sample_field
+from drawing.fields import FloatArray, blur_field, sample_field, smoothstep
 from drawing.flow import compute_flow
 from drawing.geometry import close_path, resample_path, smooth_path, split_path
 from drawing.raster import grow_mask, trace_contours
@@ -64,6 +64,11 @@ def compute_ridge_gain(scene: Scene, visibility: FloatArray, outlines: list[Line
     cv2.polylines(blocked, paths, False, (1,), 2 * OUTLINE_CLEARANCE)
     is_allowed = (blocked < 0.5) & (visibility > 0.5) & (grow_mask(scene.coverage, -2) > 0.5)
     gain: FloatArray = is_allowed * (1 - 0.7 * grow_mask(scene.hair_mask, -3))
+    if scene.people:  # Fingers, and hands against pale clothes, have little contrast.
+        is_warm = (
+            smoothstep(5, 11, scene.smooth_lab[..., 1]) * scene.subject * (1 - scene.hair_mask)
+        )
+        gain *= 1 + 0.6 * grow_mask(is_warm, 3)
     return gain
 
 

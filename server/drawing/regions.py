@@ -26,6 +26,9 @@ HAIR_CONTRAST = 0.45
 MIN_HAT_SHARE = 0.06
 CHIN_SHADOW_DEPTH = 0.045
 FACE_INSET = 0.014
+# A pet or an object is drawn brighter than it was photographed. People keep their tones.
+SUBJECT_LIGHTNESS_CURVE = (0, 15, 45, 100), (0, 17, 53, 100)
+SUBJECT_CHROMA_GAIN = 1.14
 # Weight of lightness when people are segmented: one garment should not split into light and shade.
 PORTRAIT_LIGHTNESS_WEIGHT = 0.6
 
@@ -154,6 +157,10 @@ def choose_region_colors(
     if layer == Kind.SUBJECT and scene.people:
         gains = np.array([PORTRAIT_LIGHTNESS_WEIGHT, 1, 1], np.float32)
         return cluster_colors(lab * gains, weights**0.5, color_count) / gains
+    if layer == Kind.SUBJECT:
+        lab = np.column_stack(
+            [np.interp(lab[:, 0], *SUBJECT_LIGHTNESS_CURVE), lab[:, 1:] * SUBJECT_CHROMA_GAIN]
+        )
     return cluster_colors(lab, weights**0.5, color_count)
 
 

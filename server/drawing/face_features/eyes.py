@@ -18,6 +18,7 @@ CLOSED_GAPS = {
     FaceTreatment.PICTURE_BOOK: 0.036,
 }
 MAX_GAZE = 0.14
+MIN_DOT_CONTRAST_LIGHTNESS = 33
 LASH_REDNESS = 0.9
 DOT_EYE_LASH = ((0.02, 0.036), (0.055, 0.034), (0.078, 0.05))
 LID_POSITIONS = np.linspace(0, 1, 9)[:, None]
@@ -76,6 +77,9 @@ def build_dot_eye(face: Face, side: int) -> list[Shape]:
     radius = min(0.049, 0.36 * float(np.linalg.norm(upper[0] - upper[-1])) / face.size)
     catchlight = face.build_oval(center + face.offset(right=0.013, up=0.022), 0.014, 0.015)
     shapes = [Shape(face.build_oval(center, radius, 0.058), face.ink, Role.INK)]
+    if face.person.skin_lab[0] < MIN_DOT_CONTRAST_LIGHTNESS:  # A bare dot would not show.
+        white = face.build_oval(center + face.offset(up=-0.004), 1.5 * radius, 0.05)
+        shapes.insert(0, Shape(white, mix_colors(WHITE, face.skin, 0.2), Role.WHITE))
     if face.person.lip_redness > LASH_REDNESS and not face.person.beard_outlines:
         outward = 2 * side - 1
         lash = [face.offset(right=outward * across, up=up) for across, up in DOT_EYE_LASH]
@@ -152,8 +156,8 @@ def build_brow(face: Face, side: int) -> list[Shape]:
     both_brows = face.mesh[np.ravel([face_mesh.UPPER_BROWS, face_mesh.LOWER_BROWS])]
     lightness = np.percentile(face.sample_lightness(both_brows), 20)
     contrast = float(np.clip(1 - lightness / (face.person.skin_lab[0] + 1), 0.1, 0.6))
-    width = 0.016 + 0.046 * contrast
-    color = mix_colors(face.ink, face.line_color, 0.75 - contrast)
+    width = 0.015 + 0.036 * contrast
+    color = mix_colors(face.ink, face.line_color, 0.85 - contrast)
     brow = brow + np.linspace(1, 0, 5)[:, None] * face.offset(up=0.005)  # Avoids a frown.
     if face.treatment is FaceTreatment.PICTURE_BOOK:
         short_brow = scale_about_center(brow[:4], 0.75) + face.offset(up=-0.008)

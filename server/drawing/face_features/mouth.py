@@ -12,6 +12,7 @@ from drawing.options import FaceTreatment
 
 # Gap between the lips, as a fraction of the face's height, from which the mouth is drawn open.
 OPEN_GAP = 0.028
+UPPER_LIP_FULLNESS = 0.008  # The mesh makes a smile's upper lip too thin to print.
 MAX_TEETH_HEIGHT = 0.062
 MOUTH_COLOR = parse_color("6e2a30")
 DARK_SKIN_LIP_COLOR = parse_color("8a4f4c")
@@ -87,6 +88,7 @@ def build_mouth(face: Face) -> list[Shape]:
         for indices in (face_mesh.OUTER_LIPS, face_mesh.INNER_UPPER_LIP, face_mesh.INNER_LOWER_LIP)
     )
     gap, color = measure_lip_gap(face), choose_lip_color(face)
+    outline[1:10] += face.offset(up=UPPER_LIP_FULLNESS * (gap > OPEN_GAP))
     upper_lip = np.vstack([outline[:11], upper[::-1]])
     shine = mix_colors(lower[4:7], outline[16:13:-1], 0.45)
     shapes = [

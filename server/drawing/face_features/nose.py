@@ -23,10 +23,13 @@ def build_nose(face: Face) -> list[Shape]:
             face.build_line(curve + face.offset(up=0.03), (0.008, 0.016, 0.008), face.line_color)
         ]
     side_shadow = face.smooth_outline(face.mesh[face_mesh.NOSE_SIDES[far_side]], 0.015)
-    shapes = [Shape(side_shadow, face.line_color, Role.TINT, opacity=0.13)]
+    shapes = [Shape(side_shadow, face.line_color, Role.TINT, opacity=0.1)]
+    if is_turned and face.treatment is FaceTreatment.ILLUSTRATED:
+        tip = scale_about_center(profile[1:], 0.9) + face.offset(up=0.008)
+        return [*shapes, face.build_line(tip, (0.002, 0.01, 0.013, 0.006), face.line_color)]
     if is_turned:
         shapes.append(face.build_line(profile[:-1], (0.002, 0.008, 0.012, 0.005), face.line_color))
-    if face.treatment is FaceTreatment.ILLUSTRATED and not is_turned:
+    if face.treatment is FaceTreatment.ILLUSTRATED:
         curve = scale_about_center(base, 0.72) + face.offset(up=0.014)
         return [
             *shapes,

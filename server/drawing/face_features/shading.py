@@ -14,6 +14,7 @@ from drawing.regions import compute_face_shape
 from drawing.scene import Eyewear
 
 MIN_BLUSH_HALF_WIDTH = 0.22
+DARKEST_BLUSH = (0.62, 0.26, 0.22)
 # Lightnesses, relative to the skin's, beyond each of which one more translucent layer is laid.
 SHADOW_LEVELS = (0.95, 0.9, 0.84, 0.77, 0.69, 0.6)
 HIGHLIGHT_LEVELS = (1.1, 1.2, 1.34)
@@ -30,7 +31,7 @@ def build_blush(face: Face) -> list[Shape]:
     strength = (0.5 + 0.5 * face.person.lip_redness) * (
         0.55 if face.treatment is FaceTreatment.LIKENESS else 1
     )
-    color = np.minimum(face.skin * (1.08, 0.76, 0.8), 0.98)
+    color = np.clip(face.skin * (1.08, 0.76, 0.8), DARKEST_BLUSH, 0.98)
     shapes = []
     for side in SIDES:
         if face.half_widths[side] < MIN_BLUSH_HALF_WIDTH:
@@ -56,7 +57,7 @@ def trace_layers(
 
 
 def choose_highlight_color(face: Face) -> FloatArray:
-    color: FloatArray = np.minimum(face.skin * (1.35, 1.45, 1.5) + 0.08, 1)
+    color: FloatArray = np.minimum(face.skin * (1.25, 1.3, 1.3) + (0.22, 0.14, 0.11), 1)
     return color
 
 

@@ -239,11 +239,12 @@ def crop_to_window(
     scene: Scene, config: StyleConfig, window: FloatArray, roundness: float = 1.0
 ) -> Illustration:
     """An illustration whose regions end at the HALF_SIZE window, which never cuts a face."""
-    opening = np.maximum(window, grow_mask(scene.face_mask, 3))
+    framed = [person for person in scene.people if sample_field(window, person.mesh).mean() > 0.3]
+    opening = np.maximum(window, grow_mask(merge_masks([person.face_mask for person in framed]), 3))
     window = opening * scene.coverage
     people = [
         replace(person, neck_mask=person.neck_mask * window, hair_mask=person.hair_mask * window)
-        for person in scene.people
+        for person in framed
     ]
     cropped = replace(scene, coverage=window, subject=scene.subject * window, people=people)
     return Illustration(cropped, config, opening, roundness)

@@ -19,7 +19,9 @@ TILE_SIZE = 1024
 TILE = np.s_[:TILE_SIZE, :TILE_SIZE]
 BRUSH_MARK_COUNT = 420
 NEWSPRINT_TEXT = (
-    "today was a good day and we walked home in the warm light with a small song to keep"
+    "The morning began with thin cloud, which cleared by ten. In the park the first leaves had "
+    "opened, and the baker on the corner sold out before noon. We walked home the long way, past "
+    "the river, and talked about nothing much. Tomorrow is expected to be mild and bright. "
 )
 
 
@@ -73,9 +75,9 @@ def generate_painted() -> FloatArray:
 
 def generate_newsprint() -> FloatArray:
     rng, layer = np.random.default_rng(11), np.zeros((TILE_SIZE, TILE_SIZE), np.uint8)
-    for y in range(20, TILE_SIZE, 25):
-        text = " ".join(rng.choice(NEWSPRINT_TEXT.split(), 40))
-        cv2.putText(layer, text, (-5, y), cv2.FONT_HERSHEY_COMPLEX, 0.62, (255,), 1, cv2.LINE_AA)
+    for y in range(16, TILE_SIZE, 20):
+        text = (2 * NEWSPRINT_TEXT)[rng.integers(len(NEWSPRINT_TEXT)) :]
+        cv2.putText(layer, text, (-5, y), cv2.FONT_HERSHEY_COMPLEX, 0.5, (255,), 1, cv2.LINE_AA)
     return generate_card() + 0.06 - layer.astype(np.float32) * (0.62 / 255)
 
 

@@ -54,7 +54,7 @@ TECHNIQUES = {
     "torn": Technique((Material.WASHI,), core_width=5.5, has_strips=True),
     "painted": Technique((Material.PAINTED,), thickness=3, shadow_opacity=0.2, has_strips=True),
     "scrapbook": Technique(
-        (Material.WASHI, Material.DOTS, Material.GINGHAM, Material.STRIPES, Material.NEWSPRINT),
+        (Material.WASHI, Material.DOTS, Material.GINGHAM, Material.STRIPES),
         core_width=3.5,
         shadow_opacity=0.38,
         paste_wash=backdrops.paste_scrapbook_sheets,

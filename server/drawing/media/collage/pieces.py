@@ -60,7 +60,7 @@ def choose_material(
     )
     if material in PRINTS and is_plain:
         material = materials[0]
-    strength = 0.35 if region.is_skin else 0.6 if is_detailed else 1
+    strength = 0.24 if region.is_skin else 0.6 if is_detailed else 1
     return Piece(region.points, region.color, material, strength)
 
 

@@ -87,7 +87,7 @@ def paint_marker(canvas: FloatArray, illustration: Illustration) -> None:
     # Ruled paper stays faintly visible through the surroundings, but not through the subject.
     cover = np.maximum(scene.subject, scene.skin_mask) * 0.35 + 0.65
     blend_layer(canvas, MARKER_GROUND, alpha * resize_field(cover, FULL_SIZE))
-    streaks = 0.04 * get_noise(160, 12, variant=6) + 0.025 * get_tooth()
+    streaks = 0.028 * get_noise(160, 12, variant=6) + 0.025 * get_tooth()
     streaks *= resize_field(1 - 0.75 * scene.skin_mask, FULL_SIZE)
     opacity = resize_field(compute_marker_opacity(illustration), FULL_SIZE) * (1 + streaks) * alpha
     canvas *= 1 - shift_field(scale_channels(1 - illustration.flat_colors, opacity), *MARKER_OFFSET)

@@ -77,7 +77,7 @@ def draw_cel_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
     paint_hair_strands(art, illustration)
     pen = Pen(5.6 * illustration.line_weight, taper=0.7)
     paint_polygons(
-        art, build_line_strokes(extract_inner_lines(illustration, 8000), pen, rng), ink, 0.88
+        art, build_line_strokes(extract_inner_lines(illustration, 9500), pen, rng), ink, 0.88
     )
     paint_shapes(art, illustration.build_features(line_scale=1.15))
     return art
