@@ -13,6 +13,7 @@ from drawing.composition import compose_scene
 from drawing.config import DrawingResult, RedrawNote, Stage, StyleConfig
 from drawing.fields import convert_to_bytes
 from drawing.grading import grade_drawing
+from drawing.illustration.materials import Material, get_texture
 from drawing.media import get_framing, get_medium
 from drawing.networks import load_networks
 from drawing.photo import load_photo
@@ -74,6 +75,8 @@ def render_scene(scene: Scene, config: StyleConfig) -> Image.Image:
 def warm_up() -> None:
     """Load the models, compile the kernels and build the textures before the first drawing."""
     load_networks()
+    for material in Material:
+        get_texture(material)
     with STYLES[0].sample_path.open("rb") as file:
         analysis = analyze_photo(np.asarray(load_photo(file)))
     for style_id in WARM_UP_STYLE_IDS:

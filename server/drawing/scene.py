@@ -7,17 +7,33 @@ from functools import cached_property
 import cv2
 import numpy as np
 
-from drawing.fields import FULL_SIZE, HALF_SIZE, FloatArray, convert_to_rgb, resize_field
+from drawing.fields import (
+    FULL_SIZE,
+    HALF_SIZE,
+    HEIGHT,
+    WIDTH,
+    FloatArray,
+    convert_to_rgb,
+    resize_field,
+)
+
+CardBox = tuple[float, float, float, float]
+"""Center x, center y, width and height in output pixels."""
+
+LAB_TO_BYTES = np.array([[1.8, 0, 0, 0], [0, 1.8, 0, 110], [0, 0, 1.8, 105]], np.float32)
+BYTES_TO_LAB = np.column_stack([np.eye(3), -LAB_TO_BYTES[:, 3]]) / LAB_TO_BYTES[0, 0]
 
 
 @dataclass(frozen=True)
 class Framing:
     """Where a medium needs the subject. The default fills the card with the photo."""
 
-    subject_box: tuple[float, float, float, float] | None = None
-    """Center x, center y, width and height of the box that a cut-out subject is fitted into."""
+    subject_box: CardBox | None = None
+    """The box that a cut-out subject is fitted into."""
     aligns_cut_edge: bool = False
     """Whether a subject that the photo's bottom edge cuts extends to just below subject_box."""
+    scene_box: CardBox = (WIDTH / 2, HEIGHT / 2, WIDTH, HEIGHT)
+    """The box that the photo fills when its subject is not cut out."""
 
 
 class Eyewear(StrEnum):
@@ -102,7 +118,10 @@ class Scene:
     @cached_property
     def smooth_lab(self) -> FloatArray:
         """lab with texture removed and edges kept (Tomasi and Manduchi 1998)."""
-        return cv2.bilateralFilter(cv2.bilateralFilter(self.lab, 7, 12, 3), 7, 9, 3)
+        # The filter is twice as fast on bytes.
+        quantized = cv2.convertScaleAbs(np.maximum(cv2.transform(self.lab, LAB_TO_BYTES), 0))
+        smooth = cv2.bilateralFilter(cv2.bilateralFilter(quantized, 7, 22, 3), 7, 16, 3)
+        return cv2.transform(smooth.astype(np.float32), BYTES_TO_LAB)
 
     @cached_property
     def face_mask(self) -> FloatArray:

@@ -37,13 +37,13 @@ MIN_WHITE_LEVEL = 60
 
 @dataclass(frozen=True)
 class Detection:
-    box: FloatArray  # Left, top, right and bottom.
+    box: FloatArray  # Top left and bottom right corners.
     eyes: FloatArray
     score: float
 
     @property
     def height(self) -> float:
-        return float(self.box[3] - self.box[1])
+        return float(np.ptp(self.box[:, 1]))
 
 
 @dataclass(frozen=True)
@@ -98,7 +98,7 @@ def detect_faces(rgb: FloatArray, small_rgb: FloatArray) -> list[Detection]:
         kept = cv2.dnn.NMSBoxes(rows[:, :4].tolist(), rows[:, -1].tolist(), 0, OVERLAP_THRESHOLD)
         rows = rows[list(kept)]
     detections = [
-        Detection(np.array([*row[:2], *(row[:2] + row[2:4])]), row[4:8].reshape(2, 2), row[-1])
+        Detection(np.array([row[:2], row[:2] + row[2:4]]), row[4:8].reshape(2, 2), row[-1])
         for row in rows
     ]
     return sorted(detections, key=lambda detection: -detection.height)
@@ -123,7 +123,7 @@ def run_detector(rgb: FloatArray) -> FloatArray:
 
 def fit_mesh(rgb: FloatArray, detection: Detection) -> MeshFit:
     """Run the mesh network repeatedly, each time on a crop around its previous result."""
-    outline, eyes = detection.box.reshape(2, 2), detection.eyes
+    outline, eyes = detection.box, detection.eyes
     fits: list[MeshFit] = []
     for _ in range(MESH_PASS_COUNT):
         mesh, presence_logit = predict_mesh(rgb, outline, eyes)

@@ -3,6 +3,8 @@
 from dataclasses import dataclass, field
 from enum import Enum, auto
 
+import numpy as np
+
 from drawing.fields import FloatArray
 from drawing.scene import Eyewear
 
@@ -35,4 +37,8 @@ class PhotoAnalysis:
     faces: list[Face]
     """Human faces, largest first."""
     uncertain_face_boxes: list[FloatArray] = field(default_factory=list)
-    """Left, top, right and bottom of detections that may be an animal or a turned head."""
+    """(2, 2) corners of detections that may be an animal or a turned head, largest first."""
+
+    @property
+    def photo_size(self) -> FloatArray:
+        return np.array(self.rgb.shape[1::-1], float)

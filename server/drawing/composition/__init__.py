@@ -4,7 +4,8 @@ import cv2
 import numpy as np
 
 from drawing.analysis import PhotoAnalysis
-from drawing.composition.crop import choose_crop, find_companion
+from drawing.composition.content import find_companion
+from drawing.composition.crop import choose_crop
 from drawing.composition.importance import compute_focus, compute_importance, rasterize_face_boxes
 from drawing.composition.layers import Layers, build_layers
 from drawing.composition.people import describe_person, measure_cheek_color, segment_heads

@@ -61,7 +61,7 @@ def apply_crop(analysis: PhotoAnalysis, companion: FloatArray, crop: Crop) -> La
         source = cv2.GaussianBlur(source, (0, 0), 0.4 / crop.scale)
     rgb = cv2.warpAffine(source, affine, FULL_SIZE, borderMode=cv2.BORDER_REPLICATE)
 
-    photo_size = np.array(source.shape[1::-1])
+    photo_size = analysis.photo_size
     corners = crop.transform_points(np.array([[0, 0], photo_size])) / 2
     (left, top), (right, bottom) = np.rint(corners).astype(int).clip(0, HALF_SIZE)
     coverage = np.zeros(HALF_SIZE[::-1], np.float32)
@@ -80,9 +80,7 @@ def apply_crop(analysis: PhotoAnalysis, companion: FloatArray, crop: Crop) -> La
         companion=crop_mask(companion),
         people_matte=crop_mask(analysis.people_matte),
         faces=[face for face in faces if is_drawable(face.mesh)],
-        uncertain_face_boxes=[
-            crop.transform_points(box.reshape(2, 2)) for box in analysis.uncertain_face_boxes
-        ],
+        uncertain_face_boxes=[crop.transform_points(box) for box in analysis.uncertain_face_boxes],
     )
 
 

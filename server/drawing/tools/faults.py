@@ -9,7 +9,8 @@ import numpy as np
 from PIL import Image
 
 from drawing.analysis import PhotoAnalysis
-from drawing.composition.crop import choose_crop, find_companion
+from drawing.composition.content import find_companion
+from drawing.composition.crop import choose_crop
 from drawing.composition.people import measure_cheek_color, sample_cheeks
 from drawing.config import StyleConfig
 from drawing.engine import compose_style, render_scene

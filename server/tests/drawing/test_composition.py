@@ -136,3 +136,11 @@ def test_people_who_would_be_tiny_as_a_cutout_are_drawn_as_a_scene():
     small_box = Framing(subject_box=(550, 700, 300, 300))
 
     assert not compose_scene(create_analysis(Figure()), CONFIG, small_box).has_subject
+
+
+def test_face_stays_inside_the_scene_box():
+    framing = Framing(scene_box=(550, 700, 700, 900))
+
+    scene = compose_scene(create_analysis(Figure(face_x=110)), CONFIG, framing)
+
+    assert scene.people[0].mesh[:, 0].min() >= 200
