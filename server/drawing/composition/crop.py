@@ -166,7 +166,10 @@ def fit_cutout(
     is_cut = analysis.subject_matte[-1].mean() > MIN_CUT_EDGE_FRACTION
     if not is_bust and not (aligns_cut_edge and is_cut):
         return Crop(scale, target_center - box.mean(0) * scale)
-    scale = min(scale * CUT_EDGE_ZOOM, WIDTH / width, HEIGHT / np.ptp(box[:, 1]))
+    # A pet's flanks may pass behind a frame, but a group has faces at its sides.
+    is_group = bool(analysis.faces) and width > height
+    max_width = target_size[0] if is_group else WIDTH
+    scale = min(scale * CUT_EDGE_ZOOM, max_width / width, HEIGHT / np.ptp(box[:, 1]))
     bottom_center = np.array([box[:, 0].mean(), box[1, 1]])
     anchor = target_center + np.array([0, CUT_EDGE_OFFSET * target_size[1]])
     return Crop(scale, anchor - bottom_center * scale)
