@@ -36,6 +36,7 @@ THIN_PART_KERNEL = np.ones((15, 15), np.uint8)
 # Range of Lab a over which a pixel of a person changes from neutral to possibly skin.
 WARM_RANGE = (1.5, 5)
 NEUTRAL_RETENTION = 0.35
+UNCERTAIN_BODY_WEIGHT = 0.6  # Without a certain face, the people matte may have found a pet.
 
 
 def compose_scene(analysis: PhotoAnalysis, config: StyleConfig, framing: Framing) -> Scene:
@@ -49,6 +50,8 @@ def compose_scene(analysis: PhotoAnalysis, config: StyleConfig, framing: Framing
     has_subject = bool((layers.subject * layers.coverage > 0.5).any())
     subject = snap_matte(layers.subject, rgb) * layers.coverage if has_subject else layers.subject
     bodies = subject if has_subject and layers.faces else layers.people_matte * layers.coverage
+    if not layers.faces:
+        bodies = UNCERTAIN_BODY_WEIGHT * bodies
     heads = segment_heads(layers.faces, exposed, bodies)
     faces = merge_masks([head.face for head in heads])
     subject = np.maximum(subject, faces) if has_subject else subject

@@ -17,6 +17,7 @@ DAY_MEDIAN = 0.68
 NIGHT_MEDIAN = 0.36
 MAX_NIGHT_MEDIAN = 0.25
 GAMMA_LIMITS = (0.5, 0.92)
+WHITE_FUR_GAMMA = 0.2
 MIN_LIGHTNESS = 10
 NIGHT_HIGHLIGHT_START = 42
 SHADOW_TINT = (4, -15)
@@ -80,7 +81,9 @@ def map_tones(lab: FloatArray, subject: FloatArray, people: FloatArray) -> Float
     target = NIGHT_MEDIAN if is_night else DAY_MEDIAN
     gamma = float(np.clip(np.log(target) / np.log(median), *GAMMA_LIMITS))
     # The subject receives less lift, and dark hair and fur the least, to keep their identity.
-    gammas = gamma + (1 - gamma) * subject * (0.3 + 0.3 * smoothstep(62, 38, base))
+    gammas = gamma + (1 - gamma) * subject * (0.3 + 0.42 * smoothstep(55, 25, base))
+    # White fur would lose its shading, so a subject's highlights are deepened instead.
+    gammas += WHITE_FUR_GAMMA * subject * (1 - people) * smoothstep(72, 92, base)
     lifted = 5 + 95 * cv2.exp(gammas * cv2.log(np.maximum(base, 0.5) / 100))
     gain = np.clip((lifted + 12) / (base + 12), 1, 2.2)
     lightness = np.clip(lifted + (lightness - base) * (0.45 + 0.65 * gain), MIN_LIGHTNESS, 100)
