@@ -7,10 +7,10 @@ let latestDocument = null;
 /** Shows the pages in a hidden frame and opens the browser's print dialog on it. */
 function openPrintDialog({ paper, pages }) {
   const frame = document.createElement("iframe");
-  frame.style.display = "none";
+  frame.style.cssText = "position: fixed; visibility: hidden";
   frame.srcdoc = `${pages.join("")}<style>
     @page { size: ${paper.widthPoints}pt ${paper.heightPoints}pt }
-    .page + * ~ .page { break-before: page }
+    .page ~ .page { break-before: page }
   </style>`;
   frame.onload = () => {
     frame.contentWindow.print();
