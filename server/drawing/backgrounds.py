@@ -20,6 +20,7 @@ from drawing.options import Background, Palette
 from drawing.randomness import create_rng
 from drawing.scene import Scene
 
+PHOTO_BACKGROUNDS = (Background.SCENE, Background.FADED)
 DOT_PERIOD = 150
 STRIPE_PERIOD = 150
 GINGHAM_PERIOD = 122
@@ -30,7 +31,7 @@ RAY_LENGTH = 1100
 
 def shows_surroundings(scene: Scene, config: StyleConfig) -> bool:
     """True when the photo's own background is drawn, as it always is without a subject."""
-    return config.background in (Background.SCENE, Background.FADED) or not scene.has_subject
+    return config.background in PHOTO_BACKGROUNDS or not scene.has_subject
 
 
 def has_own_colors(config: StyleConfig, own_palette: Palette = Palette.NATURAL) -> bool:

@@ -25,17 +25,15 @@ FEATURE_INK = parse_color("33262a")
 MIN_FACE_SIZES = {FaceTreatment.LIKENESS: 95, FaceTreatment.ILLUSTRATED: 150}
 # Ink is at most this fraction of the skin's brightness, which keeps features clear on dark skin.
 MAX_INK_RATIO = 0.33
-MAX_MODELED_LIGHTNESS = 33
 
 
 def build_shading(face: Face) -> list[Shape]:
     if face.treatment is FaceTreatment.LIKENESS:
         return build_modeling(face) + build_blush(face) + build_creases(face)
     # Very dark skin in one flat color would hide the face's form, which only its lights can show.
-    is_dark = face.person.skin_lab[0] < MAX_MODELED_LIGHTNESS
+    modeling = build_modeling(face) if face.has_very_dark_skin else []
     if face.treatment is FaceTreatment.PICTURE_BOOK:
-        return build_blush(face) + (build_highlights(face) if is_dark else [])
-    modeling = build_modeling(face) if is_dark else []
+        return modeling + build_blush(face)
     return modeling + build_hair_shadow(face) + build_blush(face) + build_highlights(face)
 
 

@@ -18,7 +18,7 @@ CLOSED_GAPS = {
     FaceTreatment.PICTURE_BOOK: 0.036,
 }
 MAX_GAZE = 0.14
-MIN_DOT_CONTRAST_LIGHTNESS = 33
+
 LASH_REDNESS = 0.9
 DOT_EYE_LASH = ((0.02, 0.036), (0.055, 0.034), (0.078, 0.05))
 LID_POSITIONS = np.linspace(0, 1, 9)[:, None]
@@ -77,9 +77,6 @@ def build_dot_eye(face: Face, side: int) -> list[Shape]:
     radius = min(0.049, 0.36 * float(np.linalg.norm(upper[0] - upper[-1])) / face.size)
     catchlight = face.build_oval(center + face.offset(right=0.013, up=0.022), 0.014, 0.015)
     shapes = [Shape(face.build_oval(center, radius, 0.058), face.ink, Role.INK)]
-    if face.person.skin_lab[0] < MIN_DOT_CONTRAST_LIGHTNESS:  # A bare dot would not show.
-        white = face.build_oval(center + face.offset(up=-0.004), 1.5 * radius, 0.05)
-        shapes.insert(0, Shape(white, mix_colors(WHITE, face.skin, 0.2), Role.WHITE))
     if face.person.lip_redness > LASH_REDNESS and not face.person.beard_outlines:
         outward = 2 * side - 1
         lash = [face.offset(right=outward * across, up=up) for across, up in DOT_EYE_LASH]
@@ -142,7 +139,8 @@ def build_open_eye(face: Face, side: int) -> list[Shape]:
 def build_eye(face: Face, side: int) -> list[Shape]:
     if measure_lid_gap(face) < CLOSED_GAPS[face.treatment]:
         return build_closed_eye(face, side)
-    if face.treatment is FaceTreatment.PICTURE_BOOK:
+    # A dot does not show on very dark skin, and a white ring around it would be a caricature.
+    if face.treatment is FaceTreatment.PICTURE_BOOK and not face.has_very_dark_skin:
         return build_dot_eye(face, side)
     return build_open_eye(face, side)
 

@@ -15,6 +15,7 @@ from drawing.scene import Person, Scene
 MIN_LINE_WIDTH = 1.7
 POINT_SPACING = 1.5
 SIDES = (0, 1)
+VERY_DARK_LIGHTNESS = 33
 
 
 @dataclass(frozen=True)
@@ -55,6 +56,10 @@ class Face:
         offsets = self.mesh[list(face_mesh.FACE_EDGES)] - self.mesh[face_mesh.NOSE_BRIDGE]
         widths: FloatArray = offsets @ self.right * (-1, 1) / self.size
         return widths
+
+    @property
+    def has_very_dark_skin(self) -> bool:
+        return bool(self.person.skin_lab[0] < VERY_DARK_LIGHTNESS)
 
     @property
     def line_color(self) -> FloatArray:

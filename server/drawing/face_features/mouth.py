@@ -13,6 +13,12 @@ from drawing.options import FaceTreatment
 # Gap between the lips, as a fraction of the face's height, from which the mouth is drawn open.
 OPEN_GAP = 0.028
 UPPER_LIP_FULLNESS = 0.008  # The mesh makes a smile's upper lip too thin to print.
+# Scale of the mouth, and how far its corners are raised.
+MOUTH_SHAPES = {
+    FaceTreatment.LIKENESS: (1.04, 0.007),
+    FaceTreatment.ILLUSTRATED: (0.98, 0.018),
+    FaceTreatment.PICTURE_BOOK: (0.86, 0.04),
+}
 MAX_TEETH_HEIGHT = 0.062
 MOUTH_COLOR = parse_color("6e2a30")
 DARK_SKIN_LIP_COLOR = parse_color("8a4f4c")
@@ -80,9 +86,9 @@ def build_simple_mouth(face: Face) -> list[Shape]:
 
 
 def build_mouth(face: Face) -> list[Shape]:
-    if face.treatment is FaceTreatment.PICTURE_BOOK:
+    if face.treatment is FaceTreatment.PICTURE_BOOK and not face.has_very_dark_skin:
         return build_simple_mouth(face)
-    scale, smile = (1.04, 0.007) if face.treatment is FaceTreatment.LIKENESS else (0.98, 0.018)
+    scale, smile = MOUTH_SHAPES[face.treatment]
     outline, upper, lower = (
         place_mouth_points(face, indices, scale, smile)
         for indices in (face_mesh.OUTER_LIPS, face_mesh.INNER_UPPER_LIP, face_mesh.INNER_LOWER_LIP)

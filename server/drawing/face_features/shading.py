@@ -14,7 +14,7 @@ from drawing.regions import compute_face_shape
 from drawing.scene import Eyewear
 
 MIN_BLUSH_HALF_WIDTH = 0.22
-DARKEST_BLUSH = (0.62, 0.26, 0.22)
+DARKEST_BLUSH = (0.46, 0.2, 0.17)
 # Lightnesses, relative to the skin's, beyond each of which one more translucent layer is laid.
 SHADOW_LEVELS = (0.95, 0.9, 0.84, 0.77, 0.69, 0.6)
 HIGHLIGHT_LEVELS = (1.1, 1.2, 1.34)
@@ -27,7 +27,7 @@ MIN_CREASE_DEPTH = 0.035
 
 def build_blush(face: Face) -> list[Shape]:
     """One crisp oval a cheek in a picture book; otherwise nested faint ones, which look soft."""
-    is_crisp = face.treatment is FaceTreatment.PICTURE_BOOK
+    is_crisp = face.treatment is FaceTreatment.PICTURE_BOOK and not face.has_very_dark_skin
     strength = (0.5 + 0.5 * face.person.lip_redness) * (
         0.55 if face.treatment is FaceTreatment.LIKENESS else 1
     )

@@ -10,6 +10,7 @@ from drawing.areas import compute_cut_area, compute_vignette
 from drawing.backgrounds import choose_colors, has_own_colors, shows_surroundings
 from drawing.color_reduction import apply_intensity, mix_colors
 from drawing.config import StyleConfig
+from drawing.crown import restore_crowns
 from drawing.face_features import FEATURE_INK, build_features
 from drawing.fields import (
     FULL_SIZE,
@@ -38,7 +39,7 @@ from drawing.regions import (
     paint_regions,
     rasterize_regions,
 )
-from drawing.scene import Scene, merge_masks
+from drawing.scene import CardBox, Scene, merge_masks
 
 FADED_WHITENESS = 0.58
 FADED_DARKNESS = 0.3
@@ -46,6 +47,7 @@ MIN_INK_LIGHTNESS = 20
 MAX_INK_CHROMA = 42
 LIMB_DARKNESS = 0.66
 SCENE_LINE_BONUS = 0.9
+BAND_ALLOWANCE = 1.13
 
 
 @dataclass(frozen=True)
@@ -252,4 +254,15 @@ def crop_to_window(
 
 def crop_to_cutout(scene: Scene, config: StyleConfig, roundness: float = 1.0) -> Illustration:
     """An illustration of the subject alone, whose regions end at its rounded cut edges."""
+    scene = restore_crowns(scene)
     return crop_to_window(scene, config, compute_cut_area(scene), roundness)
+
+
+def frame_window(window: FloatArray) -> CardBox:
+    """The Framing.scene_box at which even a wide photo, shown between bands, fills window."""
+    (left, top), (right, bottom) = window.min(0).tolist(), window.max(0).tolist()
+    return (left + right) / 2, (top + bottom) / 2, right - left, BAND_ALLOWANCE * (bottom - top)
+
+
+def complete_cutout(scene: Scene, config: StyleConfig) -> Scene:
+    return scene if shows_surroundings(scene, config) else restore_crowns(scene)

@@ -5,12 +5,12 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from drawing.backgrounds import BACKDROPS, build_backdrop, shows_surroundings
+from drawing.backgrounds import BACKDROPS, PHOTO_BACKGROUNDS, build_backdrop, shows_surroundings
 from drawing.config import StyleConfig
 from drawing.decorations import build_decorations
 from drawing.fields import FloatArray
 from drawing.geometry import CARD_CENTER, build_ellipse, build_rectangle
-from drawing.illustration import Illustration, crop_to_cutout, crop_to_window
+from drawing.illustration import Illustration, crop_to_cutout, crop_to_window, frame_window
 from drawing.illustration.marks import paint_tinted_lines
 from drawing.illustration.materials import Material, Piece
 from drawing.illustration.relief import shade_stack
@@ -88,20 +88,27 @@ TECHNIQUES = {
 }
 
 
+def build_window(config: StyleConfig) -> FloatArray:
+    """Outline of a picture that is not a cut-out. It is smaller where a backdrop should show."""
+    if config.background not in BACKDROPS:
+        return build_rectangle(CARD_CENTER, *(CARD_CENTER - MARGIN))
+    exponent = 7 / TECHNIQUES[config.technique].roundness ** 1.2
+    return build_ellipse(CARD_CENTER, 440, 570, exponent=exponent)
+
+
 def get_framing(config: StyleConfig) -> Framing:
-    fills_card = config.background in (Background.SCENE, Background.FADED)
-    return Framing() if fills_card else Framing(CUT_OUT_BOX)
+    if config.background in PHOTO_BACKGROUNDS:
+        return Framing()
+    return Framing(CUT_OUT_BOX, scene_box=frame_window(build_window(config)))
 
 
 def create_illustration(scene: Scene, config: StyleConfig, technique: Technique) -> Illustration:
     """Crop before the regions are traced, so that pieces end in whole edges of their own."""
     if not shows_surroundings(scene, config):
         return crop_to_cutout(scene, config, technique.roundness)
-    if config.background in BACKDROPS:  # A smaller picture leaves the backdrop visible.
-        window = build_ellipse(CARD_CENTER, 440, 570, exponent=7 / technique.roundness**1.4)
-    else:
-        window = build_rectangle(CARD_CENTER, *(CARD_CENTER - MARGIN))
-    return crop_to_window(scene, config, rasterize_mask([window]), technique.roundness)
+    return crop_to_window(
+        scene, config, rasterize_mask([build_window(config)]), technique.roundness
+    )
 
 
 def paste_backdrop(board: Board, illustration: Illustration, technique: Technique) -> None:

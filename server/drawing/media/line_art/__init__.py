@@ -6,18 +6,19 @@ from functools import partial
 
 import numpy as np
 
+from drawing.backgrounds import PHOTO_BACKGROUNDS
 from drawing.color_reduction import measure_luma
 from drawing.config import StyleConfig
 from drawing.decorations import build_decorations, outline_shapes
 from drawing.face_features import FEATURE_INK
 from drawing.fields import FloatArray, blur_field, parse_color, smoothstep
 from drawing.geometry import CARD_CENTER, Shape, build_rectangle
-from drawing.illustration import Illustration
+from drawing.illustration import Illustration, complete_cutout, frame_window
 from drawing.illustration.marks import build_line_strokes, convert_to_single_ink
 from drawing.lines import split_into_strokes
 from drawing.media.line_art import colors, shading
 from drawing.media.line_art.continuous_line import join_lines
-from drawing.options import SINGLE_COLOR_PALETTES, Background, Palette
+from drawing.options import SINGLE_COLOR_PALETTES, Palette
 from drawing.paper import apply_grain, create_paper, get_paper_color, get_tooth
 from drawing.pen import Pen
 from drawing.raster import (
@@ -108,7 +109,7 @@ TECHNIQUES = {
     "chalk": Technique(
         Pen(5.6, taper=0.5, wobble=1.3, overshoot=8),
         ink="f8f6ee",
-        line_length=9000,
+        line_length=11000,
         stroke_length=240,
         paint_color=colors.paint_chalk,
         apply_texture=lambda coverage: shading.apply_dry_texture(0.8 * coverage),
@@ -133,11 +134,11 @@ TECHNIQUES = {
 
 
 def get_framing(config: StyleConfig) -> Framing:
-    if config.background in (Background.SCENE, Background.FADED):
+    if config.background in PHOTO_BACKGROUNDS:
         return Framing()
     if TECHNIQUES[config.technique].panel is None:
         return Framing(CUT_OUT_BOX)
-    return Framing(PANEL_BOX, aligns_cut_edge=True)
+    return Framing(PANEL_BOX, aligns_cut_edge=True, scene_box=frame_window(colors.COMIC_PANEL))
 
 
 def prepare_paper(
@@ -189,6 +190,7 @@ def draw_details(canvas: FloatArray, shapes: list[Shape], grain: float) -> None:
 def render(scene: Scene, config: StyleConfig) -> FloatArray:
     technique = TECHNIQUES[config.technique]
     window = None if technique.panel is None else rasterize_mask([technique.panel])
+    scene = complete_cutout(scene, config)
     illustration = Illustration(scene, config, window)
     ink = illustration.choose_ink(technique.ink, technique.palette)
     line_weight = max(illustration.line_weight, MIN_LINE_WEIGHT)

@@ -122,7 +122,7 @@ def paint_comic_colors(canvas: FloatArray, illustration: Illustration) -> None:
 def compute_chalk_pressure(illustration: Illustration, luma: FloatArray) -> FloatArray:
     """Firm on light colors and on skin. The board shows through the darks and the backdrop."""
     scene, shapes = illustration.scene, build_backdrop(illustration.scene, illustration.config)
-    emphasis = 0.55 + 0.45 * scene.subject if scene.has_subject else 1
+    emphasis = 0.5 + 0.5 * scene.subject if scene.has_subject else 0.6
     pressure = (
         (0.28 + 0.72 * luma) * emphasis * (1 - 0.6 * illustration.fading) * illustration.strength
     )

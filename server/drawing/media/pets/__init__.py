@@ -5,18 +5,18 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from drawing.backgrounds import build_backdrop
+from drawing.backgrounds import PHOTO_BACKGROUNDS, build_backdrop, shows_surroundings
 from drawing.config import StyleConfig
 from drawing.decorations import build_decorations
 from drawing.fields import FloatArray
 from drawing.geometry import build_ellipse
-from drawing.illustration import Illustration, crop_to_window
+from drawing.illustration import Illustration, complete_cutout, crop_to_window, frame_window
 from drawing.media.pets import brushwork, cross_stitch, glass, grounds, mounts, prints
 from drawing.media.pets.portrait import Portrait
 from drawing.options import Background
 from drawing.paper import apply_grain, create_paper
 from drawing.raster import blend_layer, grow_mask, paint_shapes, rasterize_mask, rasterize_polygons
-from drawing.scene import Framing, Scene
+from drawing.scene import CardBox, Framing, Scene
 
 Painter = Callable[[FloatArray, Illustration], None]
 HEADROOM = build_ellipse((550, 400), 525, 375, exponent=4)
@@ -28,7 +28,7 @@ class Technique:
     paint_wash: Painter
     window: FloatArray
     """The outline that the mount leaves open."""
-    subject_box: tuple[float, float, float, float]
+    subject_box: CardBox
     paint_mount: Painter | None = None
     """Painted before the portrait."""
     paint_ornament: Painter | None = None
@@ -97,9 +97,9 @@ TECHNIQUES = {
 
 
 def get_framing(config: StyleConfig) -> Framing:
-    if config.background in (Background.SCENE, Background.FADED):
-        return Framing()
-    return Framing(TECHNIQUES[config.technique].subject_box, aligns_cut_edge=True)
+    technique = TECHNIQUES[config.technique]
+    subject_box = None if config.background in PHOTO_BACKGROUNDS else technique.subject_box
+    return Framing(subject_box, aligns_cut_edge=True, scene_box=frame_window(technique.window))
 
 
 def paint_ground(canvas: FloatArray, illustration: Illustration, technique: Technique) -> None:
@@ -114,7 +114,8 @@ def paint_ground(canvas: FloatArray, illustration: Illustration, technique: Tech
 
 def render(scene: Scene, config: StyleConfig) -> FloatArray:
     technique, canvas = TECHNIQUES[config.technique], create_paper(config.paper)
-    has_headroom = technique.has_headroom and scene.has_subject and get_framing(config).subject_box
+    scene = complete_cutout(scene, config)
+    has_headroom = technique.has_headroom and not shows_surroundings(scene, config)
     window = rasterize_mask([technique.window, HEADROOM] if has_headroom else [technique.window])
     illustration = crop_to_window(scene, config, window)
     if technique.paint_mount:

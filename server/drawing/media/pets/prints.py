@@ -59,11 +59,11 @@ def draw_outlines(coverage: FloatArray, portrait: Portrait, pen: Pen, length: fl
 
 
 def paint_people(canvas: FloatArray, portrait: Portrait) -> None:
-    """Hands and faces in their own colors, which no ink replaces."""
+    """Hands, hair and faces in their own colors, which no ink replaces."""
     illustration = portrait.illustration
     if portrait.scene.people:
-        limbs = sharpen_mask(illustration.possible_skin * portrait.area)
-        blend_layer(canvas, illustration.flat_colors, limbs)
+        own_colors = np.maximum(illustration.possible_skin, illustration.hair) * portrait.area
+        blend_layer(canvas, illustration.flat_colors, sharpen_mask(own_colors))
         paint_shapes(canvas, portrait.build_skin())
 
 

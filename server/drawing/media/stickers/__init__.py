@@ -5,13 +5,13 @@ from dataclasses import dataclass, replace
 
 import numpy as np
 
-from drawing.backgrounds import BACKDROPS, build_backdrop
+from drawing.backgrounds import BACKDROPS, PHOTO_BACKGROUNDS, build_backdrop
 from drawing.color_reduction import mix_colors
 from drawing.config import StyleConfig
 from drawing.decorations import build_decorations, outline_shapes
 from drawing.fields import FloatArray
 from drawing.geometry import CARD_CENTER, build_ellipse, build_rectangle, smooth_path
-from drawing.illustration import Illustration, crop_to_cutout, crop_to_window
+from drawing.illustration import Illustration, crop_to_cutout, crop_to_window, frame_window
 from drawing.illustration.materials import Material, Piece, paste_piece
 from drawing.media.stickers import artwork, borders
 from drawing.media.stickers.badges import build_badge_outlines, paste_badges
@@ -20,9 +20,9 @@ from drawing.options import Background
 from drawing.paper import apply_grain, create_paper
 from drawing.pen import Pen
 from drawing.raster import blend_layer, grow_mask, paint_shapes, rasterize_mask
-from drawing.scene import Framing, Scene
+from drawing.scene import CardBox, Framing, Scene
 
-Box = tuple[float, float, float, float]
+MIN_TILE_BOTTOM = 1240
 BACKING_CARD = smooth_path(build_rectangle(CARD_CENTER, 520, 670), 26, is_closed=True)
 SURROUNDINGS_OPACITY = 0.8
 
@@ -35,7 +35,7 @@ class Technique:
     backdrop_color: str
     backing: Material | None = None
     """What the card of Background.WASH is made of; None paints a disc."""
-    subject_box: Box = (550, 715, 930, 1110)
+    subject_box: CardBox = (550, 715, 930, 1110)
     ground_tint: float = 0.0
     """How much of backdrop_color the paper takes on between the backdrop's shapes."""
     roundness: float = 1.0
@@ -94,20 +94,26 @@ TECHNIQUES = {
 }
 
 
+def build_tile(technique: Technique) -> FloatArray:
+    """Outline of the sticker that a photo without a subject becomes."""
+    _, center_y, _, height = technique.subject_box
+    top, bottom = center_y - height / 2, max(center_y + height / 2, MIN_TILE_BOTTOM)
+    return build_ellipse((CARD_CENTER[0], (top + bottom) / 2), 440, (bottom - top) / 2, exponent=7)
+
+
 def get_framing(config: StyleConfig) -> Framing:
-    return Framing(TECHNIQUES[config.technique].subject_box)
+    technique = TECHNIQUES[config.technique]
+    return Framing(technique.subject_box, scene_box=frame_window(build_tile(technique)))
 
 
 def cut_out_subject(scene: Scene, config: StyleConfig, technique: Technique) -> Illustration:
-    """The subject alone, or a rounded tile of a photo that has none."""
     if scene.has_subject:
         return crop_to_cutout(
             scene, replace(config, background=Background.PLAIN), technique.roundness
         )
-    box = technique.subject_box
-    top, bottom = box[1] - box[3] / 2, max(box[1] + box[3] / 2, 1240)
-    tile = build_ellipse((CARD_CENTER[0], (top + bottom) / 2), 440, (bottom - top) / 2, exponent=7)
-    return crop_to_window(scene, config, rasterize_mask([tile]), technique.roundness)
+    return crop_to_window(
+        scene, config, rasterize_mask([build_tile(technique)]), technique.roundness
+    )
 
 
 def paint_backing(
@@ -118,7 +124,7 @@ def paint_backing(
         surroundings.choose_colors(technique.backdrop_color)[0],
         surroundings.create_rng("backing"),
     )
-    if config.background in (Background.SCENE, Background.FADED):
+    if config.background in PHOTO_BACKGROUNDS:
         blend_layer(canvas, surroundings.flat_colors, SURROUNDINGS_OPACITY * surroundings.alpha)
     elif config.background is Background.WASH and technique.backing:
         paste_piece(canvas, Piece(BACKING_CARD, color, technique.backing), rng)

@@ -29,7 +29,8 @@ def find_close_ups(illustration: Illustration) -> list[tuple[FloatArray, float]]
         middle,
         max(1.1 * float(extent.max()) if scene.has_subject else 0.9 * float(extent.min()), 60),
     )
-    is_head = scene.has_subject and center[1] < middle[1]
+    # Only on an upright subject is the busiest part of the upper half likely to be the head.
+    is_head = scene.has_subject and center[1] < middle[1] and extent[1] > extent[0]
     return [(center, max(0.85 * float(extent.min()), 60)), whole] if is_head else [whole]
 
 
