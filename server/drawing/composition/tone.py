@@ -6,6 +6,7 @@ import numpy as np
 from drawing.fields import FloatArray, blend_fields, blur_field, resize_field, smoothstep
 
 MAX_EXPOSURE_GAIN = 1.9
+MAX_RESCUE_GAIN = 5  # For a photo that would otherwise stay below WELL_EXPOSED_LEVEL.
 # A photo whose brightest tones reach this level is well exposed, and its skin is left as it is.
 WELL_EXPOSED_LEVEL = 0.5
 WHITE_BALANCE_STRENGTH = 0.55
@@ -52,7 +53,8 @@ def measure_exposure(photo: FloatArray) -> tuple[FloatArray, float]:
 
 def expose_image(rgb: FloatArray, gains: FloatArray, level: float, target: float) -> FloatArray:
     """Return the uint8 image rgb as float RGB, white-balanced, with level raised to target."""
-    exposure = np.clip(target / level, 1, MAX_EXPOSURE_GAIN)
+    max_gain = np.clip(WELL_EXPOSED_LEVEL / level, MAX_EXPOSURE_GAIN, MAX_RESCUE_GAIN)
+    exposure = np.clip(target / level, 1, max_gain)
     table = np.minimum(np.linspace(0, 1, 256)[:, None] * gains * exposure, 1)
     return cv2.LUT(rgb, table.astype(np.float32)[None])
 
