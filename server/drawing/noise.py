@@ -28,7 +28,8 @@ def generate_noise(
         total = cv2.resize(total, (column_count, row_count), interpolation=cv2.INTER_CUBIC)
         total += rng.standard_normal((row_count, column_count), np.float32) * gain**octave
     total = (total - total.mean()) / (total.std() * INTERPOLATION_GAIN)
-    return cv2.resize(total, size, interpolation=cv2.INTER_CUBIC)
+    noise: FloatArray = cv2.resize(total, size, interpolation=cv2.INTER_CUBIC)
+    return noise
 
 
 def generate_curve_noise(rng: np.random.Generator, count: int, wavelength: float) -> FloatArray:

@@ -57,7 +57,7 @@ def is_toned_paper(paper: Paper) -> bool:
 def generate_tooth(wavelength: float) -> FloatArray:
     """Height field of unit variance: band-pass noise with bumps of about wavelength pixels."""
     white_noise = np.random.default_rng(0).standard_normal((HEIGHT, WIDTH), np.float32)
-    bumps = cv2.GaussianBlur(white_noise, (0, 0), wavelength * 0.26)
+    bumps: FloatArray = cv2.GaussianBlur(white_noise, (0, 0), wavelength * 0.26)
     bumps -= 0.75 * cv2.GaussianBlur(white_noise, (0, 0), wavelength * 0.7)
     height: FloatArray = 0.85 * bumps / bumps.std() + 0.52 * generate_stretched_noise(1.7)
     return height
@@ -149,7 +149,8 @@ def create_paper(paper: Paper) -> FloatArray:
     canvas = cv2.merge([shading * (channel / 128) for channel in get_paper_color(paper)])
     if paper in RULE_SPACINGS:
         draw_rules(canvas, paper)
-    return canvas
+    roughened: FloatArray = canvas
+    return roughened
 
 
 def scale_brightness(canvas: FloatArray, gain: FloatArray) -> None:

@@ -8,7 +8,7 @@ from drawing.backgrounds import build_backdrop, choose_colors, has_own_colors, s
 from drawing.color_reduction import mix_colors
 from drawing.fields import HALF_SIZE, FloatArray, Mask
 from drawing.options import Background
-from drawing.painting.border import compute_backdrop_distance
+from drawing.painting.border import compute_card_distance
 from drawing.painting.reference import Reference
 from drawing.paper import is_toned_paper
 from drawing.randomness import create_rng
@@ -43,9 +43,7 @@ def build_backdrop_areas(reference: Reference) -> list[ColorArea]:
     pattern_color, *ground_colors = choose_backdrop_colors(reference)
     polygons, opacities = [shape.points for shape in shapes], [shape.opacity for shape in shapes]
     coverage = rasterize_polygons(polygons, opacities, size=HALF_SIZE)
-    is_free = (
-        compute_backdrop_distance(scene, reference.layout.border, create_rng(config, "border")) > 0
-    )
+    is_free = compute_card_distance(reference.layout.border, create_rng(config, "border")) > 0
     is_free &= grow_mask((reference.border > 0).view(np.uint8), SUBJECT_CLEARANCE) == 0
     areas = [ColorArea(is_free & (coverage > 0.62), pattern_color)]
     is_bare = coverage <= 0.62

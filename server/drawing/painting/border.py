@@ -25,8 +25,6 @@ from drawing.scene import Scene
 MIN_VIGNETTE_SUBJECT_FRACTION = 0.12
 PHOTO_EDGE_MARGIN = 25
 BORDER_WAVELENGTH = 60
-# Fraction of a photo's edge under the subject from which the subject counts as cut.
-MIN_CUT_FRACTION = 0.05
 
 
 @dataclass(frozen=True)
@@ -52,13 +50,6 @@ def compute_frame_distance(border: Border, half_extent: tuple[float, float]) -> 
     return distance
 
 
-def extend_coverage(scene: Scene) -> FloatArray:
-    """The whole card if the subject stands free of the photo's edges, else scene.coverage."""
-    rim = scene.coverage - cv2.erode(scene.coverage, np.ones((9, 9), np.uint8))
-    is_cut = (rim * scene.subject).sum() > MIN_CUT_FRACTION * rim.sum()
-    return scene.coverage if is_cut or not scene.has_subject else np.ones_like(scene.coverage)
-
-
 def compute_area_distance(
     coverage: FloatArray, border: Border, noise: FloatArray, bulge: FloatArray | float = 0.0
 ) -> FloatArray:
@@ -72,10 +63,10 @@ def compute_area_distance(
     return wavy
 
 
-def compute_backdrop_distance(scene: Scene, border: Border, rng: np.random.Generator) -> FloatArray:
+def compute_card_distance(border: Border, rng: np.random.Generator) -> FloatArray:
     """HALF_SIZE signed distance in output pixels to the edge of a backdrop."""
     noise = generate_noise(rng, BORDER_WAVELENGTH, size=QUARTER_SIZE)
-    return resize_field(compute_area_distance(extend_coverage(scene), border, noise), HALF_SIZE)
+    return resize_field(compute_area_distance(np.ones_like(noise), border, noise), HALF_SIZE)
 
 
 def compute_scene_distance(

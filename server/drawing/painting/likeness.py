@@ -36,10 +36,12 @@ from drawing.scene import Eyewear, Person
 
 SHADING_GAIN = 0.6
 # The form of dark skin shows in its highlights, and that of light skin in its shadows.
-HIGHLIGHT_GAINS = (32, 60), (0.8, 0.4)
+SKIN_LIGHTNESS_RANGE = (32, 62)
+HIGHLIGHT_GAINS = (0.8, 0.4)
+SHADOW_GAINS = (0.62, 1.0)
 MIN_EYE_CONTRAST = 0.62
 MAX_EYE_CONTRAST_GAIN = 2.2
-CHIN_SHADOW_DEPTH = 6
+CHIN_SHADOW_DEPTH = 8
 MIN_LIGHTNESS = 9
 LIP_TINT = np.array([-3, 7, 0], np.float32)
 BEARD_PHOTO_WEIGHT = 0.8
@@ -129,7 +131,7 @@ def restore_eye_contrast(contrast: FloatArray, parts: FaceParts) -> FloatArray:
 
 def get_shading_chroma(skin: FloatArray) -> FloatArray:
     """Lab a and b per unit of lightness: light skin is warmest in shadow, dark skin in light."""
-    return SHADOW_WARMTH * float(np.interp(skin[0], (32, 62), (-1.6, 1)))
+    return SHADOW_WARMTH * float(np.interp(skin[0], SKIN_LIGHTNESS_RANGE, (-1.6, 1)))
 
 
 def find_dark_features(contrast: FloatArray, shading: FloatArray, skin: FloatArray) -> FloatArray:
@@ -181,19 +183,28 @@ def separate_shading(
     contrast_unit = 0.6 * base + 26
     contrast = restore_eye_contrast((lightness - base) / contrast_unit, parts)
     is_dark = np.maximum(smoothstep(0.08, 0.45, -contrast), parts.lips)
-    highlight_gain = float(np.interp(skin_lightness, *HIGHLIGHT_GAINS))
-    light_gain = np.maximum(np.maximum(0.85 * parts.eyes, parts.mouth_opening), highlight_gain)
-    detail = contrast * contrast_unit * np.where(contrast > 0, light_gain, 0.7 + 0.3 * is_dark)
+    highlight_gain = float(np.interp(skin_lightness, SKIN_LIGHTNESS_RANGE, HIGHLIGHT_GAINS))
+    shadow_gain = float(np.interp(skin_lightness, SKIN_LIGHTNESS_RANGE, SHADOW_GAINS))
+    openings = np.maximum(parts.eyes, parts.mouth_opening)
+    light_gain = highlight_gain + 0.55 * openings
+    dark_gain = np.maximum(shadow_gain * (0.7 + 0.3 * is_dark), openings)
+    detail = contrast * contrast_unit * np.where(contrast > 0, light_gain, dark_gain)
     shading_gain = SHADING_GAIN + (1 - SHADING_GAIN) * is_dark
     return (base - skin_lightness) * shading_gain + detail, contrast
 
 
-def simplify_face(lab: FloatArray, person: Person, window: Window) -> SimplifiedFace:
-    """Return window of the HALF_SIZE image lab with the face of person simplified."""
+def simplify_face(
+    lab: FloatArray, person: Person, window: Window, emphasis: float
+) -> SimplifiedFace:
+    """Return window of the HALF_SIZE image lab with the face of person simplified.
+
+    An emphasis of 1 restores all of the photographed light and shade.
+    """
     parts, skin = find_face_parts(person, window), convert_to_lab(person.skin_color)
     smooth = smooth_skin(lab[window], parts, person.size / 2)
     shading, contrast = separate_shading(np.ascontiguousarray(smooth[..., 0]), parts, person)
     shading -= CHIN_SHADOW_DEPTH * find_chin_shadow(person, window)
+    shading += emphasis * (lab[window][..., 0] - float(person.skin_lab[0]) - shading)
     chroma = compute_chroma(smooth, shading, contrast, parts, skin)
     result = np.dstack([np.clip(skin[0] + shading, MIN_LIGHTNESS, 99), chroma])
     whiten_teeth(result, parts, skin)

@@ -4,12 +4,13 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from drawing.fields import FloatArray, parse_color, sample_field
+from drawing.fields import FloatArray, sample_field
 from drawing.geometry import compute_normals, perturb_path
 from drawing.lines import Line, clip_lines, extract_lines, split_into_strokes
-from drawing.options import Background, Paper
+from drawing.options import Background
 from drawing.painting.reference import Reference
 from drawing.painting.surroundings import find_surroundings
+from drawing.randomness import create_rng
 from drawing.raster import grow_mask
 
 SIDE_OFFSET = 7.0
@@ -17,6 +18,8 @@ SIDE_OFFSET = 7.0
 OUTLINE_SHADE = np.array([0.55, 1.3, 1.2], np.float32)
 WOBBLE_WAVELENGTH = 22
 MIN_LINE_EXTENT = 34
+# A stronger tint hides the photographed surroundings, so their lines would bound nothing.
+MAX_OUTLINED_TINT = 0.5
 # Extra line length for a photo without a subject, which has no silhouette to carry the drawing.
 SILHOUETTE_LENGTH = 8000
 
@@ -33,6 +36,8 @@ class Outline:
     stroke_length: float = 220
     """Length in pixels after which the hand lifts."""
     smoothing: float = 5.0
+    is_glowing: bool = False
+    """Whether wax lines are drawn in bright colors with a halo, in place of color."""
 
 
 def find_painted_faces(reference: Reference) -> FloatArray:
@@ -42,22 +47,31 @@ def find_painted_faces(reference: Reference) -> FloatArray:
     return interior
 
 
-def trace_outlines(reference: Reference, outline: Outline, rng: np.random.Generator) -> list[Line]:
+def find_outlined_area(reference: Reference, outline: Outline) -> FloatArray:
+    scene, config = reference.scene, reference.config
+    visibility = (reference.border > -8).astype(np.float32)
+    tint = reference.layout.tint
+    is_replaced = scene.has_subject and tint is not None and tint.strength > MAX_OUTLINED_TINT
+    if config.background is Background.FADED or is_replaced:
+        visibility *= find_surroundings(scene) < 0.7
+    if outline.is_glowing:  # A light line around a pet's eye would make it stare.
+        visibility *= scene.focus * grow_mask(scene.subject, -8) < 0.5
+    return visibility
+
+
+def trace_outlines(reference: Reference, outline: Outline) -> list[Line]:
     """Hand-drawn strokes, whose weight is their width in pixels."""
     scene, config = reference.scene, reference.config
     if config.line_weight == 0:
         return []
-    visibility = (reference.border > -8).astype(np.float32)
-    if config.background is Background.FADED:
-        visibility *= find_surroundings(scene) < 0.7
-    if config.paper is Paper.BLACK:  # A light line around a pet's eye would make it stare.
-        visibility *= scene.focus * grow_mask(scene.subject, -8) < 0.5
     budget = outline.length * 2 ** (2.4 * (config.detail - 0.5))
     if not scene.has_subject:
         budget += SILHOUETTE_LENGTH
+    visibility = find_outlined_area(reference, outline)
     lines = extract_lines(scene, visibility, length_budget=budget, smoothing=outline.smoothing)
     lines = clip_lines(lines, 1 - find_painted_faces(reference))
     lines = [line for line in lines if np.ptp(line.points, axis=0).max() > MIN_LINE_EXTENT]
+    rng = create_rng(config, "outlines")
     strokes, faces = [], np.maximum(reference.skin, scene.focus)
     for line in split_into_strokes(lines, outline.stroke_length, rng):
         face = float(sample_field(faces, line.points).max())
@@ -81,7 +95,3 @@ def measure_shape_color(reference: Reference, line: Line) -> FloatArray:
     subject = sample_field(reference.scene.subject, sides).reshape(2, -1).mean(1)
     color: FloatArray = colors[np.argmin(colors[:, 0] - 120 * subject)]
     return color
-
-
-def get_fixed_color(outline: Outline) -> FloatArray | None:
-    return None if outline.color is None else parse_color(outline.color)

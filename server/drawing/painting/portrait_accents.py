@@ -3,9 +3,9 @@
 import numpy as np
 
 from drawing.color_reduction import shade_color
-from drawing.face_mesh import INNER_UPPER_LIP, UPPER_LIDS
+from drawing.face_mesh import INNER_UPPER_LIP, LOWER_LIDS, UPPER_LIDS
 from drawing.fields import FloatArray, convert_to_rgb, parse_color, sample_field
-from drawing.geometry import Role, Shape, smooth_path
+from drawing.geometry import Role, Shape, build_ellipse, resample_path, smooth_path
 from drawing.hatching import trace_hair
 from drawing.painting.reference import Reference
 from drawing.pen import expand_path
@@ -21,6 +21,10 @@ MOUTH_SHADE = np.array([0.55, 0.3, 0.3], np.float32)
 LASH_WIDTHS = np.array([0.004, 0.013, 0.012, 0.009, 0.003])
 MOUTH_WIDTHS = np.array([0.012, 0.005, 0.006, 0.005, 0.012])
 SNAP_STEP_COUNT = 9
+# In face heights.
+MIN_EYE_OPENING = 0.032
+CATCHLIGHT_RADIUS = 0.0075
+CATCHLIGHT_COLOR = parse_color("fffaf0")
 MIN_HAIR_FACE_SIZE = 90
 
 
@@ -41,18 +45,37 @@ def build_accent_line(
     return Shape(expand_path(path, profile), color, Role.INK, opacity=0.75)
 
 
+def build_catchlight(
+    person: Person, upper: FloatArray, lower: FloatArray, lab: FloatArray
+) -> list[Shape]:
+    """A white dot on the darkest point between the lids upper and lower, if the eye is open."""
+    opening = float(np.linalg.norm(upper - lower, axis=1).max())
+    if opening < MIN_EYE_OPENING * person.size:
+        return []
+    midline = resample_path(0.55 * upper[2:-2] + 0.45 * lower[2:-2], 1)
+    darkness = np.square(np.maximum(person.skin_lab[0] - sample_field(lab, midline)[:, 0], 1))
+    iris = np.average(midline, axis=0, weights=darkness**2)
+    radius = CATCHLIGHT_RADIUS * person.size
+    dot = build_ellipse(iris + np.array([radius, -0.6 * radius]), radius, radius)
+    return [Shape(dot, CATCHLIGHT_COLOR, Role.WHITE, opacity=0.9)]
+
+
 def build_likeness_accents(person: Person, lab: FloatArray) -> list[Shape]:
     """Lines over a face that was painted from the HALF_SIZE image lab."""
     if not person.is_mesh_reliable or person.size < MIN_ACCENTED_FACE_SIZE:
         return []
-    lids = () if person.eyewear is Eyewear.SUNGLASSES else UPPER_LIDS
     lash_color = np.minimum(LASH_COLOR, 0.35 * person.skin_color)
     lash_widths, mouth_widths = LASH_WIDTHS * person.size, MOUTH_WIDTHS * person.size
     mouth_color = person.skin_color * MOUTH_SHADE
-    return [
-        *(build_accent_line(person.mesh[lid], lash_widths, lash_color, lab) for lid in lids),
-        build_accent_line(person.mesh[INNER_UPPER_LIP], mouth_widths, mouth_color, lab),
-    ]
+    shapes = [build_accent_line(person.mesh[INNER_UPPER_LIP], mouth_widths, mouth_color, lab)]
+    if person.eyewear is Eyewear.SUNGLASSES:
+        return shapes
+    for upper, lower in zip(
+        person.mesh[list(UPPER_LIDS)], person.mesh[list(LOWER_LIDS)], strict=True
+    ):
+        shapes.append(build_accent_line(upper, lash_widths, lash_color, lab))
+        shapes += build_catchlight(person, upper, lower, lab)
+    return shapes
 
 
 def trace_hair_strands(reference: Reference, spacing: float) -> tuple[FloatArray, FloatArray]:

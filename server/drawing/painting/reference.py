@@ -6,6 +6,7 @@ from functools import cached_property
 import cv2
 import numpy as np
 
+from drawing.areas import compute_cut_area
 from drawing.backgrounds import shows_surroundings
 from drawing.color_reduction import apply_intensity
 from drawing.config import StyleConfig
@@ -22,7 +23,7 @@ from drawing.fields import (
 )
 from drawing.flow import Flow, compute_flow, smooth_along_flow
 from drawing.options import Background
-from drawing.painting.border import Border, compute_scene_distance, extend_coverage
+from drawing.painting.border import Border, compute_scene_distance
 from drawing.painting.skin import PreparedSkin, find_skin_tones, prepare_skin
 from drawing.painting.surroundings import (
     Tint,
@@ -84,7 +85,8 @@ class Reference:
     @cached_property
     def head(self) -> FloatArray:
         """Skin and hair."""
-        return np.minimum(self.skin + self.scene.hair_mask, 1)
+        freedom: FloatArray = np.minimum(self.skin + self.scene.hair_mask, 1)
+        return freedom
 
     @cached_property
     def color_freedom(self) -> FloatArray:
@@ -149,16 +151,21 @@ def adjust_colors(
 
 
 def compute_painted_area(scene: Scene, config: StyleConfig, layout: Layout) -> FloatArray:
-    # A tint supplies colors beyond the edge of a photo that does not fill the card.
-    coverage = scene.coverage if layout.tint is None else extend_coverage(scene)
-    distance = compute_scene_distance(scene, coverage, layout.border, create_rng(config, "border"))
+    rng = create_rng(config, "border")
     if shows_surroundings(scene, config):
-        return distance
-    return np.minimum(distance, 2 * blur_field(compute_signed_distance(scene.subject > 0.4), 1))
+        # A tint supplies colors beyond the edge of a photo that does not fill the card.
+        is_extended = layout.tint is not None and scene.has_subject
+        coverage = np.ones_like(scene.coverage) if is_extended else scene.coverage
+        return compute_scene_distance(scene, coverage, layout.border, rng)
+    subject = scene.subject if scene.coverage.min() > 0.5 else compute_cut_area(scene)
+    subject_distance = 2 * blur_field(compute_signed_distance(subject > 0.4), 1)
+    scene_distance = compute_scene_distance(scene, scene.coverage, layout.border, rng)
+    distance: FloatArray = np.minimum(subject_distance, scene_distance)
+    return distance
 
 
 def prepare_reference(scene: Scene, config: StyleConfig, layout: Layout) -> Reference:
-    skin = prepare_skin(scene, config.face_treatment)
+    skin = prepare_skin(scene, config)
     protected = np.maximum(scene.skin_mask, find_skin_tones(scene))
     flow = compute_flow(skin.lab, 4)
     simplified_lab, regions = simplify_colors(scene, config, layout, skin, flow)

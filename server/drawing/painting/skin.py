@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from drawing.config import StyleConfig
 from drawing.fields import (
     FloatArray,
     Window,
@@ -60,7 +61,8 @@ def flatten_face(
     return SimplifiedFace(blend_fields(lab[window], flat, coverage), coverage, np.zeros_like(skin))
 
 
-def prepare_skin(scene: Scene, treatment: FaceTreatment) -> PreparedSkin:
+def prepare_skin(scene: Scene, config: StyleConfig) -> PreparedSkin:
+    treatment = config.face_treatment
     skin = PreparedSkin(scene.lab.copy(), *np.zeros((3, *scene.subject.shape), np.float32))
     for person in reversed(scene.people):
         own_skin = np.maximum(person.face_mask, person.neck_mask)
@@ -69,7 +71,7 @@ def prepare_skin(scene: Scene, treatment: FaceTreatment) -> PreparedSkin:
             face = flatten_face(scene.lab, person, window, SHADING_GAINS[treatment])
             np.maximum(skin.drawn_skin[window], face.bare_skin, out=skin.drawn_skin[window])
         else:
-            face = simplify_face(scene.lab, person, window)
+            face = simplify_face(scene.lab, person, window, config.face_emphasis)
         skin.lab[window] = blend_fields(
             skin.lab[window], face.lab, np.minimum(4 * own_skin[window], 1)
         )
@@ -91,4 +93,7 @@ def find_skin_tones(scene: Scene) -> FloatArray:
         distance += np.square((scene.lab[..., 2] - yellow_blue) / 16)
         np.maximum(similarity, smoothstep(1.4, 0.6, distance), out=similarity)
     is_warm = smoothstep(3, 8, scene.lab[..., 1])
-    return blur_field(similarity * is_warm, 1.5) * scene.subject * (1 - scene.hair_mask)
+    skin_tones: FloatArray = (
+        blur_field(similarity * is_warm, 1.5) * scene.subject * (1 - scene.hair_mask)
+    )
+    return skin_tones

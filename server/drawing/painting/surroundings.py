@@ -67,7 +67,8 @@ def label_tint_patches(config: StyleConfig) -> FloatArray:
     columns = np.clip(x * (column_count / QUARTER_SIZE[0]), 0, column_count - 1).astype(np.uint8)
     rows = np.clip(y * (row_count / QUARTER_SIZE[1]), 0, row_count - 1).astype(np.uint8)
     labels = rng.permutation(TINT_PATCH_COUNT).astype(np.uint8)[rows * column_count + columns]
-    return cv2.resize(labels, HALF_SIZE, interpolation=cv2.INTER_NEAREST)
+    enlarged: FloatArray = cv2.resize(labels, HALF_SIZE, interpolation=cv2.INTER_NEAREST)
+    return enlarged
 
 
 def tint_surroundings(lab: FloatArray, scene: Scene, config: StyleConfig, tint: Tint) -> FloatArray:
@@ -77,7 +78,8 @@ def tint_surroundings(lab: FloatArray, scene: Scene, config: StyleConfig, tint: 
     patches = colors.take(label_tint_patches(config), 0)
     if not scene.has_subject:  # Shifting the mean color keeps every shape of the scenery.
         shift = blur_field(patches, 60) - np.array(cv2.mean(lab)[:3], np.float32)
-        return lab + SCENERY_TINT_GAIN * tint.strength**2 * shift
+        shifted: FloatArray = lab + SCENERY_TINT_GAIN * tint.strength**2 * shift
+        return shifted
     tinted = blur_field(patches, tint.softness)
     # Where the photo has no pixels, its repeated edge would show as streaks.
     lab = blend_fields(blur_field(lab, 40), lab, scene.coverage)

@@ -5,10 +5,11 @@ by Numba, so the numeric fields of every NamedTuple must be floats.
 """
 
 import math
-from typing import NamedTuple
+from collections.abc import Callable
+from typing import NamedTuple, cast
 
 import numpy as np
-from numpy import float32, uint32, uintp
+from numpy import uint32, uintp
 
 from drawing.fields import HEIGHT, WIDTH, FloatArray
 from drawing.jit import compile_kernel
@@ -17,6 +18,8 @@ from drawing.jit import compile_kernel
 # It is small enough to stay in the processor's cache.
 TIP_ROW_COUNT = 256
 TIP_LANE_COUNT = 96
+# Python's float would make Numba compute in float64. The cast only informs the type checker.
+float32 = cast(Callable[[float], float], np.float32)
 ZERO, ONE = float32(0), float32(1)
 
 EPSILON = 1e-6

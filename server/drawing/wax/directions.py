@@ -32,13 +32,14 @@ def generate_swirl_angles(rng: np.random.Generator) -> FloatArray:
     """QUARTER_SIZE angles of vortices in a level current (Zhang, Hays and Turk 2007)."""
     x, y = create_pixel_grid(QUARTER_SIZE)
     positions = 4 * (x + 1j * y)
-    doubled = np.exp(1j * np.sin(positions.real / 70)) * np.float32(0.08)
+    doubled: FloatArray = np.exp(1j * np.sin(positions.real / 70)) * np.float32(0.08)
     for center_x, center_y in sample_seeds(np.ones_like(x), VORTEX_SPACING, rng).tolist():
         offsets = positions - complex(center_x, center_y)
         squared_distance = offsets.real**2 + offsets.imag**2 + 1
         weight = 1 / (1 + squared_distance / VORTEX_RADIUS**2) ** 3
         doubled -= offsets * offsets * (weight / squared_distance)
-    return np.angle(doubled * np.exp(0.3j)).astype(np.float32) / 2
+    angles: FloatArray = np.angle(doubled * np.exp(0.3j)).astype(np.float32) / 2
+    return angles
 
 
 def follow_forms(
@@ -55,4 +56,6 @@ def follow_forms(
     doubled = scale_channels(cv2.merge([x * x - y * y, 2 * x * y]), weight[::2, ::2])
     default = cv2.merge([np.cos(2 * default_angles), np.sin(2 * default_angles)])
     directions = blur_field(doubled, 2.5) + DEFAULT_WEIGHT * default
-    return cv2.phase(*cv2.split(resize_field(directions, HALF_SIZE))) / 2
+    cosine, sine = cv2.split(resize_field(directions, HALF_SIZE))
+    angles: FloatArray = cv2.phase(cosine, sine) / 2
+    return angles

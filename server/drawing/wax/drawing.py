@@ -21,6 +21,7 @@ from drawing.fields import (
     blur_field,
     convert_to_lab,
     resize_field,
+    smoothstep,
 )
 from drawing.flow import sample_seeds
 from drawing.geometry import compute_directions, resample_path
@@ -188,6 +189,17 @@ class WaxDrawing:
     def rub_in(self, rgb: FloatArray, opacity: FloatArray) -> None:
         """Tint the paper's valleys with HALF_SIZE maps. Bare specks on skin look like flakes."""
         blend_layer(self.canvas, resize_field(rgb, FULL_SIZE), resize_field(opacity, FULL_SIZE))
+
+    def rub_in_subject(
+        self, rgb: FloatArray, opacity: FloatArray | float, dark_opacity: float
+    ) -> None:
+        """Rub in rgb at opacity, or more under skin tones, hair, a pet's face and dark clothes."""
+        reference, scene = self.reference, self.reference.scene
+        is_dark = smoothstep(45, 25, reference.abstract_lab[..., 0])
+        near_focus = smoothstep(0.03, 0.4, blur_field(scene.focus, 14))
+        needed = scene.subject * np.maximum(dark_opacity * is_dark, 0.75 * near_focus)
+        needed = np.maximum(needed, np.minimum(1.2 * (1 - reference.color_freedom), 0.88))
+        self.rub_in(rgb, np.maximum(opacity, needed) * smoothstep(0, 36, reference.border))
 
     def add_relief(self, strength: float) -> None:
         """Light the ridges of the wax from the top left."""

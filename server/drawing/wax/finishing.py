@@ -13,17 +13,18 @@ from drawing.fields import (
     convert_to_rgb,
     parse_color,
     parse_colors,
+    sample_field,
 )
-from drawing.geometry import Role, close_path
+from drawing.geometry import Role, close_path, compute_directions
 from drawing.jit import compile_kernel
+from drawing.lines import Line
 from drawing.options import Paper
 from drawing.painting.backdrop import build_backdrop_areas
 from drawing.painting.fine_details import find_dark_details, find_light_details
-from drawing.painting.outlines import OUTLINE_SHADE, Outline, measure_shape_color, trace_outlines
+from drawing.painting.outlines import OUTLINE_SHADE, Outline, measure_shape_color
 from drawing.painting.overlay import Grain, paint_grainy_shapes
 from drawing.painting.portrait_accents import trace_hair_strands
 from drawing.paper import get_paper_height
-from drawing.randomness import create_rng
 from drawing.wax.deposition import Material
 from drawing.wax.drawing import Layer, WaxDrawing
 from drawing.wax.scribbles import Scribble
@@ -61,30 +62,40 @@ def draw_backdrop(
     drawing.guide_pressure(1.0)
 
 
-def choose_outline_colors(
-    drawing: WaxDrawing, shape_lab: FloatArray, outline: Outline
-) -> FloatArray:
-    """A stick for each of the (n, 3) colors of the outlined shapes."""
-    if drawing.reference.config.paper is Paper.BLACK:
-        hues = np.arctan2(shape_lab[:, 2], shape_lab[:, 1]) + drawing.rng.normal(
-            0, 0.35, len(shape_lab)
-        )
-        vivid = np.stack([np.full_like(hues, 75), 60 * np.cos(hues), 60 * np.sin(hues)], 1)
-        return BRIGHT_STICKS[find_nearest_colors(vivid, convert_to_lab(BRIGHT_STICKS))]
-    if outline.color is not None:
-        return parse_color(outline.color)
-    return DARK_STICKS[find_nearest_colors(shape_lab * OUTLINE_SHADE, convert_to_lab(DARK_STICKS))]
+def choose_bright_sticks(shape_lab: FloatArray, rng: np.random.Generator) -> FloatArray:
+    """The bright stick nearest in hue to each of the (n, 3) colors, give or take one."""
+    hues = np.arctan2(shape_lab[:, 2], shape_lab[:, 1]) + rng.normal(0, 0.35, len(shape_lab))
+    vivid = np.column_stack([np.full_like(hues, 75), 60 * compute_directions(hues)])
+    sticks: FloatArray = BRIGHT_STICKS[find_nearest_colors(vivid, convert_to_lab(BRIGHT_STICKS))]
+    return sticks
 
 
-def draw_outlines(drawing: WaxDrawing, outline: Outline, material: Material) -> None:
+def choose_outline_colors(drawing: WaxDrawing, lines: list[Line], outline: Outline) -> FloatArray:
+    """A stick for each line: a dark one, unless the line glows or lies on black paper."""
     reference = drawing.reference
-    lines = trace_outlines(reference, outline, create_rng(reference.config, "outlines"))
+    shape_lab = np.array([measure_shape_color(reference, line) for line in lines])
+    if outline.is_glowing:
+        return choose_bright_sticks(shape_lab, drawing.rng)
+    colors: FloatArray = DARK_STICKS[
+        find_nearest_colors(shape_lab * OUTLINE_SHADE, convert_to_lab(DARK_STICKS))
+    ]
+    if outline.color is not None:
+        colors[:] = parse_color(outline.color)
+    if reference.config.paper is Paper.BLACK:
+        insets = np.array([sample_field(reference.border, line.points).mean() for line in lines])
+        is_on_paper = insets < outline.width
+        colors[is_on_paper] = choose_bright_sticks(shape_lab, drawing.rng)[is_on_paper]
+    return colors
+
+
+def draw_outlines(
+    drawing: WaxDrawing, lines: list[Line], outline: Outline, material: Material
+) -> None:
     if not lines:
         return
-    shape_lab = np.array([measure_shape_color(reference, line) for line in lines])
     drawing.draw_paths(
         [line.points for line in lines],
-        colors=choose_outline_colors(drawing, shape_lab, outline),
+        colors=choose_outline_colors(drawing, lines, outline),
         radii=[line.weight / 2 for line in lines],
         pressure=OUTLINE_PRESSURE,
         material=material._replace(transparency=0, opacity=0.95 * outline.opacity),

@@ -34,6 +34,9 @@ class Scribble(NamedTuple):
     max_overlap: float = 0.7
     """Fraction of a row on earlier scribbles at which the scribble ends."""
 
+    def scale(self, factor: float) -> "Scribble":
+        return self._replace(radius=self.radius * factor, half_length=self.half_length * factor)
+
 
 class Pen(NamedTuple):
     """What stays constant during one scribble."""

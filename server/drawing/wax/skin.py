@@ -49,12 +49,12 @@ def draw_skin(drawing: WaxDrawing, strokes: SkinStrokes, material: Material) -> 
     split = scale_channels(np.full_like(lab, tone_axis), strokes.tone_split * (1 - 0.3 * details))
     drawing.rub_in(convert_to_rgb(lab + split), UNDERLAYER_OPACITY * skin)
     lab = lab - 0.6 * split
-    drawing.guide_colors(
-        convert_to_rgb(lab), SKIN_GUIDANCE + (FEATURE_GUIDANCE - SKIN_GUIDANCE) * details
-    )
+    guidance = np.maximum(details, reference.config.face_emphasis / 2)
+    guidance = SKIN_GUIDANCE + (FEATURE_GUIDANCE - SKIN_GUIDANCE) * guidance
+    drawing.guide_colors(convert_to_rgb(lab), guidance)
     drawing.guide_pressure(np.minimum(1.6 * blur_field(skin, 1.2), 1))
     scale = float(np.clip(reference.scene.people[0].size / NOMINAL_FACE_SIZE, 0.6, 1.2))
-    scribble = strokes.scribble._replace(radius=strokes.scribble.radius * scale)
+    scribble = strokes.scribble.scale(scale)
     angles = follow_forms(
         reference, generate_hatching_angles(HATCHING_ANGLE, rng), strokes.flow_weight
     )

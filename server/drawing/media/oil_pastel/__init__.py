@@ -23,8 +23,10 @@ from drawing.fields import (
     scale_channels,
     smoothstep,
 )
+from drawing.lines import Line
 from drawing.media.oil_pastel.technique import TECHNIQUES, PastelTechnique
 from drawing.painting.finishing import FeatureStyle, draw_features, match_skin_tones
+from drawing.painting.outlines import trace_outlines
 from drawing.painting.overlay import Grain
 from drawing.painting.reference import Reference, prepare_reference
 from drawing.raster import blend_layer
@@ -43,7 +45,6 @@ from drawing.wax.finishing import (
     draw_hair_strands,
     draw_outlines,
 )
-from drawing.wax.scribbles import Scribble
 from drawing.wax.skin import draw_skin
 
 __all__ = ["TECHNIQUES", "render"]
@@ -54,10 +55,11 @@ STICKS = parse_colors(
     "2a49a0 232c5c bfaee0 7b55a8 d3d2d2 9c9ca6 c9bba6 5d6274 26232c"
 )
 STICKS_AND_TINTS = convert_to_lab(np.concatenate([STICKS, mix_colors(STICKS, 1.0, 0.45)]))
+GLOW_STRENGTH = 1.4
 JITTER_AXES = np.array([0.7, 1, 1], np.float32)
 FEATURE_STYLE = FeatureStyle(
-    Grain(dropout=0.25, edge_roughness=0.55),
-    Grain(dropout=0.6, edge_roughness=1.5),
+    line_grain=Grain(dropout=0.25, edge_roughness=0.55),
+    tint_grain=Grain(dropout=0.6, edge_roughness=1.5),
     tint_softness=0.012,
     line_scale=1.35,
 )
@@ -96,13 +98,6 @@ def find_errors(drawing: WaxDrawing, target: FloatArray, radius: float) -> Float
     return resize_field(error, HALF_SIZE) > threshold * (1.15 - 0.8 * attention)
 
 
-def scale_scribble(scribble: Scribble, detail: float) -> Scribble:
-    scale = 2 ** (0.8 * (0.5 - detail))
-    return scribble._replace(
-        radius=scribble.radius * scale, half_length=scribble.half_length * scale
-    )
-
-
 def draw_layers(drawing: WaxDrawing, target: FloatArray, technique: PastelTechnique) -> None:
     reference, rng = drawing.reference, drawing.rng
     if technique.has_swirls:
@@ -113,7 +108,7 @@ def draw_layers(drawing: WaxDrawing, target: FloatArray, technique: PastelTechni
         angles = follow_forms(reference, hatching_angles, technique.flow_weight)
     is_drawable = reference.skin < 0.6
     for index, scribble in enumerate(technique.scribbles):
-        scribble = scale_scribble(scribble, reference.config.detail)
+        scribble = scribble.scale(2 ** (0.8 * (0.5 - reference.config.detail)))
         layer_target = blur_field(target, 0.13 * scribble.radius)
         is_needed = is_drawable & (reference.border > 0)
         if index > 0:
@@ -134,25 +129,26 @@ def smudge(drawing: WaxDrawing, opacity: float) -> None:
     blend_layer(drawing.canvas, blur_field(drawing.canvas, 6), np.minimum(alpha, 1))
 
 
-def draw_glowing_outlines(drawing: WaxDrawing, technique: PastelTechnique) -> None:
+def draw_glowing_outlines(
+    drawing: WaxDrawing, lines: list[Line], technique: PastelTechnique
+) -> None:
     before = resize_field(drawing.canvas, HALF_SIZE)
-    draw_outlines(drawing, technique.outline, technique.material)
+    draw_outlines(drawing, lines, technique.outline, technique.material)
     halo = blur_field(resize_field(drawing.canvas, HALF_SIZE) - before, 7)
-    halo = scale_channels(halo, 2.4 * technique.glow * (1 - drawing.reference.skin))
+    halo = scale_channels(halo, GLOW_STRENGTH * (1 - drawing.reference.skin))
     drawing.canvas[:] += scale_channels(resize_field(halo, FULL_SIZE), 0.5 + drawing.surface.tooth)
 
 
 def render(scene: Scene, config: StyleConfig) -> FloatArray:
     technique = TECHNIQUES[config.technique]
     reference = prepare_reference(scene, config, technique.layout)
+    lines = trace_outlines(reference, technique.outline)
     drawing, material = WaxDrawing(reference), technique.material
     target = compute_target(reference, technique.saturation)
 
     draw_backdrop(drawing, technique.scribbles[0], material, pressure=technique.pressure)
-    underlayer = np.maximum(
-        technique.underlayer, 0.4 * scene.subject + 0.45 * (1 - reference.color_freedom)
-    )
-    drawing.rub_in(convert_to_rgb(target), underlayer * smoothstep(0, 40, reference.border))
+    underlayer = np.maximum(technique.underlayer, 0.45 * scene.subject)
+    drawing.rub_in_subject(convert_to_rgb(target), underlayer, dark_opacity=0.85)
     draw_layers(drawing, target, technique)
     draw_skin(drawing, technique.skin, material)
     if technique.smudging:
@@ -161,10 +157,10 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
         draw_hair_strands(drawing, material, radius=3.2)
     match_skin_tones(drawing.canvas, reference)
     draw_fine_details(drawing)
-    if technique.glow:
-        draw_glowing_outlines(drawing, technique)
+    if technique.outline.is_glowing:
+        draw_glowing_outlines(drawing, lines, technique)
     else:
-        draw_outlines(drawing, technique.outline, material)
+        draw_outlines(drawing, lines, technique.outline, material)
     draw_features(drawing.canvas, reference, FEATURE_STYLE)
     draw_decorations(drawing, material)
     drawing.add_relief(technique.relief)

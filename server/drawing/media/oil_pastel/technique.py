@@ -37,8 +37,6 @@ class PastelTechnique:
     has_swirls: bool = False
     smudging: float = 0.0
     """Opacity of the blending with a finger, from 0 to 1."""
-    glow: float = 0.0
-    """Opacity of the halo that is rubbed around each outline."""
     relief: float = 0.07
 
 
@@ -69,13 +67,13 @@ TECHNIQUES = {
         layout=Layout(
             Border(margin=-30),
             backdrop_colors="f5c33b 2f62b8",
-            tint=Tint("2f62b8 5b9bd8 274a9c f0cf55", 0.62),
+            tint=Tint("2f62b8 5b9bd8 274a9c f0cf55", strength=0.62),
         ),
         material=PASTEL._replace(opacity=1, shade_jitter=0.1),
         pressure=1.2,
         skin=SkinStrokes(
             Scribble(radius=5, half_length=20, row_count=0, flow_gain=0.8),
-            1.2,
+            pressure=1.2,
             color_jitter=4.5,
             flow_weight=6,
         ),
@@ -106,17 +104,16 @@ TECHNIQUES = {
             Scribble(radius=5.5, half_length=70, row_count=12, spacing=3.0, flow_gain=0.4),
             Scribble(radius=4.2, half_length=26, row_count=2, spacing=2.4),
         ),
-        outline=Outline(width=10, length=12000, color="e8358a", stroke_length=330, smoothing=7),
+        outline=Outline(width=10, length=12000, is_glowing=True, stroke_length=330, smoothing=7),
         layout=Layout(
             Border(margin=60, background_reach=160),
             backdrop_colors="7a3fb8",
-            tint=Tint("5a2fa8 1f4fb0 a0288c", 0.85),
+            tint=Tint("5a2fa8 1f4fb0 a0288c", strength=0.85),
         ),
         pressure=0.74,
         underlayer=0,
         stick_weight=0.9,
         saturation=1.7,
-        glow=0.6,
     ),
     "dots": PastelTechnique(
         scribbles=(
@@ -128,11 +125,13 @@ TECHNIQUES = {
         outline=Outline(width=6, length=3000, stroke_length=70),
         layout=Layout(
             Border(margin=50, roundness=0.3, irregularity=0.02),
-            tint=Tint("a8d47a f6c0d0 9fd0ea", 0.4),
+            tint=Tint("a8d47a f6c0d0 9fd0ea", strength=0.4),
         ),
         material=PASTEL._replace(opacity=1),
         pressure=1.35,
-        skin=SkinStrokes(Scribble(radius=5.5, half_length=2, row_count=0), 1.35, color_jitter=4.5),
+        skin=SkinStrokes(
+            Scribble(radius=5.5, half_length=2, row_count=0), pressure=1.35, color_jitter=4.5
+        ),
         seed_spacing=1.45,
         underlayer=0.4,
         stick_weight=0.9,

@@ -11,12 +11,13 @@ from drawing.fields import (
     sample_field,
 )
 from drawing.flow import sample_seeds
-from drawing.geometry import compute_directions
+from drawing.geometry import Shape, compute_directions
 from drawing.media.watercolor.painting import Painting, find_background
 from drawing.noise import generate_noise
+from drawing.painting.overlay import rasterize_patch
 from drawing.paper import scale_brightness
 from drawing.pen import build_dots, expand_path
-from drawing.raster import paint_polygons, rasterize_polygons
+from drawing.raster import rasterize_polygons
 
 SPLATTER_CLUSTER_COUNT = 5
 DRIP_POINT_COUNT = 16
@@ -30,12 +31,15 @@ def saturate_pigment(density: FloatArray) -> FloatArray:
 
 
 def add_pigment_shapes(painting: Painting, polygons: FloatArray, pigments: FloatArray) -> None:
-    """Drop small shapes with a darker rim onto what is already painted."""
+    """Add small shapes that are darker at the rim."""
+    if len(polygons) == 0:
+        return
     centers = polygons.mean(1, keepdims=True)
-    below = sample_field(painting.sheet.density, centers[:, 0])
-    paint_polygons(painting.sheet.density, polygons, below + pigments)
-    paint_polygons(
-        painting.sheet.density, centers + (polygons - centers) * (0.7, 0.85), below + 0.7 * pigments
+    cores = centers + (polygons - centers) * (0.7, 0.85)
+    shapes = [*map(Shape, polygons, pigments), *map(Shape, cores, 0.7 * pigments)]
+    density, coverage, top, left = rasterize_patch(shapes, softness=0)
+    painting.sheet.density[top : top + coverage.shape[0], left : left + coverage.shape[1]] += (
+        density
     )
 
 

@@ -4,6 +4,7 @@ import cv2
 import numpy as np
 
 from drawing.fields import (
+    FULL_SIZE,
     HALF_SIZE,
     QUARTER_SIZE,
     FloatArray,
@@ -26,7 +27,7 @@ from drawing.media.watercolor.painting import (
     compute_shape_distance,
 )
 from drawing.painting.reference import Reference
-from drawing.raster import paint_polygons, rasterize_mask
+from drawing.raster import blend_layer, grow_mask, paint_polygons, rasterize_mask
 
 MARK_RADII = (15, 10, 6)
 # RGB density per unit of gray. A neutral shadow on skin looks dirty.
@@ -35,7 +36,7 @@ SKIN_SHADOW_WEIGHTS = (0.4, 0.25, 0.1)
 SKIN_THRESHOLDS = np.array([0.12, 0.2, 0.32])
 # Smaller isolated shapes on skin, in half-size pixels, look like blemishes.
 MIN_SKIN_SHAPE_AREA = 260
-SKIN_SOFTNESS = 4.0
+SKIN_SOFTNESS = 2.2
 FAR_OUTSIDE = -40
 # Each layer of dabs: its radius relative to the technique's, and the missing density it needs.
 DAB_LAYERS = ((1.0, 0.03), (0.75, 0.17), (0.45, 0.22))
@@ -44,12 +45,15 @@ DAB_LAYERS = ((1.0, 0.03), (0.75, 0.17), (0.45, 0.22))
 def compute_level_set_distance(level: FloatArray) -> FloatArray:
     """First-order signed distance in output pixels to the contour where level is 1."""
     slope = cv2.magnitude(cv2.Sobel(level, -1, 1, 0), cv2.Sobel(level, -1, 0, 1)) / 16
-    return np.clip((level - 1) / (blur_field(slope, 1.5) + 0.02), FAR_OUTSIDE, 20)
+    distance: FloatArray = np.clip((level - 1) / (blur_field(slope, 1.5) + 0.02), FAR_OUTSIDE, 20)
+    return distance
 
 
 def remove_blemishes(distance: FloatArray, bare_skin: FloatArray, features: FloatArray) -> None:
     _, components, statistics, _ = cv2.connectedComponentsWithStats((distance > 0).view(np.uint8))
-    is_small = (statistics[:, cv2.CC_STAT_AREA] < MIN_SKIN_SHAPE_AREA)[components]
+    is_small = (statistics[:, cv2.CC_STAT_AREA] < MIN_SKIN_SHAPE_AREA)[
+        np.asarray(components, np.int32)
+    ]
     is_near_small = cv2.dilate(is_small.view(np.uint8), np.ones((7, 7), np.uint8)) > 0
     distance[is_near_small & (bare_skin > 0.5) & (features < 0.3)] = FAR_OUTSIDE
 
@@ -57,7 +61,8 @@ def remove_blemishes(distance: FloatArray, bare_skin: FloatArray, features: Floa
 def paint_skin_glazes(painting: Painting) -> None:
     """Shadows and features as level sets, because brush marks would distort the likeness."""
     reference = painting.reference
-    area = reference.skin * (1 - reference.drawn_skin)
+    # The glazes continue into the hair, so that they leave no seam at the hairline.
+    area = blur_field(grow_mask(reference.skin * (1 - reference.drawn_skin), 5), 2) * reference.head
     if area.max() < 0.5:
         return
     window = find_window(area > 0.1, 8)
@@ -66,12 +71,12 @@ def paint_skin_glazes(painting: Painting) -> None:
     painting.sheet.controls[window][..., SOFTNESS_CHANNEL] = (
         SKIN_SOFTNESS * bare_skin * (1 - features)
     )
-    brush = Brush(wobble=2.2, wetness=0.6, edge_darkening=0.7, turbulence=0.25)
+    brush = Brush(wobble=2.2, wetness=0.5, edge_darkening=0.85, turbulence=0.25)
     # The same step in lightness is a larger step in density on darker skin.
     skin_density = cv2.mean(
         compute_gray(painting.target[window]), (bare_skin > 0.5).view(np.uint8)
     )[0]
-    thresholds = SKIN_THRESHOLDS * np.float32(np.interp(skin_density, (0.3, 1.2), (0.85, 1.15)))
+    thresholds = SKIN_THRESHOLDS * np.float32(np.interp(skin_density, (0.3, 1.2), (0.72, 1.1)))
     for index, threshold in enumerate(thresholds.tolist()):
         missing = painting.measure_missing_density(window)
         gray = compute_gray(missing)
@@ -86,6 +91,15 @@ def paint_skin_glazes(painting: Painting) -> None:
         warm = compute_gray(pigment)[..., None] * SKIN_SHADOW
         pigment = blend_fields(pigment, warm, SKIN_SHADOW_WEIGHTS[index] * bare_skin)
         painting.add_wash(distance, pigment * (0.72 + 0.12 * index), window, brush)
+
+
+def refine_likeness(painting: Painting) -> None:
+    """Correct the faces toward their target, as far as the config emphasizes them."""
+    reference = painting.reference
+    if reference.config.face_emphasis > 0:
+        weight = reference.config.face_emphasis * blur_field(reference.scene.face_mask, 2)
+        target = resize_field(painting.target, FULL_SIZE)
+        blend_layer(painting.sheet.density, target, resize_field(weight, FULL_SIZE))
 
 
 def paint_glaze(painting: Painting, limit: FloatArray, threshold: float, radius: float) -> None:

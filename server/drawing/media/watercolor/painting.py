@@ -103,9 +103,10 @@ def compute_target_density(reference: Reference, technique: WashTechnique) -> Fl
     # The weakest channel limits the drift, because drift would turn a pure color into mud.
     weakest = np.minimum.reduce(cv2.split(density))
     amplitude = np.minimum(np.minimum(compute_gray(density), weakest + 0.2), 0.7)
-    amplitude *= 1 - 0.75 * protected - 0.2 * reference.scene.hair_mask
+    amplitude *= 1 - 0.68 * protected - 0.2 * reference.scene.hair_mask
     amplitude *= 1.3 * technique.hue_variation * (1 - 0.35 * reference.scene.subject)
-    return np.maximum(density + scale_channels(generate_hue_drift(rng), amplitude), 0)
+    target: FloatArray = np.maximum(density + scale_channels(generate_hue_drift(rng), amplitude), 0)
+    return target
 
 
 def compute_controls(reference: Reference) -> FloatArray:
@@ -115,7 +116,7 @@ def compute_controls(reference: Reference) -> FloatArray:
     roughness = 1 - smoothstep(0, 0.4, reference.skin)
     softness = np.zeros_like(roughness)
     # A backrun on skin, above all on dark skin, would look like a loss of pigment.
-    evenness = reference.protected * (0.9 - 0.45 * smoothstep(50, 75, reference.lab[..., 0]))
+    evenness = reference.protected * (0.8 - 0.65 * smoothstep(50, 75, reference.lab[..., 0]))
     unevenness = (0.3 + 0.7 * looseness) * (1 - evenness)
     bleed_width *= 1 - reference.features
     return cv2.merge([looseness, bleed_width, roughness, softness, unevenness])
@@ -156,4 +157,5 @@ class Painting:
     def measure_missing_density(self, window: Window = WHOLE_CARD) -> FloatArray:
         target = self.target[window]
         painted = resize_field(self.sheet.density[double_window(window)], target.shape[1::-1])
-        return np.maximum(target - painted, 0)
+        missing: FloatArray = np.maximum(target - painted, 0)
+        return missing

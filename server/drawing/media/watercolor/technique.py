@@ -42,7 +42,7 @@ TECHNIQUES = {
     "wet_on_wet": WashTechnique(
         layout=Layout(
             Border(margin=95, irregularity=0.3, roundness=3),
-            tint=Tint("f26a9a 46b8d8 fbc94a 8f7fe0", 0.45),
+            tint=Tint("f26a9a 46b8d8 fbc94a 8f7fe0", strength=0.45),
         ),
         brush=Brush(wobble=4, wetness=0.95, edge_darkening=1.1, turbulence=0.4),
         outline=Outline(width=1.8, length=3000, color="4d4650", opacity=0.3),
@@ -79,7 +79,9 @@ TECHNIQUES = {
         splatter_count=0,
     ),
     "dabs": WashTechnique(
-        layout=Layout(Border(margin=58, roundness=0.6), tint=Tint("6fcfc8 8fc3ee a9e0b0", 0.4)),
+        layout=Layout(
+            Border(margin=58, roundness=0.6), tint=Tint("6fcfc8 8fc3ee a9e0b0", strength=0.4)
+        ),
         brush=Brush(wobble=0.9, wetness=0.0, edge_darkening=0.9, turbulence=0.2, dryness=0.4),
         outline=Outline(width=3.6, length=4000, color="33508f", opacity=0.75, stroke_length=140),
         glaze_thresholds=(0.45,),
@@ -102,7 +104,11 @@ TECHNIQUES = {
         splatter_count=45,
     ),
     "gouache": WashTechnique(
-        layout=Layout(Border(margin=60, roundness=0.4, irregularity=0.03), True, "e8695f"),
+        layout=Layout(
+            Border(margin=60, roundness=0.4, irregularity=0.03),
+            is_flat=True,
+            backdrop_colors="e8695f",
+        ),
         brush=Brush(wobble=1.0, wetness=0.0, edge_darkening=0.15, turbulence=0.08, dryness=0.8),
         outline=Outline(width=4.6, length=5000, opacity=0.9, smoothing=7),
         gap=-1.0,
@@ -117,7 +123,7 @@ TECHNIQUES = {
         layout=Layout(
             Border(margin=42, roundness=0, irregularity=0),
             backdrop_colors="33428f",
-            tint=Tint("232f68 2f4f92 453578 1d5578", 0.9),
+            tint=Tint("232f68 2f4f92 453578 1d5578", strength=0.9),
         ),
         brush=Brush(wobble=2, wetness=0.8, edge_darkening=0.9, turbulence=0.3),
         outline=Outline(width=3.0, length=4000, color="232a55", opacity=0.8),
