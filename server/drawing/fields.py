@@ -75,7 +75,8 @@ def compute_signed_distance(mask: Mask) -> FloatArray:
     inside = mask.astype(np.uint8)
     inner_distance = cv2.distanceTransform(inside, cv2.DIST_L2, 3)
     outer_distance = cv2.distanceTransform(1 - inside, cv2.DIST_L2, 3)
-    return np.clip(inner_distance - outer_distance, -MAX_SIGNED_DISTANCE, MAX_SIGNED_DISTANCE)
+    distance: FloatArray = inner_distance - outer_distance
+    return distance.clip(-MAX_SIGNED_DISTANCE, MAX_SIGNED_DISTANCE)
 
 
 def find_window(mask: Mask, margin: int) -> Window:

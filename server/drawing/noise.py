@@ -1,4 +1,4 @@
-"""Value noise (Lewis 1989) with zero mean and approximately unit variance."""
+"""Value noise (Lewis 1989) with zero mean and a standard deviation between 0.9 and 1.2."""
 
 from functools import lru_cache
 
@@ -26,7 +26,7 @@ def generate_noise(
         cell_size = wavelength / 2**octave
         column_count, row_count = int(size[0] / cell_size) + 3, int(size[1] / cell_size) + 3
         total = cv2.resize(total, (column_count, row_count), interpolation=cv2.INTER_CUBIC)
-        total += rng.standard_normal((row_count, column_count), np.float32) * gain**octave
+        total = total + rng.standard_normal((row_count, column_count), np.float32) * gain**octave
     total = (total - total.mean()) / (total.std() * INTERPOLATION_GAIN)
     noise: FloatArray = cv2.resize(total, size, interpolation=cv2.INTER_CUBIC)
     return noise

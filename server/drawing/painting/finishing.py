@@ -15,6 +15,7 @@ from drawing.fields import (
     find_window,
     parse_color,
     resize_field,
+    sample_field,
 )
 from drawing.geometry import Role, Shape, compute_hull
 from drawing.painting.overlay import Grain, paint_grainy_shapes
@@ -69,6 +70,7 @@ def draw_features(canvas: FloatArray, reference: Reference, style: FeatureStyle)
     """Draw the faces' features, and the eyes and nose of a pet."""
     scene, height = reference.scene, get_paper_height(reference.config.paper)
     accents = build_accents(scene, ACCENT_INK)
+    accents = [shape for shape in accents if sample_field(reference.border, shape.points).min() > 0]
     if not reference.layout.is_flat:
         accents = [shape for shape in accents if shape.role is Role.WHITE]
     shapes = accents + build_face_shapes(reference, style.line_scale)

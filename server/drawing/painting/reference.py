@@ -141,7 +141,7 @@ def adjust_colors(
     lab: FloatArray, scene: Scene, config: StyleConfig, layout: Layout, protected: FloatArray
 ) -> FloatArray:
     if layout.tint is not None:
-        lab = tint_surroundings(lab, scene, config, layout.tint)
+        lab = blend_fields(tint_surroundings(lab, scene, config, layout.tint), lab, protected)
     if config.intensity != StyleConfig.intensity:
         kept = np.maximum(protected, HAIR_FIDELITY * scene.hair_mask)
         lab = blend_fields(apply_intensity(lab, config.intensity), lab, kept)

@@ -92,8 +92,7 @@ def find_skin_tones(scene: Scene) -> FloatArray:
         distance += np.square((scene.lab[..., 1] - red_green) / 13)
         distance += np.square((scene.lab[..., 2] - yellow_blue) / 16)
         np.maximum(similarity, smoothstep(1.4, 0.6, distance), out=similarity)
+    area = scene.subject if scene.has_subject else scene.coverage
     is_warm = smoothstep(3, 8, scene.lab[..., 1])
-    skin_tones: FloatArray = (
-        blur_field(similarity * is_warm, 1.5) * scene.subject * (1 - scene.hair_mask)
-    )
+    skin_tones: FloatArray = blur_field(similarity * is_warm, 1.5) * area * (1 - scene.hair_mask)
     return skin_tones
