@@ -4,6 +4,8 @@ import { useServices } from "../contexts/ServicesContext";
 
 const libraryKey = ["photoLibrary"];
 
+const isReadable = (access) => access === "full" || access === "limited";
+
 /**
  * The library's `access` level and its `photos` of the ISO date `date`. It is read again when the
  * library changes and when the app returns to the foreground, such as from Settings.
@@ -12,18 +14,12 @@ export function useLibraryQuery(date) {
   const { photoLibrary } = useServices();
   const queryClient = useQueryClient();
 
-  useEffect(
-    () => photoLibrary.subscribe(() => queryClient.invalidateQueries({ queryKey: libraryKey })),
-    [photoLibrary, queryClient]
-  );
-
-  return useQuery({
+  const query = useQuery({
     queryKey: [...libraryKey, date],
     queryFn: async () => {
       let access = await photoLibrary.getPermission();
       if (access === "undetermined") access = await photoLibrary.requestPermission();
-      const isReadable = access === "full" || access === "limited";
-      return { access, photos: isReadable ? await photoLibrary.listPhotos(date) : [] };
+      return { access, photos: isReadable(access) ? await photoLibrary.listPhotos(date) : [] };
     },
     networkMode: "always",
     retry: false,
@@ -31,4 +27,13 @@ export function useLibraryQuery(date) {
     gcTime: 0,
     meta: { isTransient: true }
   });
+
+  // Without access, the library's change observer crashes Android 9 and older.
+  const canSubscribe = isReadable(query.data?.access);
+  useEffect(() => {
+    if (!canSubscribe) return undefined;
+    return photoLibrary.subscribe(() => queryClient.invalidateQueries({ queryKey: libraryKey }));
+  }, [photoLibrary, queryClient, canSubscribe]);
+
+  return query;
 }

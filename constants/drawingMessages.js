@@ -1,3 +1,5 @@
+import { LIBRARY_ALBUM_NAME } from "./photos";
+
 export const DRAWING_FAILED_MESSAGE = "Couldn't draw — try again";
 export const UNSAFE_PHOTO_MESSAGE = "This photo can't be drawn.";
 export const NOT_TODAY_MESSAGE = "Pick a photo from today.";
@@ -18,6 +20,14 @@ export const DRAWING_ERROR_MESSAGES = {
   redraw_limit_reached: "No redraws left",
   entry_not_ready: "This entry is still being drawn.",
   entry_not_failed: "This entry is already being drawn."
+};
+
+/** The user's words for each SaveOutcome. */
+export const SAVE_MESSAGES = {
+  savedToAlbum: `Saved to your ${LIBRARY_ALBUM_NAME} album`,
+  savedWithoutAlbum: `Saved without the ${LIBRARY_ALBUM_NAME} album, which needs full photo access.`,
+  denied: "Not saved. Crayday needs photo access.",
+  failed: "Couldn't save to your photos. Try again."
 };
 
 /** What the app shows for each stage of a job. A job in the queue has the stage null. */

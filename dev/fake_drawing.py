@@ -1,4 +1,4 @@
-"""A drawing backend that returns a bundled drawing.
+"""A drawing backend that returns a bundled drawing of photos/flower_sunflower.jpg.
 
 FAKE_DRAWING_MODE selects the outcome: success (the default), slow, failure or unsafe.
 """

@@ -4,13 +4,15 @@ import { CARD_ASPECT_RATIO } from "../constants/card";
 
 // The header, version row, action row and footer of the entry screen.
 const CONTROLS_HEIGHT = 340;
+const NOTICE_HEIGHT = 80;
 const MIN_WIDTH = 170;
 const MAX_WIDTH_RATIO = 0.76;
 
 /** Returns the largest width of the entry screen's card that leaves room for the controls. */
-export function useEntryCardWidth() {
+export function useEntryCardWidth(noticeCount = 0) {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const fittingWidth = (height - top - bottom - CONTROLS_HEIGHT) * CARD_ASPECT_RATIO;
+  const reservedHeight = top + bottom + CONTROLS_HEIGHT + noticeCount * NOTICE_HEIGHT;
+  const fittingWidth = (height - reservedHeight) * CARD_ASPECT_RATIO;
   return Math.min(width * MAX_WIDTH_RATIO, Math.max(MIN_WIDTH, fittingWidth));
 }

@@ -7,13 +7,22 @@ import { UPLOAD_LONG_SIDE, UPLOAD_QUALITY } from "../constants/photos";
 // The system may evict the cache directory, and a draft has to survive a restart.
 const getDirectory = () => new Directory(Paths.document, "draft-photo");
 
+/** A context holds its bitmap, 190 MB at 48 megapixels, until it is released or collected. */
+async function renderAndRelease(context) {
+  try {
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
 async function renderUploadImage(sourceUri) {
-  const image = await ImageManipulator.manipulate(sourceUri).renderAsync();
+  const image = await renderAndRelease(ImageManipulator.manipulate(sourceUri));
   if (Math.max(image.width, image.height) <= UPLOAD_LONG_SIDE) return image;
   const longSide = image.width >= image.height ? "width" : "height";
-  const resizedImage = await ImageManipulator.manipulate(image)
-    .resize({ [longSide]: UPLOAD_LONG_SIDE })
-    .renderAsync();
+  const resizedImage = await renderAndRelease(
+    ImageManipulator.manipulate(image).resize({ [longSide]: UPLOAD_LONG_SIDE })
+  );
   image.release();
   return resizedImage;
 }

@@ -30,8 +30,9 @@ export function recordSaveOutcome(entry, outcome) {
   useSavingStore.setState({ lastSave: { imageUrl: entry.image_url, outcome } });
 }
 
-/** @returns {SaveOutcome | undefined} The outcome of the last save, if it was of this drawing. */
-export function useSaveOutcome(entry) {
+/** @returns {SaveOutcome | null} The last save's outcome, if this drawing missed the album. */
+export function useSaveProblem(entry) {
   const lastSave = useSavingStore((state) => state.lastSave);
-  return lastSave?.imageUrl === entry.image_url ? lastSave.outcome : undefined;
+  const isProblem = lastSave?.imageUrl === entry.image_url && lastSave.outcome !== "savedToAlbum";
+  return isProblem ? lastSave.outcome : null;
 }

@@ -5,8 +5,7 @@ import Printer from "lucide-react-native/icons/printer";
 import { useState } from "react";
 import { styled } from "styled-components/native";
 import { useMeQuery } from "../../api/me";
-import { WATERMARK_MESSAGE } from "../../constants/drawingMessages";
-import { LIBRARY_ALBUM_NAME } from "../../constants/photos";
+import { SAVE_MESSAGES, WATERMARK_MESSAGE } from "../../constants/drawingMessages";
 import { sizes, spacing } from "../../constants/theme";
 import { useSaveDrawingMutation } from "../../hooks/useSaveDrawingMutation";
 import { useIsOffline } from "../../stores/connectivityStore";
@@ -15,6 +14,7 @@ import AddToAlbumSheet from "../Albums/AddToAlbumSheet";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
 import ActionButton from "./ActionButton";
+import SaveNotice from "./SaveNotice";
 
 /** Save, Add to album and Print, and beforehand the notice of a watermark. */
 export default function EntryActions({ entry }) {
@@ -27,14 +27,15 @@ export default function EntryActions({ entry }) {
   function saveDrawing() {
     saveMutation.mutate(entry, {
       onSuccess: (outcome) => {
-        // The other outcomes stay on the screen as notices.
-        if (outcome === "savedToAlbum") showToast(`Saved to your ${LIBRARY_ALBUM_NAME} album`);
+        // Every other outcome stays on the screen as a notice.
+        if (outcome === "savedToAlbum") showToast(SAVE_MESSAGES.savedToAlbum);
       }
     });
   }
 
   return (
     <>
+      <SaveNotice entry={entry} />
       {isWatermarked && (
         <WatermarkLink role="link" onPress={() => router.push("/plans")}>
           <AppText variant="caption" color="textMuted" align="center">

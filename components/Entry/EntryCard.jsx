@@ -5,6 +5,8 @@ import { styled } from "styled-components/native";
 import { STAGE_DISPLAYS } from "../../constants/drawingMessages";
 import { shadows, spacing } from "../../constants/theme";
 import { useEntryCardWidth } from "../../hooks/useEntryCardWidth";
+import { useIsOffline } from "../../stores/connectivityStore";
+import { useSaveProblem } from "../../stores/savingStore";
 import Card from "../Card/Card";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
@@ -17,7 +19,8 @@ const MIN_DETAILS_WIDTH = 280;
 
 /** The card of `entry` showing `version`, above the version history. */
 export default function EntryCard({ entry, version, onShowVersion, onEditTitle }) {
-  const width = useEntryCardWidth();
+  const notices = [useIsOffline(), useSaveProblem(entry), entry.error_code];
+  const width = useEntryCardWidth(notices.filter(Boolean).length);
   const { label, progress } = STAGE_DISPLAYS[entry.stage];
   const isSaved = entry.saved_to_library && version.index === entry.current_version;
   const card = { ...entry, image_url: version.image_url, thumbnail_url: version.thumbnail_url };

@@ -13,8 +13,8 @@ import ReportSheet from "../Reports/ReportSheet";
 import DeleteEntryDialog from "./DeleteEntryDialog";
 import EntryActions from "./EntryActions";
 import EntryCard from "./EntryCard";
-import EntryNotices from "./EntryNotices";
 import RedrawButton from "./RedrawButton";
+import RedrawFailureNotice from "./RedrawFailureNotice";
 import RedrawSheet from "./RedrawSheet";
 import ReportLink from "./ReportLink";
 import RestoreVersionButton from "./RestoreVersionButton";
@@ -47,7 +47,7 @@ export default function EntryDetail({ entry }) {
   );
   const footer = isCurrent ? (
     <View style={{ gap: spacing.sm }}>
-      <EntryNotices entry={entry} />
+      {entry.error_code && <RedrawFailureNotice errorCode={entry.error_code} />}
       <RedrawButton entry={entry} onPress={() => setOpenModal("redraw")} />
     </View>
   ) : (

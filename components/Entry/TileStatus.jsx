@@ -1,5 +1,5 @@
-import { styled } from "styled-components/native";
-import { paperColors, spacing } from "../../constants/theme";
+import { styled, ThemeProvider } from "styled-components/native";
+import { lightTheme, paperColors, spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
 import Mascot from "../Mascot/Mascot";
 
@@ -7,19 +7,17 @@ const MASCOT_WIDTH_RATIO = 0.46;
 
 /** Covers the drawing of a card that is `width` points wide with the mascot and `label`. */
 export default function TileStatus({ pose, label, width, children }) {
+  // A card is light paper in the dark theme too.
   return (
-    <Cover>
-      <Mascot pose={pose} size={width * MASCOT_WIDTH_RATIO} />
-      <AppText
-        variant="scriptSmall"
-        align="center"
-        maxFontSizeMultiplier={1.3}
-        style={{ color: paperColors.ink }}
-      >
-        {label}
-      </AppText>
-      {children}
-    </Cover>
+    <ThemeProvider theme={lightTheme}>
+      <Cover>
+        <Mascot pose={pose} size={width * MASCOT_WIDTH_RATIO} />
+        <AppText variant="scriptSmall" align="center" maxFontSizeMultiplier={1.3}>
+          {label}
+        </AppText>
+        {children}
+      </Cover>
+    </ThemeProvider>
   );
 }
 

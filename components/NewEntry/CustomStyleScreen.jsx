@@ -79,8 +79,7 @@ export default function CustomStyleScreen() {
       <Introduction>
         <Mascot pose="drawing" size={84} />
         <AppText color="textMuted" style={{ flex: 1 }}>
-          Name a medium, colors, a mood or a season. You see how it was understood before anything
-          is used.
+          Name a medium, colors, a mood or a season, and see how it is understood.
         </AppText>
       </Introduction>
       <TextField

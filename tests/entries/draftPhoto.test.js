@@ -41,10 +41,12 @@ function mockSourceImage(size) {
       return { uri: "file:///cache/output.jpg" };
     }
   });
-  ImageManipulator.manipulate.mockReturnValue({
-    renderAsync: async () => createImage(null),
-    resize: (resizedTo) => ({ renderAsync: async () => createImage(resizedTo) })
+  const createContext = (resizedTo) => ({
+    renderAsync: async () => createImage(resizedTo),
+    resize: createContext,
+    release() {}
   });
+  ImageManipulator.manipulate.mockReturnValue(createContext(null));
 }
 
 beforeEach(() => mockFiles.clear());
@@ -77,9 +79,12 @@ test("only the newest photo is kept, outside the cache directory", async () => {
 test("a photo that cannot be opened leaves the previous one in place", async () => {
   mockSourceImage({ width: 800, height: 600 });
   const key = await draftPhoto.save("ph://1");
-  ImageManipulator.manipulate.mockReturnValue({ renderAsync: () => Promise.reject(new Error()) });
+  ImageManipulator.manipulate.mockReturnValue({
+    renderAsync: () => Promise.reject(new Error("Unreadable")),
+    release() {}
+  });
 
-  await expect(draftPhoto.save("ph://2")).rejects.toThrow();
+  await expect(draftPhoto.save("ph://2")).rejects.toThrow("Unreadable");
 
   expect(mockFiles.has(draftPhoto.getUri(key))).toBe(true);
 });
