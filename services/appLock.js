@@ -18,14 +18,14 @@ export const appLock = {
   },
 
   /** Hides the app's preview in the app switcher. On Android this also blocks screenshots. */
-  setPreviewHidden(isHidden) {
+  async setPreviewHidden(isHidden) {
     if (Platform.OS === "ios") {
       return isHidden
         ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY)
         : ScreenCapture.disableAppSwitcherProtectionAsync();
     }
-    return isHidden
-      ? ScreenCapture.preventScreenCaptureAsync()
-      : ScreenCapture.allowScreenCaptureAsync();
+    // The library skips a repeated prevent call, but a recreated activity has lost FLAG_SECURE.
+    await ScreenCapture.allowScreenCaptureAsync();
+    if (isHidden) await ScreenCapture.preventScreenCaptureAsync();
   }
 };

@@ -17,7 +17,8 @@ export default function RootStack() {
 
   return (
     <>
-      <View style={{ flex: 1 }} aria-hidden={isLocked}>
+      {/* If it were collapsable, each change of aria-hidden would reparent the native stack. */}
+      <View style={{ flex: 1 }} collapsable={false} aria-hidden={isLocked}>
         <Stack
           screenOptions={{
             headerShown: false,

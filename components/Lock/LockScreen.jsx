@@ -1,6 +1,6 @@
 import LockOpen from "lucide-react-native/icons/lock-open";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { AppState, Keyboard, StyleSheet, View } from "react-native";
+import { AppState, BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useTheme } from "styled-components/native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAppStateListener } from "../../hooks/useAppStateListener";
@@ -8,6 +8,12 @@ import { useDeviceStore } from "../../stores/deviceStore";
 import { authenticateOwner } from "../../stores/lockStore";
 import Button from "../common/Button";
 import StateView from "../common/StateView";
+
+/** Android's back button would otherwise pop the screens under the lock. */
+function handleBackPress() {
+  BackHandler.exitApp();
+  return true;
+}
 
 export default function LockScreen() {
   const { appLock } = useServices();
@@ -36,6 +42,11 @@ export default function LockScreen() {
   });
   useEffect(() => handleMount(), []);
   useAppStateListener("active", promptOnce);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", handleBackPress);
+    return () => subscription.remove();
+  }, []);
 
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.header }]}>

@@ -1,6 +1,7 @@
 import * as LocalAuthentication from "expo-local-authentication";
 import * as ScreenCapture from "expo-screen-capture";
 import { Platform } from "react-native";
+import appConfig from "../../app.json";
 import { appLock } from "../../services/appLock";
 import { authenticateOwner, lockApp, useLockStore } from "../../stores/lockStore";
 
@@ -16,6 +17,7 @@ jest.mock("expo-screen-capture", () => ({
   allowScreenCaptureAsync: jest.fn()
 }));
 
+beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
@@ -44,7 +46,23 @@ test.each([
 
   await appLock.setPreviewHidden(isHidden);
 
-  expect(ScreenCapture[functionName]).toHaveBeenCalledTimes(1);
+  expect(jest.requireMock("expo-screen-capture")[functionName]).toHaveBeenCalledTimes(1);
+});
+
+test("on android, hiding the preview first clears the library's record of an earlier call", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+
+  await appLock.setPreviewHidden(true);
+
+  const [allowOrder] = ScreenCapture.allowScreenCaptureAsync.mock.invocationCallOrder;
+  const [preventOrder] = ScreenCapture.preventScreenCaptureAsync.mock.invocationCallOrder;
+  expect(allowOrder).toBeLessThan(preventOrder);
+});
+
+test("DETECT_SCREEN_CAPTURE, without which expo-screen-capture crashes Android 14, is not blocked", () => {
+  expect(appConfig.expo.android.blockedPermissions).not.toContain(
+    "android.permission.DETECT_SCREEN_CAPTURE"
+  );
 });
 
 test("the passcode prompt moving the app to the background does not lock it", async () => {
