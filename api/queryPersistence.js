@@ -50,7 +50,12 @@ const persister = createAsyncStoragePersister({
 
 function clearQueryCache() {
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-  queryClient.resetQueries();
+  for (const query of queryClient.getQueryCache().getAll()) {
+    query.reset();
+    // A reset restores `initialData`, which was copied from the previous user's lists.
+    query.setState({ data: undefined, dataUpdatedAt: 0, status: "pending" });
+  }
+  queryClient.refetchQueries({ type: "active" });
   persister.removeClient();
 }
 

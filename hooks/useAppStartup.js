@@ -10,6 +10,10 @@ import { configureApi } from "../api/client";
 import { watchConnectivity } from "../api/connectivity";
 import { startQueryPersistence } from "../api/queryPersistence";
 import { useServices } from "../contexts/ServicesContext";
+// A release build loads a route's modules on its first visit. These stores must exist before that,
+// to be restored at startup and cleared when the user changes.
+import "../stores/commentDraftStore";
+import "../stores/paperStore";
 import { restorePersistedStores } from "../stores/createPersistedStore";
 import { onUserChange, useSessionStore } from "../stores/sessionStore";
 import { reportError } from "../utils/monitoring";
