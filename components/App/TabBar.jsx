@@ -1,7 +1,7 @@
 import BookHeart from "lucide-react-native/icons/book-heart";
 import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import GalleryVerticalEnd from "lucide-react-native/icons/gallery-vertical-end";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { styled } from "styled-components/native";
 import { useHasUnseenAlbums } from "../../api/albums";
 import { getColor, radii, spacing } from "../../constants/theme";
@@ -14,6 +14,8 @@ const TABS = {
   albums: { label: "Albums", icon: GalleryVerticalEnd },
   account: { label: "Account", icon: CircleUserRound }
 };
+// iOS has no accessibility trait for a tab, so VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export default function TabBar({ state, navigation, insets }) {
   const hasUnseenAlbums = useHasUnseenAlbums();
@@ -34,7 +36,7 @@ export default function TabBar({ state, navigation, insets }) {
         return (
           <Tab
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={hasDot ? `${label}, something new` : label}
             aria-selected={isSelected}
             onPress={() => openTab(route)}

@@ -11,6 +11,7 @@ import {
   setCommentDraft,
   useCommentDraftStore
 } from "../../stores/commentDraftStore";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsOffline } from "../../stores/connectivityStore";
 import { countCharacters } from "../../utils/text";
 import AppText from "../common/AppText";
@@ -40,13 +41,16 @@ export default function CommentComposer({ albumId, entryId }) {
   const idleBorderColor = isFocused ? colors.primary : colors.border;
   // A multiline input grows with its text, but does not shrink by itself when it is cleared.
   const emptyHeight = textVariants.body.lineHeight * fontScale + 2 * INPUT_PADDING;
+  const errorMessage =
+    creation.error && !isOffline && `Not sent. ${getErrorMessage(creation.error)}`;
+  useAnnouncement(errorMessage);
 
   return (
     <>
       <OfflineBanner message="Comments are back when you are." />
-      {creation.error && !isOffline && (
+      {errorMessage && (
         <AppText variant="caption" color="danger" role="alert">
-          Not sent. {getErrorMessage(creation.error)}
+          {errorMessage}
         </AppText>
       )}
       {characterCount >= MIN_LENGTH_FOR_COUNTER && (

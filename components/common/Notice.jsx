@@ -2,6 +2,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Info from "lucide-react-native/icons/info";
 import { styled } from "styled-components/native";
 import { radii, sizes, spacing } from "../../constants/theme";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -26,8 +27,15 @@ export default function Notice({
   style
 }) {
   const { background, iconColor, role, icon: defaultIcon } = TONES[tone];
+  useAnnouncement(tone === "error" ? [title, message].filter(Boolean).join(" ") : undefined);
+
   return (
-    <Container role={role} aria-live="polite" $background={background} style={style}>
+    <Container
+      role={role}
+      aria-live={tone === "error" ? undefined : "polite"}
+      $background={background}
+      style={style}
+    >
       <Icon source={icon ?? defaultIcon} size={20} color={iconColor} />
       <Message>
         {title && <AppText variant="label">{title} </AppText>}

@@ -11,7 +11,8 @@ export default function SwitchRow({ icon, label, isOn, isDisabled = false, onCha
       label={label}
       trailing={
         <Switch
-          aria-label={label}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={label}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { styled, useTheme } from "styled-components/native";
 import { fonts, getColor, radii, sizes, spacing } from "../../constants/theme";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { countCharacters } from "../../utils/text";
 import AppText from "./AppText";
 
@@ -33,6 +34,7 @@ export default function TextField({
   const characterCount = countCharacters(value);
   const isOverLimit = characterCount > characterLimit;
   const idleBorderColor = isFocused ? colors.primary : colors.border;
+  useAnnouncement(error?.message);
 
   function handleBlur() {
     setIsFocused(false);
