@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { useConnectivityStore } from "../stores/connectivityStore";
 import { getServerUrl } from "./client";
 
@@ -23,5 +23,9 @@ export function watchConnectivity() {
     })
   );
 
-  AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+  AppState.addEventListener("change", (state) => {
+    focusManager.setFocused(state === "active");
+    // iOS reports no network change that happened while the app was in the background.
+    if (state === "active" && Platform.OS === "ios") NetInfo.refresh();
+  });
 }

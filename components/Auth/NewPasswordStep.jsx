@@ -2,6 +2,7 @@ import { useResetCodeMutation, useResetPasswordMutation } from "../../api/accoun
 import { getErrorMessage } from "../../api/errors";
 import { useAccountForm } from "../../hooks/useAccountForm";
 import { useAuthNavigation } from "../../hooks/useAuthNavigation";
+import { useBackButton } from "../../hooks/useBackButton";
 import { showToast } from "../../stores/toastStore";
 import { FIELD_RULES, removeNonDigits } from "../../utils/accountFields";
 import Button from "../common/Button";
@@ -23,6 +24,7 @@ export default function NewPasswordStep({ email, onBack }) {
         { onSuccess: confirmReset }
       )
   });
+  useBackButton(onBack);
 
   function confirmReset() {
     showToast("Password changed");

@@ -22,6 +22,7 @@ export default function ConfirmDialog({
     <Overlay label={title} isVisible={isVisible} justifyContent="center" onClose={onCancel}>
       <Surface
         contentContainerStyle={{ gap: spacing.md, padding: spacing.xl }}
+        keyboardShouldPersistTaps="handled"
         onAccessibilityEscape={onCancel}
       >
         <AppText variant="heading" align="center" role="heading">
