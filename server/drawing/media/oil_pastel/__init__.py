@@ -13,6 +13,7 @@ from drawing.fields import (
     HALF_SIZE,
     QUARTER_SIZE,
     FloatArray,
+    Mask,
     blend_fields,
     blur_field,
     convert_to_lab,
@@ -55,6 +56,8 @@ STICKS = parse_colors(
     "2a49a0 232c5c bfaee0 7b55a8 d3d2d2 9c9ca6 c9bba6 5d6274 26232c"
 )
 STICKS_AND_TINTS = convert_to_lab(np.concatenate([STICKS, mix_colors(STICKS, 1.0, 0.45)]))
+# Stroke radii, and the Lab error at which a stroke of each radius is drawn.
+ERROR_THRESHOLDS = (3, 5, 8), (42, 28, 20)
 GLOW_STRENGTH = 1.4
 JITTER_AXES = np.array([0.7, 1, 1], np.float32)
 FEATURE_STYLE = FeatureStyle(
@@ -77,25 +80,23 @@ def choose_sticks(
     """RGB for each seed: the target color, jittered and pulled toward the nearest stick."""
     reference = drawing.reference
     freedom = sample_field(reference.color_freedom, seeds)[:, None]
-    restraint = 1 - 0.75 * sample_field(reference.importance, seeds)[:, None]
+    restraint = 1 - 0.75 * sample_field(reference.importance, seeds)[:, None] ** 2
     noise = drawing.rng.standard_normal((len(seeds), 3)) * JITTER_AXES * technique.color_jitter
     lab = sample_field(target, seeds) + noise * (0.3 + 0.7 * freedom) * restraint
     sticks = STICKS_AND_TINTS[find_nearest_colors(lab, STICKS_AND_TINTS)]
     return convert_to_rgb(lab + (sticks - lab) * technique.stick_weight * freedom)
 
 
-def find_errors(drawing: WaxDrawing, target: FloatArray, radius: float) -> FloatArray:
+def find_errors(drawing: WaxDrawing, target: FloatArray, radius: float, refinement: float) -> Mask:
     """HALF_SIZE mask of where a stroke of radius would improve the drawing enough."""
-    reference = drawing.reference
+    reference, scene = drawing.reference, drawing.reference.scene
     difference = drawing.measure_lab(0.6 * radius) - resize_field(target, QUARTER_SIZE)
-    error = np.sqrt(
-        cv2.transform(np.square(blur_field(difference, 0.08 * radius)), np.ones((1, 3)))
-    )
-    threshold = float(np.interp(radius, (3, 5, 8), (42, 28, 20))) * 2 ** (
-        1 - 2 * reference.config.detail
-    )
-    attention = smoothstep(0, 1.0 if reference.scene.people else 0.75, reference.importance)
-    return resize_field(error, HALF_SIZE) > threshold * (1.15 - 0.8 * attention)
+    squared_error = cv2.transform(np.square(blur_field(difference, 0.08 * radius)), np.ones((1, 3)))
+    threshold = float(np.interp(radius, *ERROR_THRESHOLDS)) * 2 ** (1 - 2 * reference.config.detail)
+    attention = smoothstep(0, 1.0 if scene.people else 0.75, reference.importance)
+    thresholds = threshold * (1.15 - 0.8 * attention) / np.maximum(refinement, scene.focus)
+    is_wrong: Mask = resize_field(np.sqrt(squared_error), HALF_SIZE) > thresholds
+    return is_wrong
 
 
 def draw_layers(drawing: WaxDrawing, target: FloatArray, technique: PastelTechnique) -> None:
@@ -112,7 +113,7 @@ def draw_layers(drawing: WaxDrawing, target: FloatArray, technique: PastelTechni
         layer_target = blur_field(target, 0.13 * scribble.radius)
         is_needed = is_drawable & (reference.border > 0)
         if index > 0:
-            is_needed &= find_errors(drawing, layer_target, scribble.radius)
+            is_needed &= find_errors(drawing, layer_target, scribble.radius, technique.refinement)
         seeds = drawing.sample_seeds(is_needed, scribble.radius * technique.seed_spacing)
         layer = Layer(is_drawable, layer_target, angles, scribble, technique.material)
         colors = choose_sticks(drawing, layer_target, seeds, technique)
@@ -147,7 +148,7 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
     target = compute_target(reference, technique.saturation)
 
     draw_backdrop(drawing, technique.scribbles[0], material, pressure=technique.pressure)
-    underlayer = np.maximum(technique.underlayer, 0.45 * scene.subject)
+    underlayer = np.maximum(technique.underlayer, technique.subject_underlayer * scene.subject)
     drawing.rub_in_subject(convert_to_rgb(target), underlayer, dark_opacity=0.85)
     draw_layers(drawing, target, technique)
     draw_skin(drawing, technique.skin, material)

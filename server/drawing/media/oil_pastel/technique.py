@@ -27,11 +27,14 @@ class PastelTechnique:
     pressure: float = 0.86
     underlayer: float = 0.1
     """Opacity of the color that is rubbed into the background before the first stroke."""
+    subject_underlayer: float = 0.45
     stick_weight: float = 0.7
     """0 keeps the photo's colors, 1 uses only the sticks and their tints."""
     color_jitter: float = 4.5
     """Standard deviation in Lab units that is added before a stick is chosen."""
     saturation: float = 1.25
+    refinement: float = 1.0
+    """How readily later layers correct the first. Below 1, paper and broken color remain."""
     flow_weight: float = 2.0
     """How closely strokes follow the forms in the photo."""
     has_swirls: bool = False
@@ -82,21 +85,23 @@ TECHNIQUES = {
         stick_weight=0.9,
         color_jitter=13,
         saturation=1.5,
+        refinement=0.75,
         has_swirls=True,
         relief=0.13,
     ),
     "sketch": PastelTechnique(
         scribbles=(
-            Scribble(radius=8, half_length=85, row_count=14, spacing=2.1, flow_gain=0.1),
-            Scribble(radius=5.5, half_length=40, row_count=5, spacing=1.9),
-            Scribble(radius=3.2, half_length=16, row_count=1),
+            Scribble(radius=7.5, half_length=85, row_count=14, spacing=2.8, flow_gain=0.1),
+            Scribble(radius=4.4, half_length=36, row_count=5, spacing=2.6),
         ),
         outline=Outline(width=6, length=9000, color="35231f", wobble=2, stroke_length=160),
         layout=Layout(Border(margin=100, background_reach=70, irregularity=0.2, roundness=3)),
         material=PASTEL._replace(transition=0.5),
-        pressure=0.8,
+        pressure=0.76,
         underlayer=0,
+        subject_underlayer=0.08,
         saturation=1.1,
+        refinement=0.6,
         flow_weight=0.8,
     ),
     "neon": PastelTechnique(
@@ -104,16 +109,18 @@ TECHNIQUES = {
             Scribble(radius=5.5, half_length=70, row_count=12, spacing=3.0, flow_gain=0.4),
             Scribble(radius=4.2, half_length=26, row_count=2, spacing=2.4),
         ),
-        outline=Outline(width=10, length=12000, is_glowing=True, stroke_length=330, smoothing=7),
+        outline=Outline(width=12, length=12000, is_glowing=True, stroke_length=330, smoothing=7),
         layout=Layout(
             Border(margin=60, background_reach=160),
             backdrop_colors="7a3fb8",
             tint=Tint("5a2fa8 1f4fb0 a0288c", strength=0.85),
         ),
-        pressure=0.74,
+        pressure=0.7,
         underlayer=0,
+        subject_underlayer=0.12,
         stick_weight=0.9,
         saturation=1.7,
+        refinement=0.4,
     ),
     "dots": PastelTechnique(
         scribbles=(
@@ -125,7 +132,7 @@ TECHNIQUES = {
         outline=Outline(width=6, length=3000, stroke_length=70),
         layout=Layout(
             Border(margin=50, roundness=0.3, irregularity=0.02),
-            tint=Tint("a8d47a f6c0d0 9fd0ea", strength=0.4),
+            tint=Tint("a8d47a f6c0d0 9fd0ea", strength=0.58),
         ),
         material=PASTEL._replace(opacity=1),
         pressure=1.35,
@@ -137,6 +144,7 @@ TECHNIQUES = {
         stick_weight=0.9,
         color_jitter=13,
         saturation=1.35,
+        refinement=0.7,
     ),
     "poster": PastelTechnique(
         scribbles=(

@@ -12,6 +12,7 @@ from drawing.media.watercolor.glazes import (
 )
 from drawing.media.watercolor.linework import (
     build_decoration_shapes,
+    build_hatching_shapes,
     build_outline_shapes,
     build_strand_shapes,
     paint_dark_details,
@@ -71,7 +72,8 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
 
     canvas, height = dry_painting(painting, border), painting.sheet.height
     match_skin_tones(canvas, reference)
-    strokes = build_strand_shapes(painting) + build_outline_shapes(painting, lines)
+    strokes = build_strand_shapes(painting) + build_hatching_shapes(painting)
+    strokes += build_outline_shapes(painting, lines)
     paint_grainy_shapes(canvas, strokes, height, LINE_GRAIN)
     draw_features(canvas, reference, FEATURE_STYLE)
     paint_grainy_shapes(canvas, build_decoration_shapes(painting), height, DECORATION_GRAIN)

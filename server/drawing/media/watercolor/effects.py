@@ -92,8 +92,9 @@ def sprinkle_salt(painting: Painting) -> None:
     probability = (
         0.55
         * drifts
-        * (0.12 + find_background(painting.reference))
-        * (1 - painting.reference.scene.subject)
+        * (0.25 + find_background(painting.reference))
+        * (1 - np.maximum(painting.reference.head, painting.reference.protected))
+        * (1 - painting.reference.scene.focus)
     )
     centers = sample_seeds(probability, np.sqrt(WIDTH * HEIGHT / count) / 2, rng)
     radii = np.minimum(2.5 + rng.exponential(3.2, (len(centers), 1)), 15)

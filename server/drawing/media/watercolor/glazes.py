@@ -20,12 +20,8 @@ from drawing.fields import (
 from drawing.flow import sample_seeds
 from drawing.media.watercolor.deposition import SOFTNESS_CHANNEL, Brush
 from drawing.media.watercolor.marks import build_brush_marks, compute_mark_angles, cover_with_marks
-from drawing.media.watercolor.painting import (
-    HUE_DRIFT_AXES,
-    Painting,
-    compute_gray,
-    compute_shape_distance,
-)
+from drawing.media.watercolor.painting import Painting, compute_shape_distance
+from drawing.media.watercolor.pigment import HUE_DRIFT_AXES, compute_gray
 from drawing.painting.reference import Reference
 from drawing.raster import blend_layer, grow_mask, paint_polygons, rasterize_mask
 

@@ -8,14 +8,17 @@ from drawing.color_reduction import shade_color
 from drawing.decorations import build_decorations, outline_shapes
 from drawing.fields import (
     FloatArray,
+    blur_field,
     convert_to_rgb,
     parse_color,
     scale_channels,
 )
 from drawing.geometry import Role, Shape
+from drawing.hatching import trace_hatching
 from drawing.jit import compile_kernel
 from drawing.lines import Line
-from drawing.media.watercolor.painting import Painting, convert_to_density
+from drawing.media.watercolor.painting import Painting
+from drawing.media.watercolor.pigment import convert_to_density
 from drawing.painting.fine_details import find_dark_details
 from drawing.painting.outlines import (
     OUTLINE_SHADE,
@@ -26,6 +29,9 @@ from drawing.pen import Pen, build_marks, build_stroke
 from drawing.randomness import create_rng
 
 STRAND_SPACING = 44
+HATCHING_SPACING = 9
+HATCHING_ANGLE = -1.0
+HATCHING_COLOR = parse_color("1d1a22")
 
 
 @compile_kernel
@@ -64,6 +70,24 @@ def build_outline_shapes(painting: Painting, lines: list[Line]) -> list[Shape]:
         opacity = outline.opacity * rng.uniform(0.85, 1)
         shapes.append(Shape(build_stroke(line.points, pen, rng), color, Role.INK, opacity))
     return shapes
+
+
+def build_hatching_shapes(painting: Painting) -> list[Shape]:
+    """Short parallel pen strokes over the subject's shadows."""
+    reference, outline, rng = painting.reference, painting.technique.outline, painting.rng
+    if not painting.technique.has_hatching or reference.config.line_weight == 0:
+        return []
+    lightness = blur_field(np.ascontiguousarray(reference.lab[..., 0]), 3)
+    is_shadow = (lightness < blur_field(lightness, 30) - 4) & (lightness < 68)
+    is_free = (
+        np.maximum(np.maximum(reference.protected, reference.head), reference.scene.focus) < 0.3
+    )
+    area = is_shadow & is_free & (reference.importance > 0.4) & (reference.border > 20)
+    paths = trace_hatching(
+        area.astype(np.float32), rng, angle=HATCHING_ANGLE, spacing=HATCHING_SPACING, length=50
+    )
+    marks = build_marks(paths, 0.5 * outline.width)
+    return [Shape(mark, HATCHING_COLOR, Role.INK, opacity=0.8) for mark in marks]
 
 
 def build_strand_shapes(painting: Painting) -> list[Shape]:

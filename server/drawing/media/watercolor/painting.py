@@ -6,20 +6,14 @@ import numpy as np
 from drawing.fields import (
     HALF_SIZE,
     HEIGHT,
-    QUARTER_SIZE,
     WIDTH,
     FloatArray,
     Mask,
     Window,
-    blend_fields,
     blur_field,
-    blur_masked,
     compute_signed_distance,
-    convert_to_rgb,
-    create_pixel_grid,
     double_window,
     resize_field,
-    scale_channels,
     smoothstep,
 )
 from drawing.media.watercolor.deposition import (
@@ -29,32 +23,13 @@ from drawing.media.watercolor.deposition import (
     deposit_wash,
     get_wash_textures,
 )
+from drawing.media.watercolor.pigment import compute_target_density
 from drawing.media.watercolor.technique import WashTechnique
-from drawing.noise import generate_noise
 from drawing.painting.reference import Reference
-from drawing.painting.surroundings import find_surroundings
 from drawing.paper import get_paper_height
 from drawing.randomness import create_rng
 
 WHOLE_CARD: Window = (slice(0, HALF_SIZE[1]), slice(0, HALF_SIZE[0]))
-MIN_TRANSMITTANCE = 0.06
-GRAY_WEIGHTS = np.array([[0.33, 0.42, 0.25]], np.float32)
-# Pigment drifts between ultramarine and sienna and toward rose. Green would make hair look ill.
-HUE_DRIFT_AXES = np.array([[0.8, -0.6], [0.15, 0.45], [-0.95, -0.1]], np.float32)
-# Outside the skin, darks are lifted and saturated so that they stay transparent.
-TRANSPARENT_DARKS = np.array([[0.93, 0, 0, 7], [0, 1.12, 0, 0], [0, 0, 1.12, 0]], np.float32)
-HAIR_DENSITY = 0.92
-MELT_DISPLACEMENT = 8
-
-
-def convert_to_density(rgb: FloatArray) -> FloatArray:
-    """Optical density by the Beer-Lambert law, in which layers of pigment add up."""
-    density: FloatArray = -np.log(np.clip(rgb * 1.02, MIN_TRANSMITTANCE, 1))
-    return density
-
-
-def compute_gray(density: FloatArray) -> FloatArray:
-    return cv2.transform(density, GRAY_WEIGHTS)
 
 
 def compute_shape_distance(mask: Mask) -> FloatArray:
@@ -65,48 +40,6 @@ def compute_shape_distance(mask: Mask) -> FloatArray:
 def find_background(reference: Reference) -> FloatArray:
     subject = 1.5 * blur_field(reference.scene.subject, 8)
     return smoothstep(0.55, 0.2, np.maximum(reference.importance, subject))
-
-
-def melt_colors(density: FloatArray, area: FloatArray, rng: np.random.Generator) -> FloatArray:
-    """Blur density within area and displace it by turbulence, as on soaked paper."""
-    soft = blur_masked(resize_field(density, QUARTER_SIZE), resize_field(area, QUARTER_SIZE), 4)
-    x, y = (
-        axis + generate_noise(rng, 30, octave_count=4, size=QUARTER_SIZE) * MELT_DISPLACEMENT
-        for axis in create_pixel_grid(QUARTER_SIZE)
-    )
-    melted = cv2.remap(soft, x, y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REFLECT)
-    return blend_fields(density, resize_field(melted, HALF_SIZE), area)
-
-
-def generate_hue_drift(rng: np.random.Generator) -> FloatArray:
-    warmth, rose = (generate_noise(rng, 40, octave_count=2, size=QUARTER_SIZE) for _ in range(2))
-    drift = cv2.transform(cv2.merge([warmth, np.maximum(rose, 0)]), HUE_DRIFT_AXES)
-    return resize_field(drift, HALF_SIZE)
-
-
-def compute_target_density(reference: Reference, technique: WashTechnique) -> FloatArray:
-    rng, protected = create_rng(reference.config, "pigment"), reference.protected
-    lifted = cv2.transform(reference.abstract_lab, TRANSPARENT_DARKS)
-    is_kept = protected * (1 - reference.skin) + np.maximum(reference.bare_skin, reference.features)
-    is_kept += reference.scene.hair_mask * reference.layout.is_flat
-    lab = blend_fields(lifted, reference.abstract_lab, np.minimum(is_kept, 1))
-    density = convert_to_density(convert_to_rgb(lab))
-    if technique.melting:
-        density = melt_colors(density, technique.melting * find_surroundings(reference.scene), rng)
-    subject = smoothstep(0.1, 0.55, reference.importance)
-    if not reference.scene.has_subject:
-        subject = 0.5 + 0.5 * subject
-    strength = technique.background_density * (1 - subject) + technique.subject_density * subject
-    strength += (HAIR_DENSITY - strength) * reference.scene.hair_mask
-    strength += (1 - strength) * protected
-    density = scale_channels(density, strength)
-    # The weakest channel limits the drift, because drift would turn a pure color into mud.
-    weakest = np.minimum.reduce(cv2.split(density))
-    amplitude = np.minimum(np.minimum(compute_gray(density), weakest + 0.2), 0.7)
-    amplitude *= 1 - 0.68 * protected - 0.2 * reference.scene.hair_mask
-    amplitude *= 1.3 * technique.hue_variation * (1 - 0.35 * reference.scene.subject)
-    target: FloatArray = np.maximum(density + scale_channels(generate_hue_drift(rng), amplitude), 0)
-    return target
 
 
 def compute_controls(reference: Reference) -> FloatArray:

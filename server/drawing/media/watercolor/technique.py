@@ -30,6 +30,10 @@ class WashTechnique:
     granulation: float = 0.085
     melting: float = 0.0
     """How far the background's colors run into each other, from 0 to 1."""
+    bleeding: float = 0.0
+    """How far the subject's colors run out of its edge, from 0 to 1."""
+    has_hatching: bool = False
+    """Whether the shadows are hatched with the outline's pen."""
     dab_radius: float = 0.0
     """When positive, separate dabs of this radius replace the first washes outside the skin."""
     splatter_count: int = 26
@@ -53,19 +57,21 @@ TECHNIQUES = {
         hue_variation=0.26,
         granulation=0.13,
         melting=1.0,
+        bleeding=1.0,
         splatter_count=170,
         drip_count=11,
     ),
     "ink_and_wash": WashTechnique(
         layout=Layout(Border(margin=75, background_reach=130)),
         brush=Brush(wobble=3.6, wetness=0.2, dryness=1.5),
-        outline=Outline(width=5.2, length=15000, color="1d1a22", wobble=2, smoothing=3),
+        outline=Outline(width=6, length=13000, color="1d1a22", wobble=2, smoothing=3),
         wash_count=28,
         gap=3.6,
         highlight_threshold=8,
         glaze_thresholds=(0.2,),
         background_density=0.45,
-        subject_density=0.68,
+        subject_density=0.6,
+        has_hatching=True,
         splatter_count=14,
     ),
     "storybook": WashTechnique(
@@ -126,13 +132,14 @@ TECHNIQUES = {
             tint=Tint("232f68 2f4f92 453578 1d5578", strength=0.9),
         ),
         brush=Brush(wobble=2, wetness=0.8, edge_darkening=0.9, turbulence=0.3),
-        outline=Outline(width=3.0, length=4000, color="232a55", opacity=0.8),
+        outline=Outline(width=4.6, length=5000, color="fbf6e4", opacity=0.9),
         wash_count=40,
         gap=-1.5,
         highlight_threshold=16,
         glaze_thresholds=(0.16, 0.32),
         background_density=0.95,
-        hue_variation=0.2,
+        subject_density=1.08,
+        hue_variation=0.14,
         granulation=0.2,
         melting=0.6,
         splatter_count=0,

@@ -20,12 +20,8 @@ from drawing.fields import (
     smoothstep,
 )
 from drawing.media.watercolor.marks import cover_with_marks
-from drawing.media.watercolor.painting import (
-    Painting,
-    compute_gray,
-    compute_shape_distance,
-    convert_to_density,
-)
+from drawing.media.watercolor.painting import Painting, compute_shape_distance
+from drawing.media.watercolor.pigment import compute_gray, convert_to_density
 from drawing.painting.backdrop import build_backdrop_areas
 from drawing.painting.reference import Reference, label_regions
 from drawing.segmentation import segment_image
