@@ -61,4 +61,9 @@ def compute_cut_area(scene: Scene) -> FloatArray:
     for half in (np.s_[:middle_row], np.s_[middle_row:]):
         if cut_edge[half].sum() > MIN_CUT_LENGTH:
             area[half] *= kept[half]
+    # A cut across the subject's edge leaves thin spikes, which a wide blur removes.
+    is_near_cut = (blur_field(scene.subject * (1 - area), 12) > 0.03) * (
+        1 - compute_essential_area(scene)
+    )
+    area *= 1 - is_near_cut * (blur_field(area, 11) < 0.42)
     return smoothstep(0.4, 0.6, blur_field(area, 3))

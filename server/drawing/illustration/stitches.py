@@ -12,7 +12,7 @@ THREAD_SHADOW_OFFSET = np.array([0.9, 1.5])
 MIN_CELL_SIZE = 9
 # Lab distance from every palette color at which a cell, such as a green eye, keeps its own.
 MAX_COLOR_ERROR = 20
-CELLS_PER_FACE = 30
+CELLS_PER_FACE = 35
 
 
 def paint_threads(

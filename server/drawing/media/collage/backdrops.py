@@ -44,14 +44,15 @@ APERTURE_COUNT = 5
 MAX_COOL_SHARE = 0.25
 
 
+def has_warm_subject(illustration: Illustration) -> bool:
+    lab, area = illustration.scene.lab, illustration.area
+    return bool(((lab[..., 1] + lab[..., 2] < 0) * area).sum() < MAX_COOL_SHARE * area.sum())
+
+
 def paste_disc(board: Board, illustration: Illustration, material: Material) -> None:
     """One large disc in a color that contrasts with the subject's."""
-    scene = illustration.scene
-    is_cool = (scene.lab[..., 1] + scene.lab[..., 2] < 0) * illustration.area
-    is_warm = is_cool.sum() < MAX_COOL_SHARE * illustration.area.sum()
-    disc = build_wash(illustration.choose_colors("7fc8d4" if is_warm else "fbc94a")[0], board.rng)[
-        0
-    ]
+    color = illustration.choose_colors("7fc8d4" if has_warm_subject(illustration) else "fbc94a")[0]
+    disc = build_wash(color, board.rng)[0]
     board.paste_torn(Piece(disc.points, disc.color, material))
 
 
@@ -92,7 +93,8 @@ def paste_color_blocks(board: Board, illustration: Illustration, material: Mater
 
 
 def paste_scalloped_mat(board: Board, illustration: Illustration, material: Material) -> None:
-    outer_color, inner_color = illustration.choose_colors("d9695f f3d68e")
+    own_colors = "d9695f 8fb9a4" if has_warm_subject(illustration) else "d9695f f3d68e"
+    outer_color, inner_color = illustration.choose_colors(own_colors)
     scallop = build_scallop(CARD_CENTER, 520, 660, lobe_count=22, depth=0.07)
     board.paste(Piece(scallop, outer_color, material))
     inner = loosen_outline(build_ellipse(CARD_CENTER, 440, 575), board.rng)

@@ -11,7 +11,7 @@ from drawing.paper import get_paper_color
 from drawing.raster import blend_layer, grow_mask, paint_polygons, rasterize_mask, trace_contours
 
 TILE_SIZE = 27.0
-GAP = 3.4
+GAP_RATIO = 0.13
 MIN_GUIDE_AREA = 26000
 
 
@@ -31,9 +31,15 @@ def lay_tiles(
                 continue
             centers, along = (path[1:] + path[:-1]) / 2, np.diff(path, axis=0)
             along *= np.maximum(
-                0.5 - GAP / 2 / (np.linalg.norm(along, axis=1, keepdims=True) + 0.1), 0.2
+                0.5 - GAP_RATIO * size / 2 / (np.linalg.norm(along, axis=1, keepdims=True) + 0.1),
+                0.2,
             )
-            across = compute_normals(np.stack([path[:-1], path[1:]], 1))[:, 0] * (size - GAP) / 2
+            across = (
+                compute_normals(np.stack([path[:-1], path[1:]], 1))[:, 0]
+                * size
+                * (1 - GAP_RATIO)
+                / 2
+            )
             corners = np.stack([-along - across, along - across, along + across, across - along], 1)
             rows.append(centers[:, None] + corners)
     tiles = np.concatenate(rows)

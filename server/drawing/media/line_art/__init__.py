@@ -33,7 +33,7 @@ from drawing.scene import Framing, Scene
 
 MIN_LINE_WEIGHT = 0.4
 CUT_OUT_BOX = (550, 735, 950, 1130)
-PANEL_BOX = (550, 770, 900, 1080)
+PANEL_BOX = (550, 770, 860, 1080)
 PRIMED_SHEET = build_rectangle(CARD_CENTER, 515, 665)
 LIGHT_PRIMER, DARK_PRIMER = parse_color("f7f2e6"), parse_color("25302d")
 # Difference in luma below which ink does not show on the paper.

@@ -3,7 +3,7 @@
 import cv2
 import numpy as np
 
-from drawing.backgrounds import BACKDROPS, build_backdrop
+from drawing.backgrounds import BACKDROPS, build_backdrop, has_own_colors
 from drawing.color_reduction import measure_luma, mix_colors
 from drawing.face_features import FEATURE_INK
 from drawing.fields import (
@@ -112,6 +112,7 @@ def paint_comic_colors(canvas: FloatArray, illustration: Illustration) -> None:
     blend_layer(canvas, illustration.flat_colors, illustration.alpha)
     paint_hair_strands(canvas, illustration, width=9)
     tone = 0.55 * smoothstep(0.08, 0.8, illustration.darkness) * illustration.shadable_area
+    tone *= min(illustration.mark_scale, 1) ** 2.5  # Coarse dots would hide fine detail.
     blend_layer(
         canvas, canvas * (0.3 + 0.4 * canvas), compute_halftone(resize_field(tone, FULL_SIZE))
     )
@@ -132,6 +133,8 @@ def compute_chalk_pressure(illustration: Illustration, luma: FloatArray) -> Floa
     backdrop = 0.36 * rasterize_mask(
         [shape.points for shape in shapes], [shape.opacity for shape in shapes]
     )
+    if not has_own_colors(illustration.config):  # The requested color is rubbed over the board.
+        backdrop = np.maximum(backdrop, 0.17)
     return blend_fields(backdrop, pressure, illustration.area)
 
 

@@ -19,6 +19,7 @@ from drawing.fields import (
 )
 from drawing.flow import compute_flow, sample_seeds
 from drawing.illustration.marks import build_line_strokes, convert_to_single_ink, paint_tinted_lines
+from drawing.illustration.materials import Material, Piece, paste_piece
 from drawing.illustration.relief import emboss_surface
 from drawing.lines import clip_lines, split_into_strokes
 from drawing.media.pets.portrait import Portrait
@@ -116,7 +117,8 @@ def paint_underlayer(canvas: FloatArray, portrait: Portrait) -> None:
 def finish_painting(canvas: FloatArray, portrait: Portrait, line_width: float) -> None:
     """Skin, a broken outline in shades of the coat, and the features."""
     illustration, rng = portrait.illustration, portrait.illustration.create_rng("lines")
-    paint_shapes(canvas, portrait.build_skin())
+    for shape in portrait.build_skin():
+        paste_piece(canvas, Piece(shape.points, shape.color, Material.PAINTED, 0.3), rng)
     lines = clip_lines(illustration.extract_lines(1800, smoothing=6), 1 - portrait.scene.focus)
     pen = Pen(line_width * illustration.line_weight, taper=0.9, wobble=1.4, overshoot=7)
     paint_tinted_lines(canvas, split_into_strokes(lines, 130, rng), pen, rng, depth=0.75)

@@ -33,7 +33,7 @@ def stitch_outlines(canvas: FloatArray, portrait: Portrait, stitch_length: float
         4.2 * portrait.illustration.line_weight,
         portrait.illustration.create_rng("lines"),
     )
-    lines = portrait.illustration.extract_lines(1500) if width else []
+    lines = illustration.extract_lines(1500) if width else []
     knots = [resample_path(line.points, stitch_length) for line in lines]
     if knots:
         stitches = np.concatenate([np.linspace(path[:-1], path[1:], 4, axis=1) for path in knots])

@@ -13,18 +13,34 @@ from drawing.fields import (
     scale_channels,
 )
 from drawing.flow import sample_seeds
+from drawing.geometry import compute_hull, measure_area
 from drawing.illustration import Illustration
 from drawing.illustration.edges import cut_outline
+from drawing.illustration.marks import build_line_strokes
+from drawing.lines import SILHOUETTE_WEIGHT, trace_silhouette
 from drawing.media.pets.portrait import Portrait
 from drawing.noise import get_noise
-from drawing.raster import blend_layer, grow_mask, paint_shapes, sharpen_mask, stamp_polygon
+from drawing.pen import Pen
+from drawing.raster import (
+    blend_layer,
+    grow_mask,
+    paint_polygons,
+    paint_shapes,
+    rasterize_mask,
+    sharpen_mask,
+    stamp_polygon,
+    trace_contours,
+)
 from drawing.segmentation import renumber_labels, sum_by_label
 
 LEAD_COLOR = parse_color("221e26")
 SHARD_SIZE = 170
-MIN_PANE_AREA = 4200
+MIN_PANE_AREA = 7000
 MIN_DIVIDED_AREA = 42000
-CUT_ERROR = 16
+CUT_ERROR = 24
+PET_FACE_FOCUS = 0.17
+MAX_PET_COMPLEXITY = 0.8
+SILHOUETTE_WIDTH = 13
 # Pane numbers: the ground's gray levels come first, then the regions.
 GROUND_LEVEL_COUNT = 12
 GROUND_LEVEL_STEP = 0.13
@@ -40,7 +56,11 @@ def compute_cells(seeds: FloatArray) -> FloatArray:
 
 def find_painted_area(illustration: Illustration) -> FloatArray:
     """Faces, which are painted on the glass and have no lead across them."""
-    pet_face = blur_field(illustration.scene.focus, 14) > 0.27
+    features = trace_contours(blur_field(illustration.scene.focus, 22) > PET_FACE_FOCUS)
+    largest_area = max(map(measure_area, features), default=0)
+    main_features = [outline for outline in features if measure_area(outline) > largest_area / 5]
+    pet_face = rasterize_mask([compute_hull(np.vstack(main_features))] if main_features else [])
+    pet_face *= illustration.complexity < MAX_PET_COMPLEXITY
     painted: FloatArray = (
         np.maximum(illustration.scene.skin_mask > 0.5, pet_face) * illustration.area
     )
@@ -58,7 +78,7 @@ def divide_into_panes(
     panes = np.full(HALF_SIZE[::-1], GROUND_LEVEL_COUNT, np.int32)
     for index, region in enumerate(illustration.regions, GROUND_LEVEL_COUNT + 2):
         if region.area > MIN_PANE_AREA * illustration.mark_scale**4 * (
-            1.1 - 0.8 * illustration.complexity
+            1.2 - illustration.complexity
         ):
             stamp_polygon(panes, cut_outline(region.points, CUT_ERROR), index)
     panes = np.where(illustration.area > 0.5, panes, levels)
@@ -104,4 +124,9 @@ def assemble_glass(canvas: FloatArray, portrait: Portrait) -> None:
     closeness = resize_field(blur_field(seams * (1 - inner_face), 1.9), FULL_SIZE)
     lead = np.clip(7 * (closeness - 0.62 + 0.38 * illustration.line_weight**0.5), 0, 1)
     blend_layer(canvas, LEAD_COLOR, lead * np.minimum(20 * closeness, 1))
+    pen = Pen(SILHOUETTE_WIDTH * illustration.line_weight / SILHOUETTE_WEIGHT, taper=0)
+    silhouette = trace_silhouette(portrait.scene, smoothing=8)
+    paint_polygons(
+        canvas, build_line_strokes(silhouette, pen, illustration.create_rng("lines")), LEAD_COLOR
+    )
     paint_shapes(canvas, illustration.build_features(line_scale=1.2))

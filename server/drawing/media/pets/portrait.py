@@ -27,6 +27,7 @@ from drawing.scene import Scene
 COAT_LIGHTNESS_CURVE = (0, 20, 50, 85, 100), (27, 34, 60, 90, 97)
 LOCAL_CONTRAST = 0.28
 GRAVITY = 0.45
+PEOPLE_FURRINESS = 0.4
 
 
 @dataclass(frozen=True)
@@ -43,9 +44,11 @@ class Portrait:
 
     @cached_property
     def furriness(self) -> float:
-        """1 for one animal or person; 0 for food or a whole scene, which need small exact marks."""
+        """1 for an animal; 0 for food or a whole scene, which need small exact marks."""
         if not self.scene.has_subject:
             return 0
+        if self.scene.people:
+            return PEOPLE_FURRINESS
         return float(np.interp(self.illustration.complexity, (0.45, 0.8), (1, 0)))
 
     @property

@@ -20,7 +20,7 @@ from drawing.fields import (
 from drawing.flow import compute_flow, sample_seeds, smooth_along_flow
 from drawing.illustration.marks import build_line_strokes, compute_halftone, convert_to_single_ink
 from drawing.media.pets.grounds import BLOCK_COLOR
-from drawing.media.pets.portrait import Portrait
+from drawing.media.pets.portrait import PEOPLE_FURRINESS, Portrait
 from drawing.options import Palette
 from drawing.paper import get_tooth, roughen_coverage
 from drawing.pen import Pen, build_marks
@@ -137,7 +137,7 @@ def print_linocut(canvas: FloatArray, portrait: Portrait) -> None:
         portrait.lightness, compute_flow(portrait.lab, 4), 2 + 3 * portrait.furriness
     )
     threshold = 0.5 * illustration.strength**0.5
-    if portrait.furriness < 0.5:  # A meal or a scene needs the second block for its middle tones.
+    if portrait.furriness < PEOPLE_FURRINESS:  # Food and scenes need a middle tone.
         middle = sharpen_mask(
             (lightness < 1.42 * threshold) * portrait.area * (1 - illustration.possible_skin)
         )
@@ -158,9 +158,7 @@ def print_linocut(canvas: FloatArray, portrait: Portrait) -> None:
 def print_screens(canvas: FloatArray, portrait: Portrait) -> None:
     """Three flat inks by tone and a black key with halftone, printed out of register."""
     illustration = portrait.illustration
-    # Warm inks on clothes would look like skin.
-    inks = "eaf8ff 58b7f2 5b3fd0" if portrait.scene.people else "fff1a8 ff8a3c d81e78"
-    light, middle, dark = illustration.choose_colors(inks)
+    light, middle, dark = illustration.choose_colors("fff1a8 ff8a3c d81e78")
     lightness = smooth_along_flow(
         blur_field(portrait.lightness, 1.5), compute_flow(portrait.lab, 4), 5
     )
@@ -172,7 +170,7 @@ def print_screens(canvas: FloatArray, portrait: Portrait) -> None:
     )
     for color, level in zip((middle, dark), SCREEN_LEVELS[::-1], strict=True):
         blend_layer(canvas, color, sharpen_mask((tone < level) * portrait.area))
-    if portrait.furriness < 0.5:  # Tone alone does not tell the parts of a meal or a scene apart.
+    if portrait.furriness < 0.5:  # Tone alone would not tell clothes, food or houses apart.
         saturated = np.clip(cv2.transform(illustration.flat_colors, POSTER_SATURATION), 0, 1)
         blend_layer(canvas, saturated, illustration.alpha)
     paint_people(canvas, portrait)

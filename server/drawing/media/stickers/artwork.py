@@ -156,7 +156,7 @@ def draw_puffy_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
 def draw_enamel_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
     """Cells of glossy enamel between raised metal walls (cloisonné); ink is the metal."""
     art, rng = illustration.flat_colors.copy(), illustration.create_rng("lines")
-    scene, width = illustration.scene, 6 * illustration.line_weight
+    scene, width = illustration.scene, 4.2 * illustration.line_weight * illustration.mark_scale**1.4
     cells = [region for region in illustration.regions if region.area > MIN_ENAMEL_CELL_AREA]
     walls = np.zeros_like(art[..., 0])
     for region in cells if width else ():

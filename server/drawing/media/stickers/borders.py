@@ -112,9 +112,11 @@ def pixelate_image(image: FloatArray, grid_size: Size, output_size: Size) -> Flo
 def stamp_features(sprite: FloatArray, illustration: Illustration) -> None:
     """Paint each feature in whole cells, with lines widened to fill one."""
     size = sprite.shape[1], sprite.shape[0]
-    for shape in illustration.build_features(line_scale=2.1):
+    for shape in illustration.build_features(line_scale=1.8):
         coverage = rasterize_polygons([shape.points], size=size)
-        if shape.role is not Role.WHITE or coverage.sum() > 1:  # A catchlight would erase its eye.
+        if (
+            shape.role is not Role.WHITE or coverage.sum() > 0.7
+        ):  # A catchlight would erase its eye.
             blend_layer(sprite, shape.color, (coverage > MIN_CELL_COVERAGE) * shape.opacity)
 
 
