@@ -22,11 +22,8 @@ const REPLIES = {
 
 const queryClient = createTestQueryClient();
 
-afterEach(() => {
-  screen.unmount();
-  // Stops the garbage collection timer of the memory query.
-  queryClient.clear();
-});
+// This also stops the garbage collection timer of the memory query.
+afterEach(() => queryClient.clear());
 
 async function renderHome() {
   const requests = mockServer(({ url }) => ({ data: REPLIES[url] }));
