@@ -10,10 +10,9 @@ from drawing.composition.importance import compute_focus, compute_importance, ra
 from drawing.composition.layers import Layers, build_layers
 from drawing.composition.people import describe_person, measure_cheek_color, segment_heads
 from drawing.composition.tone import (
-    WELL_EXPOSED_LEVEL,
-    expose_image,
+    apply_gains,
     map_tones,
-    measure_exposure,
+    measure_gains,
     restore_skin,
     sharpen_lightness,
 )
@@ -23,14 +22,12 @@ from drawing.fields import (
     HALF_SIZE,
     FloatArray,
     blur_field,
-    convert_to_lab,
     resize_field,
     smoothstep,
 )
 from drawing.grading import choose_accent_colors, grade_scene
 from drawing.scene import Framing, Scene, merge_masks
 
-WHITE_LEVEL = 0.98
 SNAP_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (11, 11))
 THIN_PART_KERNEL = np.ones((15, 15), np.uint8)
 # Range of Lab a over which a pixel of a person changes from neutral to possibly skin.
@@ -44,8 +41,8 @@ def compose_scene(analysis: PhotoAnalysis, config: StyleConfig, framing: Framing
     crop = choose_crop(analysis, framing, companion, config.face_emphasis)
     layers = build_layers(analysis, companion, crop, config.head_scale)
     rgb = resize_field(layers.rgb, HALF_SIZE)
-    gains, level = measure_exposure(analysis.rgb)
-    exposed = convert_to_lab(expose_image(rgb, gains, level, WHITE_LEVEL))
+    scene_gains, skin_gains = measure_gains(analysis.rgb)
+    exposed = apply_gains(rgb, scene_gains)
 
     has_subject = bool((layers.subject * layers.coverage > 0.5).any())
     subject = snap_matte(layers.subject, rgb) * layers.coverage if has_subject else layers.subject
@@ -60,7 +57,7 @@ def compose_scene(analysis: PhotoAnalysis, config: StyleConfig, framing: Framing
     lab = map_tones(exposed, subject, bodies)
     protected = merge_masks([])
     if layers.faces or layers.uncertain_face_boxes:
-        source = convert_to_lab(expose_image(rgb, gains, level, WELL_EXPOSED_LEVEL))
+        source = apply_gains(rgb, skin_gains)
         skin = find_possible_skin(source, bodies, faces)
         cheeks = [measure_cheek_color(source, face.mesh)[0] for face in layers.faces]
         retention = np.maximum(skin, NEUTRAL_RETENTION * bodies)

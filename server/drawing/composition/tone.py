@@ -3,12 +3,22 @@
 import cv2
 import numpy as np
 
-from drawing.fields import FloatArray, blend_fields, blur_field, resize_field, smoothstep
+from drawing.fields import (
+    FloatArray,
+    blend_fields,
+    blur_field,
+    convert_to_lab,
+    resize_field,
+    smoothstep,
+)
 
-MAX_EXPOSURE_GAIN = 1.9
-MAX_RESCUE_GAIN = 5  # For a photo that would otherwise stay below WELL_EXPOSED_LEVEL.
-# A photo whose brightest tones reach this level is well exposed, and its skin is left as it is.
-WELL_EXPOSED_LEVEL = 0.5
+WHITE_LEVEL = 0.98
+MAX_SCENE_EXPOSURE = 1.9
+# By the level of a photo's brightest tones: the level that they are raised to for skin. A photo
+# at 0.5 or above is well exposed, one just below is low-key, and a far darker one is a mistake.
+PHOTO_LEVELS = (0.2, 0.42)
+CORRECTED_LEVELS = (0.8, 0.5)
+MAX_SKIN_EXPOSURE = 6
 WHITE_BALANCE_STRENGTH = 0.55
 WHITE_BALANCE_LIMITS = (0.88, 1.18)
 
@@ -41,22 +51,24 @@ HUE_SHIFTS = np.interp(
 ).astype(np.float32)
 
 
-def measure_exposure(photo: FloatArray) -> tuple[FloatArray, float]:
-    """Return the white balance gains and the level of the brightest tones of a uint8 photo."""
+def measure_gains(photo: FloatArray) -> tuple[FloatArray, FloatArray]:
+    """Return RGB gains of white balance and exposure for a uint8 photo: for its scene and skin."""
     step = max(photo.shape) // 120 + 1
     samples = photo[::step, ::step].reshape(-1, 3) / np.float32(255)
     brightness = samples.mean(1)
     white = samples[brightness >= np.percentile(brightness, 92)].mean(0) + 1e-3
-    gains = np.clip(white.mean() / white, *WHITE_BALANCE_LIMITS) ** WHITE_BALANCE_STRENGTH
-    return gains, float(np.percentile(samples.max(1), 99.5)) + 1e-3
+    balance = np.clip(white.mean() / white, *WHITE_BALANCE_LIMITS) ** WHITE_BALANCE_STRENGTH
+    level = float(np.percentile(samples.max(1), 99.5)) + 1e-3
+    corrected_level = np.interp(level, PHOTO_LEVELS, CORRECTED_LEVELS)
+    skin_exposure = np.clip(corrected_level / level, 1, MAX_SKIN_EXPOSURE)
+    scene_exposure = max(min(WHITE_LEVEL / level, MAX_SCENE_EXPOSURE), skin_exposure)
+    return balance * scene_exposure, balance * skin_exposure
 
 
-def expose_image(rgb: FloatArray, gains: FloatArray, level: float, target: float) -> FloatArray:
-    """Return the uint8 image rgb as float RGB, white-balanced, with level raised to target."""
-    max_gain = np.clip(WELL_EXPOSED_LEVEL / level, MAX_EXPOSURE_GAIN, MAX_RESCUE_GAIN)
-    exposure = np.clip(target / level, 1, max_gain)
-    table = np.minimum(np.linspace(0, 1, 256)[:, None] * gains * exposure, 1)
-    return cv2.LUT(rgb, table.astype(np.float32)[None])
+def apply_gains(rgb: FloatArray, gains: FloatArray) -> FloatArray:
+    """Return the uint8 image rgb, multiplied by gains, as Lab."""
+    table = np.minimum(np.linspace(0, 1, 256)[:, None] * gains, 1)
+    return convert_to_lab(cv2.LUT(rgb, table.astype(np.float32)[None]))
 
 
 def extract_base(lightness: FloatArray) -> FloatArray:

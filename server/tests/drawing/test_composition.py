@@ -144,3 +144,11 @@ def test_face_stays_inside_the_scene_box():
     scene = compose_scene(create_analysis(Figure(face_x=110)), CONFIG, framing)
 
     assert scene.people[0].mesh[:, 0].min() >= 200
+
+
+def test_light_skin_in_an_underexposed_photo_stays_light():
+    analysis = create_analysis(Figure(SKIN_TONES["light"]))
+
+    scene = compose_scene(replace(analysis, rgb=analysis.rgb // 6), CONFIG, Framing())
+
+    assert scene.people[0].skin_lab[0] > 65
