@@ -29,17 +29,14 @@ def count_pattern(portrait: Portrait) -> FloatArray:
 
 
 def stitch_outlines(canvas: FloatArray, portrait: Portrait, stitch_length: float) -> None:
-    width, rng = (
-        4.2 * portrait.illustration.line_weight,
-        portrait.illustration.create_rng("lines"),
-    )
+    illustration, rng = portrait.illustration, portrait.illustration.create_rng("lines")
+    width = 4.2 * illustration.line_weight * illustration.liveliness**0.7
     lines = illustration.extract_lines(1500) if width else []
     knots = [resample_path(line.points, stitch_length) for line in lines]
     if knots:
         stitches = np.concatenate([np.linspace(path[:-1], path[1:], 4, axis=1) for path in knots])
-        paint_threads(
-            canvas, stitches, np.tile(BACKSTITCH_COLOR, (len(stitches), 1)), rng, width=width
-        )
+        colors = np.tile(BACKSTITCH_COLOR, (len(stitches), 1))
+        paint_threads(canvas, stitches, colors, rng, width=width)
 
 
 def stitch_crosses(canvas: FloatArray, portrait: Portrait) -> None:
