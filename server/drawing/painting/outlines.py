@@ -1,17 +1,19 @@
 """Chooses a drawing's outlines and their colors."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 
 from drawing.fields import FloatArray, sample_field
 from drawing.geometry import compute_normals, perturb_path
-from drawing.lines import Line, clip_lines, extract_lines, split_into_strokes
+from drawing.lines import Line, clip_lines, extract_lines, split_into_strokes, trace_face_outline
 from drawing.options import Background
 from drawing.painting.reference import Reference
+from drawing.painting.skin import is_drawn_from_mesh
 from drawing.painting.surroundings import find_surroundings
 from drawing.randomness import create_rng
 from drawing.raster import grow_mask
+from drawing.regions import FACE_INSET
 
 SIDE_OFFSET = 7.0
 # Gains on the Lab color of a shape that give the color of its outline.
@@ -36,15 +38,25 @@ class Outline:
     stroke_length: float = 220
     """Length in pixels after which the hand lifts."""
     smoothing: float = 5.0
+    includes_faces: bool = True
+    """False for a light line, which would look like a mask around a face."""
     is_glowing: bool = False
     """Whether wax lines are drawn in bright colors with a halo, in place of color."""
 
 
-def find_painted_faces(reference: Reference) -> FloatArray:
-    """The faces that are painted from the photo, on which an outline would look like a mask."""
-    faces = grow_mask(reference.scene.face_mask * (1 - reference.drawn_skin), 4)
-    interior: FloatArray = faces * grow_mask(reference.scene.subject, -4)
-    return interior
+def replace_face_lines(lines: list[Line], reference: Reference, outline: Outline) -> list[Line]:
+    """Clear the faces, then outline those that are drawn from the mesh along their painted edge."""
+    scene, treatment = reference.scene, reference.config.face_treatment
+    interior = grow_mask(scene.subject, -4) if scene.has_subject else scene.coverage
+    lines = clip_lines(lines, 1 - grow_mask(scene.face_mask, 4) * interior)
+    for person in scene.people:
+        if outline.includes_faces and is_drawn_from_mesh(person, treatment):
+            # Growing the mask cancels the inset that trace_face_outline applies.
+            grown = grow_mask(person.face_mask, max(round(person.size * FACE_INSET / 2), 1))
+            lines += clip_lines(
+                trace_face_outline(replace(person, face_mask=grown), scene), interior
+            )
+    return lines
 
 
 def find_outlined_area(reference: Reference, outline: Outline) -> FloatArray:
@@ -69,7 +81,7 @@ def trace_outlines(reference: Reference, outline: Outline) -> list[Line]:
         budget += SILHOUETTE_LENGTH
     visibility = find_outlined_area(reference, outline)
     lines = extract_lines(scene, visibility, length_budget=budget, smoothing=outline.smoothing)
-    lines = clip_lines(lines, 1 - find_painted_faces(reference))
+    lines = replace_face_lines(lines, reference, outline)
     lines = [line for line in lines if np.ptp(line.points, axis=0).max() > MIN_LINE_EXTENT]
     rng = create_rng(config, "outlines")
     strokes, faces = [], np.maximum(reference.skin, scene.focus)

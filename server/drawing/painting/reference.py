@@ -32,6 +32,7 @@ from drawing.painting.surroundings import (
     remove_surroundings,
     tint_surroundings,
 )
+from drawing.paper import is_toned_paper
 from drawing.randomness import create_rng
 from drawing.regions import Region, extract_regions, paint_regions
 from drawing.scene import Scene
@@ -40,6 +41,9 @@ from drawing.scene import Scene
 HAIR_FIDELITY = 0.75
 # A photo without a subject is only recognizable from its many small shapes.
 SCENERY_DETAIL_BOOST = 0.18
+WHITE_CLOTHES_LAB = (88, -2, -9)
+# A photo that covers more of the card would leave only a sliver for a tint to extend into.
+MAX_EXTENDED_COVERAGE = 0.88
 # Lab to and from bytes, because OpenCV's fast median filter only takes 8-bit images.
 LAB_TO_BYTES = np.array([[2.5, 0, 0, 0], [0, 1.3, 0, 128], [0, 0, 1.3, 128]], np.float32)
 BYTES_TO_LAB = np.linalg.inv(np.vstack([LAB_TO_BYTES, (0, 0, 0, 1)]))[:3].astype(np.float32)
@@ -137,9 +141,21 @@ def simplify_colors(
     return blend_fields(abstract_colors(lab, flow, scene, config.detail), lab, skin.features), []
 
 
+def shade_white_clothes(lab: FloatArray, scene: Scene) -> FloatArray:
+    """Give white clothes a pale blue, because they would otherwise be lost against the paper."""
+    lightness, red_green, yellow_blue = cv2.split(lab)
+    is_white = smoothstep(86, 93, lightness) * smoothstep(
+        14, 7, cv2.magnitude(red_green, yellow_blue)
+    )
+    clothes = scene.subject * (1 - np.minimum(scene.skin_mask + scene.hair_mask + scene.focus, 1))
+    return blend_fields(lab, np.full_like(lab, WHITE_CLOTHES_LAB), 0.85 * is_white * clothes)
+
+
 def adjust_colors(
     lab: FloatArray, scene: Scene, config: StyleConfig, layout: Layout, protected: FloatArray
 ) -> FloatArray:
+    if scene.is_portrait and not is_toned_paper(config.paper):
+        lab = shade_white_clothes(lab, scene)
     if layout.tint is not None:
         lab = blend_fields(tint_surroundings(lab, scene, config, layout.tint), lab, protected)
     if config.intensity != StyleConfig.intensity:
@@ -155,9 +171,11 @@ def compute_painted_area(scene: Scene, config: StyleConfig, layout: Layout) -> F
     if shows_surroundings(scene, config):
         # A tint supplies colors beyond the edge of a photo that does not fill the card.
         is_extended = layout.tint is not None and scene.has_subject
+        is_extended &= scene.coverage.mean() < MAX_EXTENDED_COVERAGE
         coverage = np.ones_like(scene.coverage) if is_extended else scene.coverage
         return compute_scene_distance(scene, coverage, layout.border, rng)
-    subject = scene.subject if scene.coverage.min() > 0.5 else compute_cut_area(scene)
+    reaches_bottom = scene.coverage[-1].mean() > 0.5
+    subject = scene.subject if reaches_bottom else compute_cut_area(scene)
     subject_distance = 2 * blur_field(compute_signed_distance(subject > 0.4), 1)
     scene_distance = compute_scene_distance(scene, scene.coverage, layout.border, rng)
     distance: FloatArray = np.minimum(subject_distance, scene_distance)

@@ -198,7 +198,7 @@ class WaxDrawing:
         is_dark = smoothstep(45, 25, reference.abstract_lab[..., 0])
         near_focus = smoothstep(0.03, 0.4, blur_field(scene.focus, 14))
         needed = scene.subject * np.maximum(dark_opacity * is_dark, 0.75 * near_focus)
-        needed = np.maximum(needed, np.minimum(1.2 * (1 - reference.color_freedom), 0.88))
+        needed = np.maximum(needed, np.maximum(0.88 * reference.protected, 0.62 * scene.hair_mask))
         self.rub_in(rgb, np.maximum(opacity, needed) * smoothstep(0, 36, reference.border))
 
     def add_relief(self, strength: float) -> None:

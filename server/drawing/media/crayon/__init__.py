@@ -37,7 +37,7 @@ FEATURE_STYLE = FeatureStyle(
     line_grain=Grain(dropout=0.3, edge_roughness=0.9),
     tint_grain=Grain(dropout=0.9, edge_roughness=2.5),
     tint_softness=0.008,
-    line_scale=1.7,
+    line_scale=1.45,
 )
 
 
@@ -59,7 +59,7 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
     draw_backdrop(
         drawing, broad.scribble, material, pressure=broad.pressure, loop_radius=broad.loop_radius
     )
-    drawing.rub_in_subject(convert_to_rgb(reference.abstract_lab), opacity=0.0, dark_opacity=0.4)
+    drawing.rub_in_subject(convert_to_rgb(reference.abstract_lab), opacity=0.0, dark_opacity=0.5)
     color_shapes(drawing, plan_coloring(reference, technique.saturation), technique)
     if technique.has_shading:
         draw_shading(drawing, technique)

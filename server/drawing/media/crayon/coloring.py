@@ -73,11 +73,12 @@ def exaggerate_colors(shapes: ShapeColors, saturation: float, *, is_faded: bool)
     lab, subject = shapes.lab, shapes.subject
     lightness, red_green, yellow_blue = lab.T
     chroma = np.hypot(red_green, yellow_blue) + 1e-3
-    # More saturation would turn beige clothes into a skin tone, and black ones into navy.
+    # More saturation would turn beige clothes into a skin tone, and white or black ones blue.
     is_beige = subject * (yellow_blue > 0) * (red_green > -4) * smoothstep(45, 25, chroma)
     is_dark = np.minimum(1.5 * subject, 1) * smoothstep(44, 24, lightness)
     is_pale_background = (1 - subject) * smoothstep(45, 65, lightness) * (not is_faded)
-    gain = saturation + (1 - saturation) * is_beige
+    is_white = subject * smoothstep(80, 86, lightness) * smoothstep(16, 12, chroma)
+    gain = saturation + (1 - saturation) * np.maximum(is_beige, is_white)
     gain += (DARK_SATURATION - gain) * is_dark
     gain += is_pale_background * np.minimum(BACKGROUND_CHROMA / chroma, 2)
     exaggerated = np.column_stack([0.95 * lightness + 4, gain * red_green, gain * yellow_blue])
@@ -101,7 +102,7 @@ def plan_coloring(reference: Reference, saturation: float) -> Coloring:
         rgb, coverage = 1 + (rgb - 1) * coverage[:, None], np.ones_like(coverage)
     else:
         coverage[shapes.is_natural] = NATURAL_COLOR_COVERAGE
-        coverage[find_white_shapes(shapes)] = 0
+        coverage[find_white_shapes(shapes) & (not reference.scene.is_portrait)] = 0
     rgb[shapes.is_natural] = convert_to_rgb(shapes.lab[shapes.is_natural])
     angles = HAND_ANGLES[sticks % len(HAND_ANGLES)]
     return Coloring(rgb.take(labels, 0), coverage.take(labels), angles.take(labels))

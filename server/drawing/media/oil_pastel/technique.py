@@ -109,7 +109,14 @@ TECHNIQUES = {
             Scribble(radius=5.5, half_length=70, row_count=12, spacing=3.0, flow_gain=0.4),
             Scribble(radius=4.2, half_length=26, row_count=2, spacing=2.4),
         ),
-        outline=Outline(width=12, length=12000, is_glowing=True, stroke_length=330, smoothing=7),
+        outline=Outline(
+            width=12,
+            length=12000,
+            is_glowing=True,
+            includes_faces=False,
+            stroke_length=330,
+            smoothing=7,
+        ),
         layout=Layout(
             Border(margin=60, background_reach=160),
             backdrop_colors="7a3fb8",

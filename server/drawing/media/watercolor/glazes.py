@@ -142,7 +142,7 @@ def paint_dabs(painting: Painting, border: FloatArray) -> None:
         missing = blur_field(painting.measure_missing_density(), radius / 6)
         is_needed = compute_gray(missing) > threshold * (2.2 - 2 * reference.importance).clip(0.8)
         is_needed &= (
-            (border > 0) & (reference.head < 0.5) & (reference.importance >= 0.17 * index - 0.17)
+            (border > 0) & (reference.skin < 0.5) & (reference.importance >= 0.17 * index - 0.17)
         )
         is_needed &= reference.scene.focus < 0.6 + 0.3 * index
         centers = sample_seeds(is_needed, 2.3 * radius, rng)

@@ -86,7 +86,7 @@ TECHNIQUES = {
     ),
     "dabs": WashTechnique(
         layout=Layout(
-            Border(margin=58, roundness=0.6), tint=Tint("6fcfc8 8fc3ee a9e0b0", strength=0.4)
+            Border(margin=58, roundness=0.6), tint=Tint("6fcfc8 8fc3ee a9e0b0", strength=0.55)
         ),
         brush=Brush(wobble=0.9, wetness=0.0, edge_darkening=0.9, turbulence=0.2, dryness=0.4),
         outline=Outline(width=3.6, length=4000, color="33508f", opacity=0.75, stroke_length=140),
@@ -132,7 +132,7 @@ TECHNIQUES = {
             tint=Tint("232f68 2f4f92 453578 1d5578", strength=0.9),
         ),
         brush=Brush(wobble=2, wetness=0.8, edge_darkening=0.9, turbulence=0.3),
-        outline=Outline(width=4.6, length=5000, color="fbf6e4", opacity=0.9),
+        outline=Outline(width=4.6, length=5000, color="fbf6e4", opacity=0.9, includes_faces=False),
         wash_count=40,
         gap=-1.5,
         highlight_threshold=16,
