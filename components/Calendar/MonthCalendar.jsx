@@ -75,7 +75,7 @@ export default function MonthCalendar({ today }) {
   }
 
   return (
-    <Panel style={{ padding: PANEL_PADDING, gap: spacing.sm, overflow: "hidden" }}>
+    <CalendarPanel>
       <Pager unit="month" canStep={canStep} onStep={stepMonth}>
         <MonthButton
           aria-label={`${formatMonth(month)}, jump to a month`}
@@ -106,9 +106,15 @@ export default function MonthCalendar({ today }) {
         onSelect={selectMonth}
         onClose={() => setIsPickerVisible(false)}
       />
-    </Panel>
+    </CalendarPanel>
   );
 }
+
+const CalendarPanel = styled(Panel)`
+  gap: ${spacing.sm}px;
+  padding: ${PANEL_PADDING}px;
+  overflow: hidden;
+`;
 
 const MonthButton = styled(Touchable)`
   flex-direction: row;

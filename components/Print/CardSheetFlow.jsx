@@ -4,6 +4,7 @@ import { goBack } from "../../utils/navigation";
 import { layOutCardSheets } from "../../utils/print/cardSheet";
 import { listCopies } from "../../utils/print/selection";
 import { formatCount } from "../../utils/text";
+import AppText from "../common/AppText";
 import Button from "../common/Button";
 import CardPicker from "./CardPicker";
 import PrintPreview from "./PrintPreview";
@@ -44,6 +45,12 @@ export default function CardSheetFlow({ query, cards, initialCard }) {
       fileName="Crayday-cards.pdf"
       summary={`${amount}, ${copies.length > 1 ? "each " : ""}5.5 × 8.5 cm`}
     >
+      {/* expo-print preselects two-sided printing on iOS and has no option for it. */}
+      {pages.length > 1 && (
+        <AppText variant="caption" color="textMuted" align="center">
+          Turn off double-sided printing.
+        </AppText>
+      )}
       <Button variant="text" label="Change cards or copies" onPress={() => setIsChoosing(true)} />
     </PrintPreview>
   );
