@@ -15,6 +15,8 @@ from drawing.randomness import create_rng
 from drawing.raster import grow_mask, rasterize_polygons
 
 SUBJECT_CLEARANCE = 2
+MIN_BAND_COVERAGE = 0.25
+MIN_SOLID_COVERAGE = 0.62
 
 
 @dataclass(frozen=True)
@@ -45,13 +47,13 @@ def build_backdrop_areas(reference: Reference) -> list[ColorArea]:
     coverage = rasterize_polygons(polygons, opacities, size=HALF_SIZE)
     is_free = compute_card_distance(reference.layout.border, create_rng(config, "border")) > 0
     is_free &= grow_mask((reference.border > 0).view(np.uint8), SUBJECT_CLEARANCE) == 0
-    areas = [ColorArea(is_free & (coverage > 0.62), pattern_color)]
-    is_bare = coverage <= 0.62
-    if min(opacities) < 1:
-        is_single_band = is_bare & (coverage > 0.25)
-        areas.append(ColorArea(is_free & is_single_band, mix_colors(pattern_color, 1.0, 0.5)))
+    is_ground, is_solid = coverage <= MIN_BAND_COVERAGE, coverage > MIN_SOLID_COVERAGE
+    areas = [ColorArea(is_free & is_solid, pattern_color)]
+    if min(opacities) < 1:  # Gingham: translucent bands that cross on a white cloth.
+        band_color = mix_colors(pattern_color, 1.0, 0.5)
+        areas.append(ColorArea(is_free & ~is_solid & ~is_ground, band_color))
         if is_toned_paper(config.paper):
-            areas.append(ColorArea(is_free & (coverage <= 0.25), np.ones_like(pattern_color)))
+            areas.append(ColorArea(is_free & is_ground, np.ones_like(pattern_color)))
     elif ground_colors and config.background is not Background.WASH:
-        areas.append(ColorArea(is_free & is_bare, ground_colors[0]))
+        areas.append(ColorArea(is_free & ~is_solid, ground_colors[0]))
     return [area for area in reversed(areas) if area.mask.any()]

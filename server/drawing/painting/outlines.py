@@ -71,6 +71,20 @@ def find_outlined_area(reference: Reference, outline: Outline) -> FloatArray:
     return visibility
 
 
+def draw_by_hand(lines: list[Line], reference: Reference, outline: Outline) -> list[Line]:
+    """Split lines into wobbly strokes, which are steadier and thinner where they touch a face."""
+    rng, strokes = create_rng(reference.config, "outlines"), []
+    faces = np.maximum(reference.skin, reference.scene.focus)
+    width = outline.width * reference.config.line_weight
+    thinning = 0.12 if reference.layout.is_flat else 0.3
+    for line in split_into_strokes(lines, outline.stroke_length, rng):
+        face = float(sample_field(faces, line.points).max())
+        amplitude = outline.wobble * (1 - 0.7 * face)
+        points = perturb_path(line.points, rng, amplitude=amplitude, wavelength=WOBBLE_WAVELENGTH)
+        strokes.append(Line(points, width * min(line.weight, 1.2) * (1 - thinning * face)))
+    return strokes
+
+
 def trace_outlines(reference: Reference, outline: Outline) -> list[Line]:
     """Hand-drawn strokes, whose weight is their width in pixels."""
     scene, config = reference.scene, reference.config
@@ -83,20 +97,7 @@ def trace_outlines(reference: Reference, outline: Outline) -> list[Line]:
     lines = extract_lines(scene, visibility, length_budget=budget, smoothing=outline.smoothing)
     lines = replace_face_lines(lines, reference, outline)
     lines = [line for line in lines if np.ptp(line.points, axis=0).max() > MIN_LINE_EXTENT]
-    rng = create_rng(config, "outlines")
-    strokes, faces = [], np.maximum(reference.skin, scene.focus)
-    for line in split_into_strokes(lines, outline.stroke_length, rng):
-        face = float(sample_field(faces, line.points).max())
-        amplitude = outline.wobble * (1 - 0.7 * face)
-        points = perturb_path(line.points, rng, amplitude=amplitude, wavelength=WOBBLE_WAVELENGTH)
-        width = (
-            outline.width
-            * config.line_weight
-            * min(line.weight, 1.2)
-            * (1 - (0.12 if reference.layout.is_flat else 0.3) * face)
-        )
-        strokes.append(Line(points, width))
-    return strokes
+    return draw_by_hand(lines, reference, outline)
 
 
 def measure_shape_color(reference: Reference, line: Line) -> FloatArray:

@@ -32,7 +32,6 @@ from drawing.painting.surroundings import (
     remove_surroundings,
     tint_surroundings,
 )
-from drawing.paper import is_toned_paper
 from drawing.randomness import create_rng
 from drawing.regions import Region, extract_regions, paint_regions
 from drawing.scene import Scene
@@ -42,6 +41,7 @@ HAIR_FIDELITY = 0.75
 # A photo without a subject is only recognizable from its many small shapes.
 SCENERY_DETAIL_BOOST = 0.18
 WHITE_CLOTHES_LAB = (88, -2, -9)
+BEIGE_TO_CREAM = np.diag(np.array([1, 0.1, 0.75], np.float32))
 # A photo that covers more of the card would leave only a sliver for a tint to extend into.
 MAX_EXTENDED_COVERAGE = 0.88
 # Lab to and from bytes, because OpenCV's fast median filter only takes 8-bit images.
@@ -141,21 +141,23 @@ def simplify_colors(
     return blend_fields(abstract_colors(lab, flow, scene, config.detail), lab, skin.features), []
 
 
-def shade_white_clothes(lab: FloatArray, scene: Scene) -> FloatArray:
-    """Give white clothes a pale blue, because they would otherwise be lost against the paper."""
+def separate_pale_clothes(lab: FloatArray, scene: Scene) -> FloatArray:
+    """Turn white clothes pale blue, apart from the paper, and beige ones cream, apart from skin."""
     lightness, red_green, yellow_blue = cv2.split(lab)
-    is_white = smoothstep(86, 93, lightness) * smoothstep(
-        14, 7, cv2.magnitude(red_green, yellow_blue)
-    )
+    chroma = cv2.magnitude(red_green, yellow_blue)
     clothes = scene.subject * (1 - np.minimum(scene.skin_mask + scene.hair_mask + scene.focus, 1))
+    is_beige = smoothstep(76, 84, lightness) * smoothstep(11, 7, np.abs(red_green))
+    is_beige *= smoothstep(34, 26, chroma) * (yellow_blue > 0)
+    lab = blend_fields(lab, cv2.transform(lab, BEIGE_TO_CREAM), is_beige * clothes)
+    is_white = smoothstep(86, 93, lightness) * smoothstep(14, 7, chroma)
     return blend_fields(lab, np.full_like(lab, WHITE_CLOTHES_LAB), 0.85 * is_white * clothes)
 
 
 def adjust_colors(
     lab: FloatArray, scene: Scene, config: StyleConfig, layout: Layout, protected: FloatArray
 ) -> FloatArray:
-    if scene.is_portrait and not is_toned_paper(config.paper):
-        lab = shade_white_clothes(lab, scene)
+    if scene.is_portrait:
+        lab = separate_pale_clothes(lab, scene)
     if layout.tint is not None:
         lab = blend_fields(tint_surroundings(lab, scene, config, layout.tint), lab, protected)
     if config.intensity != StyleConfig.intensity:

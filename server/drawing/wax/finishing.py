@@ -29,7 +29,7 @@ from drawing.wax.deposition import Material
 from drawing.wax.drawing import Layer, WaxDrawing
 from drawing.wax.scribbles import Scribble
 
-DARK_STICKS = parse_colors("4f2e22 8f4a2a c0332f 7f2446 21613f 25489c 2b2a45 5f4294 cf7a24")
+DARK_STICKS = parse_colors("4f2e22 8f4a2a c0332f 7f2446 21613f 25489c 2b2a45 5f4294 a3561c")
 BRIGHT_STICKS = parse_colors("ff6fa8 ffd93b 5ee6d0 8fe05a 62b8ff ff8f45 c89bff")
 DECORATION_GRAIN = Grain(dropout=0.5, edge_roughness=1.2)
 BACKDROP_ANGLES = (-0.35, -1.05, 0.7)

@@ -17,7 +17,8 @@ from drawing.segmentation import sum_by_label
 HAND_ANGLES = np.array([-0.95, -0.3, -1.25, -0.65, 0.75, -1.05, -0.1], np.float32)
 BARE_PAPER_LIGHTNESS = 90
 NEUTRAL_CHROMA = 8
-BACKGROUND_CHROMA = 22
+BACKGROUND_CHROMA = 16
+BACKGROUND_LIGHTENING = 0.22
 DARK_SATURATION = 0.7
 SKY_BLUE = (86, -10, -16)
 SCENERY_CONTRAST = 0.6
@@ -81,7 +82,8 @@ def exaggerate_colors(shapes: ShapeColors, saturation: float, *, is_faded: bool)
     gain = saturation + (1 - saturation) * np.maximum(is_beige, is_white)
     gain += (DARK_SATURATION - gain) * is_dark
     gain += is_pale_background * np.minimum(BACKGROUND_CHROMA / chroma, 2)
-    exaggerated = np.column_stack([0.95 * lightness + 4, gain * red_green, gain * yellow_blue])
+    lightness = lightness + (100 - lightness) * (0.03 + BACKGROUND_LIGHTENING * (subject < 0.5))
+    exaggerated = np.column_stack([lightness, gain * red_green, gain * yellow_blue])
     exaggerated[(is_pale_background > 0.5) & (chroma < NEUTRAL_CHROMA)] = SKY_BLUE
     return exaggerated
 

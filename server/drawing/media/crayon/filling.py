@@ -29,6 +29,8 @@ SHADING_GAINS = (0.9, 1.35, 1.35)
 MIN_SHADOW_DEPTH = 7
 SCENERY_STROKE_SCALE = 0.85
 FADED_PRESSURE_GAIN = 0.72
+# Half-size pixels of paper that stay bare around the subject, so that it stands out.
+SUBJECT_CLEARANCE = 7
 # In radians: the turn of the second hatching, and its shift of hue.
 CROSSING_ANGLE = 1.35
 CROSSING_HUE_SHIFT = -0.45
@@ -94,7 +96,7 @@ def color_details(
 def color_background(drawing: WaxDrawing, coloring: Coloring, technique: CrayonTechnique) -> None:
     subject, config = drawing.reference.scene.subject, drawing.reference.config
     gain = FADED_PRESSURE_GAIN if config.background is Background.FADED else 1
-    drawing.guide_pressure(gain * (1 - subject))
+    drawing.guide_pressure(gain * (1 - blur_field(grow_mask(subject, SUBJECT_CLEARANCE), 3)))
     color_in(drawing, coloring, subject <= 0.5, get_background_technique(technique))
 
 

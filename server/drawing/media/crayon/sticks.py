@@ -5,6 +5,7 @@ import numpy as np
 from drawing.color_reduction import find_nearest_colors
 from drawing.fields import FloatArray, convert_to_lab, parse_colors
 
+# There is no peach stick, so that no garment can be colored like skin.
 STICKS = parse_colors(
     "fbd93a f7a928 f2742a dd2f35 9e2445 f27ca3 f6e9c8 d49a4a a9602f 63392a a6cf3f 3fa047 1d6240 "
     "1fa3a3 66b9ec 2473d0 232f7c 8a5cc0 8f9ac8 28242f cf7c36 565a72 7c9440 8fd9c0 fbe78f c4e08e "

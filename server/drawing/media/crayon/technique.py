@@ -35,13 +35,13 @@ class CrayonTechnique:
 TECHNIQUES = {
     "classic": CrayonTechnique(
         scribble=Scribble(radius=12, half_length=130, row_count=30, spacing=1.6),
-        outline=Outline(width=15, length=4500, wobble=2.6, stroke_length=380, smoothing=9),
+        outline=Outline(width=15, length=7000, wobble=2.6, stroke_length=380, smoothing=9),
         layout=Layout(Border(margin=50), is_flat=True, backdrop_colors="66b9ec"),
     ),
     "zigzag": CrayonTechnique(
         scribble=Scribble(radius=9, half_length=190, row_count=40, spacing=2.5),
         outline=Outline(width=12, length=3000, wobble=4.5, stroke_length=300, smoothing=13),
-        layout=Layout(Border(margin=60, irregularity=0.25), is_flat=True, backdrop_colors="4aa8ec"),
+        layout=Layout(Border(margin=60, irregularity=0.25), is_flat=True, backdrop_colors="fbc21e"),
         pressure=1.05,
         background_scale=1.3,
         background_pressure=1.0,

@@ -2,14 +2,10 @@
 
 from drawing.config import StyleConfig
 from drawing.fields import FloatArray
+from drawing.media.watercolor.dabs import paint_dabs
 from drawing.media.watercolor.drying import dry_painting
 from drawing.media.watercolor.effects import paint_drips, paint_splatter, sprinkle_salt
-from drawing.media.watercolor.glazes import (
-    paint_dabs,
-    paint_glazes,
-    paint_skin_glazes,
-    refine_likeness,
-)
+from drawing.media.watercolor.glazes import paint_glazes
 from drawing.media.watercolor.linework import (
     build_decoration_shapes,
     build_hatching_shapes,
@@ -18,6 +14,7 @@ from drawing.media.watercolor.linework import (
     paint_dark_details,
 )
 from drawing.media.watercolor.painting import Painting
+from drawing.media.watercolor.skin import paint_skin_glazes, refine_likeness
 from drawing.media.watercolor.technique import TECHNIQUES
 from drawing.media.watercolor.washes import (
     compute_wash_border,

@@ -37,10 +37,8 @@ def add_pigment_shapes(painting: Painting, polygons: FloatArray, pigments: Float
     centers = polygons.mean(1, keepdims=True)
     cores = centers + (polygons - centers) * (0.7, 0.85)
     shapes = [*map(Shape, polygons, pigments), *map(Shape, cores, 0.7 * pigments)]
-    density, coverage, top, left = rasterize_patch(shapes, softness=0)
-    painting.sheet.density[top : top + coverage.shape[0], left : left + coverage.shape[1]] += (
-        density
-    )
+    density, _, top, left = rasterize_patch(shapes, softness=0)
+    painting.sheet.density[top : top + len(density), left : left + density.shape[1]] += density
 
 
 def paint_splatter(painting: Painting) -> None:
@@ -89,13 +87,9 @@ def sprinkle_salt(painting: Painting) -> None:
     if count == 0:
         return
     drifts = generate_noise(rng, 130, size=HALF_SIZE).clip(0.05, 1.5)
-    probability = (
-        0.55
-        * drifts
-        * (0.25 + find_background(painting.reference))
-        * (1 - np.maximum(painting.reference.head, painting.reference.protected))
-        * (1 - painting.reference.scene.focus)
-    )
+    reference = painting.reference
+    is_spared = np.maximum.reduce([reference.head, reference.protected, reference.scene.focus])
+    probability = 0.55 * drifts * (0.25 + find_background(reference)) * (1 - is_spared)
     centers = sample_seeds(probability, np.sqrt(WIDTH * HEIGHT / count) / 2, rng)
     radii = np.minimum(2.5 + rng.exponential(3.2, (len(centers), 1)), 15)
     rays = radii * rng.uniform(0.35, 1.4, (len(centers), SALT_RAY_COUNT))

@@ -87,8 +87,9 @@ def compute_local_density(reference: Reference) -> FloatArray:
 def compute_strength(reference: Reference, technique: WashTechnique) -> FloatArray:
     """How little the paint is thinned: most on the background, and not at all on skin."""
     subject = smoothstep(0.1, 0.55, reference.importance)
-    if not reference.scene.has_subject:
-        subject = 0.5 + 0.5 * subject
+    if not reference.scene.has_subject:  # Scenery is only legible with its darks at full strength.
+        is_dark = smoothstep(60, 30, reference.abstract_lab[..., 0])
+        subject = np.maximum(0.5 + 0.5 * subject, 1.25 * is_dark)
     strength = technique.background_density * (1 - subject) + technique.subject_density * subject
     strength += (HAIR_DENSITY - strength) * reference.scene.hair_mask
     strength += (1 - strength) * reference.protected

@@ -23,7 +23,7 @@ class WashTechnique:
     highlight_threshold: float = 9
     """Lightness above the surroundings that stays bare paper."""
     glaze_thresholds: tuple[float, ...] = (0.13, 0.22, 0.34)
-    """Missing density at which each glaze is applied."""
+    """Missing density at which each of up to three glazes is applied."""
     background_density: float = 0.62
     subject_density: float = 0.9
     hue_variation: float = 0.12

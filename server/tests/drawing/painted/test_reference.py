@@ -74,6 +74,16 @@ def test_tint_recolors_only_the_surroundings():
     assert measure_change(plain, tinted, subject < 0.1) > 30
 
 
+def test_white_clothes_are_darker_than_the_paper():
+    scene = get_scene()
+    white_scene = replace(scene, lab=np.full_like(scene.lab, (99, 0, 0)))
+    is_clothes = (scene.subject > 0.99) & (scene.skin_mask + scene.hair_mask + scene.focus == 0)
+
+    lab = prepare_reference(white_scene, CONFIG, LAYOUT).abstract_lab
+
+    assert np.median(lab[is_clothes][:, 0]) < 91
+
+
 def test_wide_margin_does_not_cut_a_face():
     border = create_reference(Layout(Border(margin=330))).border
 
