@@ -51,6 +51,8 @@ def interrupt_service(deployment: Deployment, service: Service) -> str:
     service.stop()
     response = client.upload_photo(refused_id)
     check_equal("Error during the outage", response.json().get("code"), "service_unavailable")
+    if service is not deployment.postgres:
+        client.get_json("/entries")
     service.start()
     deployment.wait_until_ready()
     wait_until(lambda: client.upload_photo(refused_id).is_success, "the upload is accepted")

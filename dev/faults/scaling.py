@@ -8,6 +8,7 @@ from uuid import uuid4
 from django.conf import settings
 from websockets.sync.client import connect
 
+from common.throttling import get_current_window
 from dev.faults.audit import audit_recovery, check_equal
 from dev.stack.client import ApiClient
 from dev.stack.deployment import WORKER_COUNT, Deployment
@@ -71,11 +72,13 @@ def reset_password_by_mail(deployment: Deployment) -> str:
 def exceed_rate_limit(deployment: Deployment) -> str:
     client = ApiClient(deployment)
     attempt_limit, _ = settings.RATE_LIMITS["invite_failure"]
-    # Twice the limit and one more is refused even if a window ends among the attempts.
-    responses = [
-        client.send_request("POST", "/invites/ABCD2345/accept")
-        for _ in range(2 * attempt_limit + 1)
+    wait_until(
+        lambda: get_current_window("invite_failure", client.user.id)[1] > 30,
+        "the rate limit's window has 30 s left",
+    )
+    status_codes = [
+        client.send_request("POST", "/invites/ABCD2345/accept").status_code
+        for _ in range(attempt_limit + 1)
     ]
-    refusal_count = [response.status_code for response in responses].count(429)
-    check_equal("Any attempt is refused", refusal_count > 0, True)
-    return f"{refusal_count} of {len(responses)} invite guesses refused, limit {attempt_limit}"
+    check_equal("Status codes", status_codes, [404] * attempt_limit + [429])
+    return f"invite guess {attempt_limit + 1} refused, counted across two API processes"

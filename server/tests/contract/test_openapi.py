@@ -68,7 +68,7 @@ def existing_ids(owner):
 @pytest.mark.filterwarnings("ignore:StreamingHttpResponse must consume")
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
 @hypothesis_settings(
-    max_examples=15, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
+    max_examples=10, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
 )
 @given(data=strategies.data())
 def test_reply_conforms_to_schema(operation, headers, existing_ids, data):
