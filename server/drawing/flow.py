@@ -57,10 +57,8 @@ def get_pixel_grid(size: Size) -> tuple[FloatArray, ...]:
 
 def sample_both_sides(image: FloatArray, offsets: FloatArray, scale: float) -> FloatArray:
     """Sum of image at plus and minus scale times the (height, width, 2) offsets from each pixel."""
-    (x, y), (offset_x, offset_y) = (
-        get_pixel_grid((image.shape[1], image.shape[0])),
-        cv2.split(offsets),
-    )
+    (x, y) = get_pixel_grid((image.shape[1], image.shape[0]))
+    (offset_x, offset_y) = cv2.split(offsets)
     forward, backward = (
         cv2.remap(
             image,

@@ -38,8 +38,8 @@ def convert_to_path(points: ArrayLike) -> FloatArray:
     return np.ascontiguousarray(points, np.float64)
 
 
-def measure_length(points: FloatArray) -> float:
-    return float(cv2.arcLength(points.astype(np.float32), False))
+def interpolate_points(first: FloatArray, second: FloatArray, fraction: float) -> FloatArray:
+    return np.asarray(first + (second - first) * fraction)
 
 
 def measure_area(points: FloatArray) -> float:

@@ -110,8 +110,6 @@ def trace_ridges(response: FloatArray, flow: Flow) -> Ridges:
     seeds = np.argwhere((response > SEED_THRESHOLD) & (response >= grow_mask(response, 1)))
     order = np.argsort(-response[tuple(seeds.T)])[:MAX_SEED_COUNT]
     paths = follow_ridges(response.astype(np.float32), flow.tangents, seeds[order].copy())
-    points, offsets = (
-        2 * np.concatenate([np.zeros((0, 2)), *paths]),
-        np.cumsum([0, *map(len, paths)]),
-    )
+    points = 2 * np.concatenate([np.zeros((0, 2)), *paths])
+    offsets = np.cumsum([0, *map(len, paths)])
     return Ridges(points, offsets, average_along_paths(response, points, offsets))

@@ -8,7 +8,7 @@ from drawing.accents import WHITE
 from drawing.color_reduction import mix_colors
 from drawing.face_features.face import SIDES, Face, scale_about_center
 from drawing.fields import FloatArray, convert_to_rgb, sample_field
-from drawing.geometry import Role, Shape, convert_to_path, resample_path
+from drawing.geometry import Role, Shape, convert_to_path, interpolate_points, resample_path
 from drawing.options import FaceTreatment
 
 # Gap between the lids, as a fraction of the face's height, below which the eyes are drawn shut.
@@ -94,8 +94,8 @@ def shape_lids(face: Face, side: int) -> tuple[FloatArray, FloatArray]:
     arch = np.sin(np.pi * LID_POSITIONS) ** 0.8 * face.offset(up=float(opening))
     likeness = 0.5 if is_likeness else 0.15
     return (
-        mix_colors(chord + 0.72 * arch, upper, likeness),
-        mix_colors(chord - 0.3 * arch, lower, likeness),
+        interpolate_points(chord + 0.72 * arch, upper, likeness),
+        interpolate_points(chord - 0.3 * arch, lower, likeness),
     )
 
 
@@ -104,7 +104,9 @@ def build_iris(face: Face, upper: FloatArray, lower: FloatArray) -> list[Shape]:
     width = float(np.linalg.norm(upper[0] - upper[-1])) / face.size
     radius = 0.046 if face.treatment is FaceTreatment.LIKENESS else 0.055
     radius_x = min(radius, 0.35 * width)
-    center = mix_colors(upper[4], lower[4], 0.46) + face.offset(right=measure_gaze(face) * width)
+    center = interpolate_points(upper[4], lower[4], 0.46) + face.offset(
+        right=measure_gaze(face) * width
+    )
 
     def build_disc(scale: float) -> FloatArray:
         return clip_to_hull(face.build_oval(center, scale * radius_x, scale * radius), outline)
@@ -148,7 +150,7 @@ def build_eye(face: Face, side: int) -> list[Shape]:
 def build_brow(face: Face, side: int) -> list[Shape]:
     """As heavy as the photo's brow is dark; none where hair or a hat covers it."""
     upper, lower = face.mesh[face_mesh.UPPER_BROWS[side]], face.mesh[face_mesh.LOWER_BROWS[side]]
-    brow = mix_colors(upper, lower, 0.45)
+    brow = interpolate_points(upper, lower, 0.45)
     if sample_field(face.person.face_mask, brow).mean() < 0.4:
         return []
     both_brows = face.mesh[np.ravel([face_mesh.UPPER_BROWS, face_mesh.LOWER_BROWS])]

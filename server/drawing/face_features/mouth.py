@@ -7,7 +7,7 @@ from drawing.accents import WHITE
 from drawing.color_reduction import mix_colors
 from drawing.face_features.face import Face
 from drawing.fields import FloatArray, parse_color
-from drawing.geometry import Role, Shape
+from drawing.geometry import Role, Shape, interpolate_points
 from drawing.options import FaceTreatment
 
 # Gap between the lips, as a fraction of the face's height, from which the mouth is drawn open.
@@ -57,9 +57,9 @@ def build_opening(
 
     shapes = [Shape(build_band(upper, lower), MOUTH_COLOR, Role.INK)]
     if teeth_share < 0.55:
-        tongue_top = mix_colors(lower, upper, 0.36)
+        tongue_top = interpolate_points(lower, upper, 0.36)
         shapes.append(Shape(build_band(tongue_top[3:-3], lower[2:-2]), TONGUE_COLOR))
-    teeth = build_band(upper[1:-1], mix_colors(upper, lower, teeth_share)[1:-1])
+    teeth = build_band(upper[1:-1], interpolate_points(upper, lower, teeth_share)[1:-1])
     return [*shapes, Shape(teeth, WHITE, Role.WHITE)]
 
 
@@ -68,7 +68,10 @@ def build_simple_mouth(face: Face) -> list[Shape]:
     gap, line_color = measure_lip_gap(face), mix_colors(face.ink, MOUTH_COLOR, 0.4)
     corners = place_mouth_points(face, face_mesh.INNER_UPPER_LIP, 0.8, smile=0)[[0, -1]]
     phase = (LIP_POSITIONS + 1) * np.pi / 2
-    chord = mix_colors(corners[0], corners[1], 0.5) + (corners[0] - corners[1]) * np.cos(phase) / 2
+    chord = (
+        interpolate_points(corners[0], corners[1], 0.5)
+        + (corners[0] - corners[1]) * np.cos(phase) / 2
+    )
     chord += face.offset(up=0.034)
     if gap <= OPEN_GAP:
         line = chord + np.sin(phase) ** 2 * face.offset(up=-0.05)
@@ -96,14 +99,14 @@ def build_mouth(face: Face) -> list[Shape]:
     gap, color = measure_lip_gap(face), choose_lip_color(face)
     outline[1:10] += face.offset(up=UPPER_LIP_FULLNESS * (gap > OPEN_GAP))
     upper_lip = np.vstack([outline[:11], upper[::-1]])
-    shine = mix_colors(lower[4:7], outline[16:13:-1], 0.45)
+    shine = interpolate_points(lower[4:7], outline[16:13:-1], 0.45)
     shapes = [
         Shape(face.smooth_outline(outline), color),
         Shape(face.smooth_outline(upper_lip, 0.006), color * 0.88),
         Shape(face.build_line(shine, (0.003, 0.012, 0.003), WHITE).points, WHITE, Role.TINT, 0.22),
     ]
     if gap > OPEN_GAP:
-        lower = mix_colors(lower, outline[[0, *range(19, 9, -1)]], 0.22)
+        lower = interpolate_points(lower, outline[[0, *range(19, 9, -1)]], 0.22)
         shapes += build_opening(face, upper, lower, min(MAX_TEETH_HEIGHT / gap, 0.8))
     line = upper if gap > OPEN_GAP else (upper + lower) / 2
     widths = (0.012, 0.007, 0.009, 0.007, 0.012)

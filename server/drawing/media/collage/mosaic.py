@@ -3,9 +3,16 @@
 import cv2
 import numpy as np
 
-from drawing.fields import FULL_SIZE, FloatArray, blur_field, resize_field, sample_field
+from drawing.fields import (
+    FULL_SIZE,
+    FloatArray,
+    blur_field,
+    parse_color,
+    resize_field,
+    sample_field,
+)
 from drawing.flow import sample_seeds
-from drawing.geometry import compute_directions, compute_normals, smooth_path
+from drawing.geometry import close_path, compute_directions, compute_normals, smooth_path
 from drawing.illustration import Illustration
 from drawing.paper import get_paper_color
 from drawing.raster import blend_layer, grow_mask, paint_polygons, rasterize_mask, trace_contours
@@ -13,38 +20,32 @@ from drawing.raster import blend_layer, grow_mask, paint_polygons, rasterize_mas
 TILE_SIZE = 27.0
 GAP_RATIO = 0.13
 MIN_GUIDE_AREA = 26000
+OUTLINE_COLOR, OUTLINE_OPACITY = parse_color("2c3560"), 0.62
+
+
+def build_row(contour: FloatArray, size: float) -> FloatArray:
+    """(count, 4, 2) tiles end to end along contour."""
+    joints = smooth_path(close_path(contour), sigma=5, spacing=size / 4)[::4]
+    spans = np.stack([joints[:-1], joints[1:]], 1)
+    along = (spans[:, 1] - spans[:, 0]) * (1 - GAP_RATIO) / 2
+    across = compute_normals(spans)[:, 0] * size * (1 - GAP_RATIO) / 2
+    corners = np.stack([-along - across, along - across, along + across, across - along], 1)
+    return np.asarray(spans.mean(1, keepdims=True) + corners)
 
 
 def lay_tiles(
     guides: FloatArray, mask: FloatArray, size: float, rng: np.random.Generator
 ) -> FloatArray:
     """(count, 4, 2) tiles inside mask, along the level lines of the distance to guides."""
-    is_free = ((guides < 0.5) & (mask > 0.5)).view(np.uint8)
-    distance = 2 * blur_field(
-        cv2.distanceTransform(np.pad(is_free, 1), cv2.DIST_L2, 5)[1:-1, 1:-1], 1
-    )
-    rows = [np.zeros((0, 4, 2))]
-    for level in np.arange(size / 2 - 1, distance.max(), size):
-        for contour in trace_contours(distance > level, includes_holes=True):
-            path = smooth_path(np.vstack([contour, contour[:1]]), 5, spacing=size / 4)[::4]
-            if len(path) < 3:
-                continue
-            centers, along = (path[1:] + path[:-1]) / 2, np.diff(path, axis=0)
-            along *= np.maximum(
-                0.5 - GAP_RATIO * size / 2 / (np.linalg.norm(along, axis=1, keepdims=True) + 0.1),
-                0.2,
-            )
-            across = (
-                compute_normals(np.stack([path[:-1], path[1:]], 1))[:, 0]
-                * size
-                * (1 - GAP_RATIO)
-                / 2
-            )
-            corners = np.stack([-along - across, along - across, along + across, across - along], 1)
-            rows.append(centers[:, None] + corners)
-    tiles = np.concatenate(rows)
-    jittered: FloatArray = tiles + rng.normal(0, 0.035 * size, tiles.shape)
-    return jittered
+    is_free = np.pad((guides < 0.5) & (mask > 0.5), 1).view(np.uint8)
+    distance = 2 * blur_field(cv2.distanceTransform(is_free, cv2.DIST_L2, 5)[1:-1, 1:-1], sigma=1)
+    rows = [
+        build_row(contour, size)
+        for level in np.arange(size / 2 - 1, distance.max(), size)
+        for contour in trace_contours(distance > level, min_area=size, includes_holes=True)
+    ]
+    tiles = np.concatenate([np.zeros((0, 4, 2)), *rows])
+    return np.asarray(tiles + rng.normal(0, 0.035 * size, tiles.shape))
 
 
 def fill_gaps(
@@ -77,19 +78,26 @@ def paint_tiles(
     paint_polygons(canvas, tiles, np.clip(tile_colors, 0, 1))
 
 
+def outline_subject(illustration: Illustration, width: float) -> FloatArray:
+    """The flat colors with a dark band around the subject, which its first row of tiles takes."""
+    subject, colors = illustration.scene.subject, illustration.flat_colors.copy()
+    distance = 2 * cv2.distanceTransform((subject < 0.5).view(np.uint8), cv2.DIST_L2, 3)
+    band = ((distance > 0) & (distance < width)).astype(np.float32)
+    blend_layer(colors, OUTLINE_COLOR, resize_field(OUTLINE_OPACITY * band, FULL_SIZE))
+    return colors
+
+
 def paste_mosaic(canvas: FloatArray, illustration: Illustration) -> None:
     """Tiles on grout that is tinted like them: smaller on the subject, and close-set on skin."""
-    scene, rng, colors = (
-        illustration.scene,
-        illustration.create_rng("tiles"),
-        illustration.flat_colors,
-    )
+    scene = illustration.scene
+    rng = illustration.create_rng("tiles")
+    size = TILE_SIZE * illustration.mark_scale
+    colors = outline_subject(illustration, width=size)
     paper = get_paper_color(illustration.config.paper)
     blend_layer(canvas, colors, illustration.alpha)
     grout = illustration.area * (0.5 - 0.36 * illustration.possible_skin) * illustration.liveliness
     blend_layer(canvas, paper, resize_field(grout, FULL_SIZE))
     area, guides = illustration.area * (1 - scene.skin_mask), draw_guides(illustration)
-    size = TILE_SIZE * illustration.mark_scale
     outer_tiles = lay_tiles(
         guides, area * (1 - scene.subject), (1.3 if scene.has_subject else 0.74) * size, rng
     )

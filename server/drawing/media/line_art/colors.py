@@ -157,10 +157,8 @@ def paint_chalk(canvas: FloatArray, illustration: Illustration) -> None:
 
 
 def build_abstract_shapes(illustration: Illustration) -> list[Shape]:
-    rng, colors = (
-        illustration.create_rng("backdrop"),
-        illustration.choose_colors("e9b384 a9bba0 d4876a"),
-    )
+    rng = illustration.create_rng("backdrop")
+    colors = illustration.choose_colors("e9b384 a9bba0 d4876a")
     shapes = []
     for (center, radius_x, radius_y, exponent), color in zip(ABSTRACT_SHAPES, colors, strict=True):
         outline = build_ellipse(

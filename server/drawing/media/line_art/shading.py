@@ -1,5 +1,7 @@
 """Tone in a single ink: hatching, solid blacks, graphite, stipple and ballpoint scribble."""
 
+from dataclasses import dataclass
+
 import cv2
 import numpy as np
 from PIL import Image
@@ -35,11 +37,53 @@ from drawing.raster import (
 
 BACKDROP_DARKNESS = 0.24
 SPOT_BLACK_DARKNESS = 0.74
-# Pairs of the darkness from which a layer of hatching is drawn and its angle in radians.
-HATCH_LAYERS = ((0.14, -1.0), (0.36, -0.6), (0.56, 0.7), (0.76, -1.4))
-SKIN_HATCH_LAYERS = ((0.17, -0.9), (0.4, 0.6))
 STIPPLE_SPACING = 4.0
-LOOP_POINT_COUNT = 70
+LOOP_RADIUS, LOOP_DARKNESS, LOOP_POINT_COUNT = 9, 0.6, 70
+
+
+@dataclass(frozen=True)
+class Hatching:
+    layers: dict[float, float]
+    """For each layer, the darkness from which it is drawn and its angle in radians."""
+    spacing: float
+    width: float
+    length: float = 95
+    taper: float = 0.9
+    opacities: tuple[float, float] = (1, 1)
+
+
+SKIN_LAYERS = {0.17: -0.9, 0.4: 0.6}
+PEN_HATCHING = Hatching({0.72: -1.0}, spacing=14, width=2.1, opacities=(0.8, 0.8))
+BRUSH_HATCHING = Hatching({0.52: -1.0}, spacing=15, width=3.4)
+GRAPHITE_HATCHING = Hatching(
+    {0.14: -1.0, 0.36: -0.6, 0.56: 0.7, 0.76: -1.4}, spacing=8.5, width=3.0, opacities=(0.18, 0.42)
+)
+GRAPHITE_SKIN_HATCHING = Hatching(
+    SKIN_LAYERS, spacing=6, width=2.6, length=70, opacities=(0.06, 0.2)
+)
+BALLPOINT_HATCHING = Hatching(
+    {0.15: -0.75, 0.4: -0.35, 0.62: 0.95},
+    spacing=8,
+    width=2.0,
+    length=130,
+    taper=0.6,
+    opacities=(0.5, 0.9),
+)
+BALLPOINT_SKIN_HATCHING = Hatching(
+    SKIN_LAYERS, spacing=5.5, width=1.5, taper=0.6, opacities=(0.45, 0.45)
+)
+
+
+def draw_hatching(
+    coverage: FloatArray, illustration: Illustration, tone: FloatArray, hatching: Hatching
+) -> None:
+    rng, spacing = illustration.create_rng("hatching"), hatching.spacing * illustration.mark_scale
+    for threshold, angle in hatching.layers.items():
+        paths = trace_hatching(
+            tone > threshold, rng, angle=angle, spacing=spacing, length=hatching.length
+        )
+        marks = build_marks(paths, hatching.width, taper=hatching.taper)
+        paint_polygons(coverage, marks, 1, rng.uniform(*hatching.opacities, len(paths)))
 
 
 def compute_tone(illustration: Illustration) -> FloatArray:
@@ -69,62 +113,52 @@ def build_hair_marks(
 
 def shade_with_pen(illustration: Illustration) -> FloatArray:
     """Hair strands, and one layer of hatching in the deepest shadows."""
-    mask = blur_field(illustration.darkness * illustration.shadable_area, 3) * illustration.strength
-    rng, spacing = illustration.create_rng("hatching"), 14 * illustration.mark_scale
-    paths = trace_hatching(mask > 0.72, rng, angle=-1.0, spacing=spacing)
-    coverage = rasterize_polygons(build_marks(paths, 2.1), 0.8)
-    paint_polygons(
-        coverage, build_hair_marks(illustration, illustration.hair, spacing=32, width=2.8), 1
-    )
+    strands = build_hair_marks(illustration, illustration.hair, spacing=32, width=2.8)
+    coverage = rasterize_polygons(strands)
+    tone = blur_field(illustration.darkness * illustration.shadable_area, sigma=3)
+    draw_hatching(coverage, illustration, tone * illustration.strength, PEN_HATCHING)
     return coverage
 
 
-def shade_with_brush(illustration: Illustration) -> FloatArray:
-    """Solid black in the darks, with folds and shine left as paper, and bold hatching."""
-    scene, rng, hair = illustration.scene, illustration.create_rng("hatching"), illustration.hair
-    darkness = blur_field(illustration.darkness * (1 - illustration.possible_skin), 2.5)
-    darkness *= illustration.strength**0.5
-    is_black = (darkness + 0.1 * hair > SPOT_BLACK_DARKNESS).astype(np.float32)
-    black = smoothstep(0.4, 0.6, blur_field(is_black, 3.5)) * (1 - scene.skin_mask)
-    coverage = sharpen_mask(black)
+def build_reversed_marks(illustration: Illustration, black: FloatArray) -> list[FloatArray]:
+    """The shine of black hair and the folds of black clothes, which are left as paper."""
+    hair, rng = illustration.hair, illustration.create_rng("shine")
     shine = 0.12 + smoothstep(0, 5, measure_sheen(illustration))
-    strands = trace_hair(scene.lab, grow_mask(black * hair, -2), shine, rng, spacing=27)
-    paint_polygons(coverage, build_marks(strands, 4.2), 0)
-    folds = clip_lines(illustration.extract_lines(6000), grow_mask(black * (1 - hair), -3), 10)
-    paint_polygons(coverage, [build_marks(fold.points[None], 4.5)[0] for fold in folds], 0)
-    mask = (darkness > 0.52) * (1 - black) * illustration.shadable_area
-    paths = trace_hatching(mask, rng, angle=-1.0, spacing=15 * illustration.mark_scale)
-    paint_polygons(coverage, build_marks(paths, 3.4), 1)
-    paint_polygons(
-        coverage, build_hair_marks(illustration, hair * (1 - black), spacing=26, width=4.5), 1
+    strands = trace_hair(
+        illustration.scene.lab, grow_mask(black * hair, -2), shine, rng, spacing=27
     )
+    clothes = grow_mask(black * (1 - hair), -3)
+    folds = clip_lines(illustration.extract_lines(6000), clothes, min_count=10)
+    return [*build_marks(strands, 4.2), *(build_marks(fold.points[None], 4.5)[0] for fold in folds)]
+
+
+def shade_with_brush(illustration: Illustration) -> FloatArray:
+    """Solid black in the darks, and bold hatching beside it."""
+    hair, skin = illustration.hair, illustration.scene.skin_mask
+    tone = blur_field(illustration.darkness * (1 - illustration.possible_skin), sigma=2.5)
+    tone *= illustration.strength**0.5
+    is_black = (tone + 0.1 * hair > SPOT_BLACK_DARKNESS).astype(np.float32)
+    black = smoothstep(0.4, 0.6, blur_field(is_black, sigma=3.5)) * (1 - skin)
+    coverage = sharpen_mask(black)
+    paint_polygons(coverage, build_reversed_marks(illustration, black), 0)
+    hatched = tone * (1 - black) * illustration.shadable_area
+    draw_hatching(coverage, illustration, hatched, BRUSH_HATCHING)
+    strands = build_hair_marks(illustration, hair * (1 - black), spacing=26, width=4.5)
+    paint_polygons(coverage, strands, 1)
     return coverage
 
 
 def shade_with_graphite(illustration: Illustration) -> FloatArray:
-    """A smudged base tone under up to four layers of hatching."""
-    scene, rng, tone = (
-        illustration.scene,
-        illustration.create_rng("hatching"),
-        compute_tone(illustration),
-    )
-    smudge = 0.42 * tone + tone * (
-        0.32 * scene.skin_mask + 0.3 * scene.focus + 0.1 * scene.hair_mask
-    )
-    coverage = resize_field(blur_field(smudge, 1), FULL_SIZE)
-    hatched = blur_field(tone, 1.5) * (1 - 0.75 * illustration.hair) * (1 - scene.skin_mask)
-    for threshold, angle in HATCH_LAYERS:
-        paths = trace_hatching(
-            hatched > threshold, rng, angle=angle, spacing=8.5 * illustration.mark_scale
-        )
-        paint_polygons(coverage, build_marks(paths, 3.0), 1, rng.uniform(0.18, 0.42, len(paths)))
-    for threshold, angle in SKIN_HATCH_LAYERS:
-        paths = trace_hatching(
-            scene.skin_mask * (tone > threshold), rng, angle=angle, spacing=6, length=70
-        )
-        paint_polygons(coverage, build_marks(paths, 2.6), 1, rng.uniform(0.06, 0.2, len(paths)))
+    """A smudged base tone, strongest on faces, under up to four layers of hatching."""
+    scene, tone = illustration.scene, compute_tone(illustration)
+    smudge = 0.42 + 0.32 * scene.skin_mask + 0.3 * scene.focus + 0.1 * scene.hair_mask
+    coverage = resize_field(blur_field(tone * smudge, sigma=1), FULL_SIZE)
+    hatched = blur_field(tone, sigma=1.5) * (1 - 0.75 * illustration.hair) * (1 - scene.skin_mask)
+    draw_hatching(coverage, illustration, hatched, GRAPHITE_HATCHING)
+    draw_hatching(coverage, illustration, tone * scene.skin_mask, GRAPHITE_SKIN_HATCHING)
     strands = build_hair_marks(illustration, illustration.hair, spacing=11, width=2.8)
-    paint_polygons(coverage, strands, 1, rng.uniform(0.3, 0.8, len(strands)))
+    pressures = illustration.create_rng("pressure").uniform(0.3, 0.8, len(strands))
+    paint_polygons(coverage, strands, 1, pressures)
     return coverage
 
 
@@ -157,41 +191,26 @@ def coil_paths(paths: FloatArray, radius: float, rng: np.random.Generator) -> Fl
     return coils
 
 
+def draw_loops(coverage: FloatArray, illustration: Illustration, tone: FloatArray) -> None:
+    rng, spacing = illustration.create_rng("loops"), 15 * illustration.mark_scale
+    shadows = tone * (1 - illustration.scene.focus) * (1 - illustration.possible_skin)
+    paths = trace_hatching(grow_mask(shadows, -3) > LOOP_DARKNESS, rng, angle=0.2, spacing=spacing)
+    if len(paths):
+        loops = build_marks(coil_paths(paths, LOOP_RADIUS, rng), 1.9, taper=0.2)
+        paint_polygons(coverage, loops, 1, 0.85)
+
+
 def shade_with_ballpoint(illustration: Illustration) -> FloatArray:
     """Long quick hatching, looping scribbles in the darks and fine even hatching on skin."""
-    scene, rng, tone = (
-        illustration.scene,
-        illustration.create_rng("hatching"),
-        compute_tone(illustration),
-    )
-    scale, coverage = (
-        illustration.mark_scale,
-        resize_field(
-            0.16 * tone + 0.3 * tone * np.maximum(scene.focus, scene.skin_mask), FULL_SIZE
-        ),
-    )
-    hatched = blur_field(tone, 1.5) * (1 - scene.skin_mask) * (1 - 0.5 * illustration.hair)
-    for threshold, angle in HATCH_LAYERS[:3]:
-        paths = trace_hatching(
-            hatched > 1.1 * threshold, rng, angle=angle + 0.25, spacing=8 * scale, length=130
-        )
-        paint_polygons(
-            coverage, build_marks(paths, 2.0, taper=0.6), 1, rng.uniform(0.5, 0.9, len(paths))
-        )
-    paths = trace_hatching(
-        grow_mask(hatched * (1 - scene.focus) * (1 - illustration.possible_skin), -3) > 0.6,
-        rng,
-        angle=0.2,
-        spacing=15 * scale,
-    )
-    if len(paths):
-        paint_polygons(coverage, build_marks(coil_paths(paths, 9, rng), 1.9, taper=0.2), 1, 0.85)
-    for threshold, angle in SKIN_HATCH_LAYERS:
-        paths = trace_hatching(scene.skin_mask * (tone > threshold), rng, angle=angle, spacing=5.5)
-        paint_polygons(coverage, build_marks(paths, 1.5, taper=0.6), 1, 0.45)
-    paint_polygons(
-        coverage, build_hair_marks(illustration, illustration.hair, spacing=10, width=2.2), 1, 0.85
-    )
+    scene, tone = illustration.scene, compute_tone(illustration)
+    smudge = 0.16 + 0.3 * np.maximum(scene.focus, scene.skin_mask)
+    coverage = resize_field(tone * smudge, FULL_SIZE)
+    hatched = blur_field(tone, sigma=1.5) * (1 - scene.skin_mask) * (1 - 0.5 * illustration.hair)
+    draw_hatching(coverage, illustration, hatched, BALLPOINT_HATCHING)
+    draw_loops(coverage, illustration, hatched)
+    draw_hatching(coverage, illustration, tone * scene.skin_mask, BALLPOINT_SKIN_HATCHING)
+    strands = build_hair_marks(illustration, illustration.hair, spacing=10, width=2.2)
+    paint_polygons(coverage, strands, 1, 0.85)
     return coverage
 
 

@@ -11,7 +11,17 @@ from drawing.decorations import build_decorations
 from drawing.fields import FloatArray
 from drawing.geometry import build_ellipse
 from drawing.illustration import Illustration, complete_cutout, crop_to_window, frame_window
-from drawing.media.pets import brushwork, cross_stitch, glass, grounds, mounts, prints
+from drawing.media.pets import (
+    brushwork,
+    cross_stitch,
+    engraving,
+    glass,
+    grounds,
+    ink_wash,
+    linocut,
+    mounts,
+    screen_print,
+)
 from drawing.media.pets.portrait import Portrait
 from drawing.options import Background
 from drawing.paper import apply_grain, create_paper
@@ -54,7 +64,7 @@ TECHNIQUES = {
         paint_ornament=mounts.paint_gilt_frame,
     ),
     "engraving": Technique(
-        prints.print_engraving,
+        engraving.print_engraving,
         grounds.paint_ruled_ground,
         mounts.STAMP_WINDOW,
         subject_box=(550, 725, 700, 960),
@@ -62,19 +72,19 @@ TECHNIQUES = {
         paint_ornament=mounts.paint_postmark,
     ),
     "linocut": Technique(
-        prints.print_linocut,
+        linocut.print_linocut,
         grounds.paint_carved_ground,
         mounts.PRINT_WINDOW,
         subject_box=(550, 765, 815, 1050),
     ),
     "screen_print": Technique(
-        prints.print_screens,
+        screen_print.print_screens,
         grounds.paint_quadrants,
         mounts.PRINT_WINDOW,
         subject_box=(550, 750, 815, 1080),
     ),
     "ink_wash": Technique(
-        brushwork.paint_ink_wash,
+        ink_wash.paint_ink_wash,
         grounds.paint_red_sun,
         build_ellipse((550, 690), 510, 640, exponent=4),
         subject_box=(530, 770, 820, 980),

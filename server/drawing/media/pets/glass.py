@@ -101,6 +101,17 @@ def color_panes(picture: FloatArray, panes: FloatArray, rng: np.random.Generator
     return colors
 
 
+def draw_lead(canvas: FloatArray, portrait: Portrait, seams: FloatArray) -> None:
+    """Lead along seams, and a heavier strip around the subject."""
+    weight, rng = portrait.illustration.line_weight, portrait.illustration.create_rng("lines")
+    closeness = resize_field(blur_field(seams, sigma=1.9), FULL_SIZE)
+    lead = np.clip(7 * (closeness - 0.62 + 0.38 * weight**0.5), 0, 1)
+    blend_layer(canvas, LEAD_COLOR, lead * np.minimum(20 * closeness, 1))
+    pen = Pen(SILHOUETTE_WIDTH * weight / SILHOUETTE_WEIGHT, taper=0)
+    silhouette = trace_silhouette(portrait.scene, smoothing=8)
+    paint_polygons(canvas, build_line_strokes(silhouette, pen, rng), LEAD_COLOR)
+
+
 def assemble_glass(canvas: FloatArray, portrait: Portrait) -> None:
     illustration, painted = portrait.illustration, find_painted_area(portrait.illustration)
     window = portrait.area if illustration.window is None else illustration.window
@@ -109,24 +120,12 @@ def assemble_glass(canvas: FloatArray, portrait: Portrait) -> None:
     blend_layer(picture, resize_field(illustration.flat_colors, HALF_SIZE), portrait.area)
     numbers = panes.astype(np.float32)
     seams = (grow_mask(numbers, 1) != grow_mask(numbers, -1)).astype(np.float32)
-    glow = (
-        1.08
-        - 0.6 * blur_field(seams, 7)
-        + 0.03 * resize_field(get_noise(12, 160, variant=5), HALF_SIZE)
-    )
+    streaks = resize_field(get_noise(12, 160, variant=5), HALF_SIZE)
+    glow = 1.08 - 0.6 * blur_field(seams, sigma=7) + 0.03 * streaks
     glass = scale_channels(color_panes(picture, panes, illustration.create_rng("glass")), glow)
     blend_layer(canvas, resize_field(glass, FULL_SIZE), sharpen_mask(window))
     blend_layer(canvas, illustration.flat_colors, sharpen_mask(painted))
-    # The outline of a pet's face is not a pane's edge, unless it lies on the silhouette.
-    inner_face = grow_mask(painted * (1 - portrait.scene.skin_mask), 3) * grow_mask(
-        portrait.area, -4
-    )
-    closeness = resize_field(blur_field(seams * (1 - inner_face), 1.9), FULL_SIZE)
-    lead = np.clip(7 * (closeness - 0.62 + 0.38 * illustration.line_weight**0.5), 0, 1)
-    blend_layer(canvas, LEAD_COLOR, lead * np.minimum(20 * closeness, 1))
-    pen = Pen(SILHOUETTE_WIDTH * illustration.line_weight / SILHOUETTE_WEIGHT, taper=0)
-    silhouette = trace_silhouette(portrait.scene, smoothing=8)
-    paint_polygons(
-        canvas, build_line_strokes(silhouette, pen, illustration.create_rng("lines")), LEAD_COLOR
-    )
+    # A pet's painted face has no lead around it, except on the silhouette.
+    pet_face = grow_mask(painted * (1 - portrait.scene.skin_mask), 3) * grow_mask(portrait.area, -4)
+    draw_lead(canvas, portrait, seams * (1 - pet_face))
     paint_shapes(canvas, illustration.build_features(line_scale=1.2))

@@ -54,7 +54,7 @@ WREATH_FLOWERS = (
     (-0.27, 64, "f6b0ab"),
     (0, 80, "ee8679"),
 )
-GOLD, WOOD, SEAL_RED, POSTMARK_INK = parse_colors("c99b3f d9ac6f c8372d 46405a")
+GOLD, WOOD, SEAL_RED = parse_colors("c99b3f d9ac6f  c8372d")
 
 
 def locate_on_wreath(angle: FloatArray | float) -> FloatArray:
@@ -103,11 +103,9 @@ def paint_stamp(canvas: FloatArray, illustration: Illustration) -> None:
 
 
 def paint_postmark(canvas: FloatArray, illustration: Illustration) -> None:
-    rng, center, x = (
-        illustration.create_rng("postmark"),
-        np.array([925.0, 1215.0]),
-        np.linspace(0, 330, 60),
-    )
+    rng = illustration.create_rng("postmark")
+    center = np.array([925.0, 1215.0])
+    x = np.linspace(0, 330, 60)
     rule = build_outline(build_rectangle(CARD_CENTER, 421, 556), Pen(6, taper=0), rng)
     paint_polygons(canvas, rule, illustration.choose_ink("23395f", Palette.OCEAN))
     paths = [

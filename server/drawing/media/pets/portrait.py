@@ -120,10 +120,8 @@ class Portrait:
         prior_x, prior_y = dx / distance, dy / distance + GRAVITY
         tangent_x, tangent_y = cv2.split(flow.tangents)
         weight = np.sign(tangent_x * prior_x + tangent_y * prior_y) * flow.coherence
-        x, y = (
-            tangent_x * weight + prior_weight * prior_x,
-            tangent_y * weight + prior_weight * prior_y,
-        )
+        x = tangent_x * weight + prior_weight * prior_x
+        y = tangent_y * weight + prior_weight * prior_y
         length = cv2.magnitude(x, y) + 1e-6
         return np.asarray(cv2.merge([x / length, y / length]))
 

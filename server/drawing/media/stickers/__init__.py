@@ -120,10 +120,8 @@ def paint_backing(
     canvas: FloatArray, scene: Scene, config: StyleConfig, technique: Technique
 ) -> None:
     surroundings = Illustration(scene, config)
-    color, rng = (
-        surroundings.choose_colors(technique.backdrop_color)[0],
-        surroundings.create_rng("backing"),
-    )
+    color = surroundings.choose_colors(technique.backdrop_color)[0]
+    rng = surroundings.create_rng("backing")
     if config.background in PHOTO_BACKGROUNDS:
         blend_layer(canvas, surroundings.flat_colors, SURROUNDINGS_OPACITY * surroundings.alpha)
     elif config.background is Background.WASH and technique.backing:

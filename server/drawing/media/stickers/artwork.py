@@ -48,10 +48,8 @@ def extract_inner_lines(illustration: Illustration, length: float) -> list[Line]
 
 def build_contour(illustration: Illustration, width: float) -> list[FloatArray]:
     """Strokes around the whole sticker."""
-    pen, rng = (
-        Pen(width * illustration.line_weight, taper=0.15),
-        illustration.create_rng("contour"),
-    )
+    pen = Pen(width * illustration.line_weight, taper=0.15)
+    rng = illustration.create_rng("contour")
     contours = trace_contours(illustration.area, 1500, includes_holes=True) if pen.width else []
     outlines = [smooth_path(contour, 7, is_closed=True) for contour in contours]
     return [stroke for outline in outlines for stroke in build_outline(outline, pen, rng)]
@@ -190,11 +188,9 @@ def create_metal(color: FloatArray) -> FloatArray:
 
 def draw_embroidered_art(illustration: Illustration, ink: FloatArray) -> FloatArray:
     """Long-and-short stitches along the flow, and finer level ones on skin."""
-    scene, rng, colors = (
-        illustration.scene,
-        illustration.create_rng("stitches"),
-        illustration.flat_colors,
-    )
+    scene = illustration.scene
+    rng = illustration.create_rng("stitches")
+    colors = illustration.flat_colors
     art, scale = colors * 0.8, illustration.mark_scale**0.6
     tangents = compute_flow(scene.lab, 10).tangents
     seeds = sample_seeds(illustration.area * (1 - scene.skin_mask), 11 * scale, rng)

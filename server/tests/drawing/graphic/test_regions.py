@@ -4,7 +4,6 @@ import pytest
 from drawing.color_reduction import cluster_colors
 from drawing.fields import convert_to_lab, sample_field
 from drawing.flow import compute_flow, smooth_along_flow
-from drawing.geometry import measure_length
 from drawing.lines import extract_lines
 from drawing.regions import Kind, extract_regions, paint_regions
 from drawing.segmentation import segment_image
@@ -79,7 +78,8 @@ def get_interior_lines(length_budget):
 
 
 def test_interior_lines_fit_the_length_budget():
-    total_length = sum(measure_length(line.points) for line in get_interior_lines(1500))
+    steps = [np.diff(line.points, axis=0) for line in get_interior_lines(1500)]
+    total_length = np.linalg.norm(np.concatenate(steps), axis=1).sum()
 
     assert 500 < total_length <= 1500
 
