@@ -919,11 +919,18 @@ paths:
   /auth/sign-out:
     post:
       operationId: auth_sign_out_create
-      description: Revoke the session of the bearer token.
+      description: Revoke the session of `refresh` or, without it, the session of
+        the bearer token.
       tags:
       - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignOutRequest'
       security:
       - bearerAuth: []
+      - {}
       responses:
         '204':
           description: No response body
@@ -2817,6 +2824,12 @@ components:
       description: |-
         * `owner` - Owner
         * `member` - Member
+    SignOutRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
     SignUpRequest:
       type: object
       properties:

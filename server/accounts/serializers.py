@@ -27,6 +27,17 @@ class PasswordField(serializers.CharField):
         super().__init__(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False, **kwargs)
 
 
+class ResetCodeField(serializers.CharField):
+    """Accepts the code as it is typed or pasted: in groups, or in another script's digits."""
+
+    def __init__(self) -> None:
+        super().__init__(max_length=RESET_CODE_LENGTH)
+
+    def to_internal_value(self, data: Any) -> str:
+        text = super().to_internal_value(data)
+        return "".join(str(int(character)) for character in text if character.isdecimal())
+
+
 class TokenPairSerializer(serializers.Serializer[Any]):
     access = serializers.CharField()
     refresh = serializers.CharField()
@@ -34,6 +45,10 @@ class TokenPairSerializer(serializers.Serializer[Any]):
 
 class RefreshSerializer(serializers.Serializer[Any]):
     refresh = serializers.CharField()
+
+
+class SignOutSerializer(serializers.Serializer[Any]):
+    refresh = serializers.CharField(required=False)
 
 
 class CredentialsSerializer(serializers.Serializer[Any]):
@@ -55,7 +70,7 @@ class ResetCodeSerializer(serializers.Serializer[Any]):
 
 
 class PasswordResetSerializer(ResetCodeSerializer):
-    code = serializers.CharField(max_length=RESET_CODE_LENGTH)
+    code = ResetCodeField()
     new_password = PasswordField(validators=[validate_password])
 
 

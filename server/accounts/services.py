@@ -7,6 +7,7 @@ from accounts.errors import EmailTakenError, IncorrectPasswordError
 from accounts.models import DeviceSession, PasswordResetCode, User
 from accounts.sessions import start_session
 from accounts.tokens import TokenPair, issue_tokens
+from albums.access import lock_user_albums
 from common.throttling import enforce_rate_limit, refund_attempt
 
 
@@ -73,6 +74,8 @@ def delete_account(*, user: User, password: str) -> None:
     if not user.is_guest:
         verify_password(user=user, password=password)
     with transaction.atomic():
-        # The lock waits for an upload or a drawing that is adding rows for this user.
+        # The locks wait for writes whose new rows the cascade would miss. Albums come first,
+        # because an album write holds its album's lock while its commit waits for the user row.
+        lock_user_albums(user)
         User.objects.select_for_update().filter(id=user.id).first()
         user.delete()

@@ -7,9 +7,10 @@ from django.db import transaction
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import RefreshToken
 
-from accounts.errors import InvalidCredentialsError, InvalidTokenError
+from accounts.errors import AccountRequiredError, InvalidCredentialsError, InvalidTokenError
 from accounts.models import DeviceSession, User
 from accounts.tokens import TokenPair, get_token_session, issue_tokens
+from albums.services.reports import transfer_guest_reports
 from entries.guests import transfer_guest_entries
 
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
@@ -35,6 +36,7 @@ def start_session(*, user: User, previous_session: DeviceSession | None) -> Toke
         guests = User.objects.select_for_update().filter(is_guest=True)
         if guest := guests.filter(id=previous_session.user_id).first():
             transfer_guest_entries(guest=guest, user=user)
+            transfer_guest_reports(guest=guest, user=user)
             guest.delete()
         DeviceSession.objects.filter(id=previous_session.id).delete()
     return issue_tokens(DeviceSession.objects.create(user=user))
@@ -50,6 +52,13 @@ def refresh_session(refresh_token: str) -> TokenPair:
         raise InvalidTokenError(f"The session was idle for {SESSION_IDLE_TIMEOUT.days} days.")
     DeviceSession.objects.filter(id=session.id).update(refreshed_at=now)
     return issue_tokens(session)
+
+
+def sign_out(session: DeviceSession) -> None:
+    """Revoke session. A guest is refused, because it could not sign in again."""
+    if session.user.is_guest:
+        raise AccountRequiredError
+    session.delete()
 
 
 def delete_idle_guests() -> None:

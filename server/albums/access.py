@@ -19,6 +19,12 @@ def lock_membership(*, user: User, album_id: UUID) -> Membership:
     return get_object_or_404(album.memberships, user=user)
 
 
+def lock_user_albums(user: User) -> None:
+    """Lock every album of user, in id order so that two callers cannot deadlock."""
+    albums = Album.objects.filter(memberships__user=user).order_by("id")
+    list(albums.select_for_update(of=["self"], no_key=True))
+
+
 def require_owner(membership: Membership) -> None:
     if not membership.is_owner:
         raise OwnerRequiredError(f"album_id={membership.album_id} requires role=owner.")

@@ -1,4 +1,5 @@
 import re
+import unicodedata
 
 from django.utils.crypto import get_random_string
 
@@ -12,6 +13,6 @@ def generate_invite_code() -> str:
 
 
 def parse_invite_code(text: str) -> str | None:
-    """Return text as a stored code, ignoring case, spaces and hyphens, or None if malformed."""
-    code = re.sub(r"[\s-]", "", text).upper()
+    """Return text as a stored code, ignoring case, width and punctuation, or None if malformed."""
+    code = re.sub(r"\W", "", unicodedata.normalize("NFKC", text)).upper()
     return code if re.fullmatch(f"[A-Z0-9]{{{CODE_LENGTH}}}", code) else None

@@ -159,7 +159,7 @@ class Block(models.Model):
 
 
 class Report(models.Model):
-    """A complaint about a drawing, a card or a comment, which staff review in Django admin."""
+    """A user's report of a drawing, a card or a comment, which staff review in Django admin."""
 
     class Kind(models.TextChoices):
         DRAWING = "drawing"

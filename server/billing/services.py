@@ -4,11 +4,11 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from accounts.locks import lock_user
 from accounts.models import Plan, User
 from billing.errors import ReceiptInUseError
 from billing.models import Subscription
 from billing.receipts import Entitlement
-from entries.quota import lock_user
 
 # A store's clock may run this far ahead of the server's.
 MAX_CLOCK_SKEW = timedelta(minutes=5)
@@ -54,13 +54,20 @@ def is_replacement(*, user: User, entitlement: Entitlement) -> bool:
     return entitlement.plan == Plan.PREMIUM
 
 
+def keeps_usage(*, user: User, entitlement: Entitlement, is_same_period: bool) -> bool:
+    """Whether entitlement repeats the active period, or changes the plan before that ends."""
+    if user.active_plan == Plan.NONE or user.period_end is None:
+        return False
+    is_plan_change = entitlement.plan != user.plan and entitlement.period_start < user.period_end
+    return is_same_period or is_plan_change
+
+
 def apply_entitlement(*, user: User, entitlement: Entitlement, is_same_period: bool) -> None:
     """Set the user's plan. Usage is keyed by period_start, so keeping that keeps the count."""
     if entitlement.period_end <= timezone.now():
         user.plan = Plan.NONE
     else:
-        is_running_period = is_same_period or entitlement.plan != user.plan
-        if user.active_plan == Plan.NONE or not is_running_period:
+        if not keeps_usage(user=user, entitlement=entitlement, is_same_period=is_same_period):
             user.period_start = entitlement.period_start
         user.plan = entitlement.plan
         user.period_end = entitlement.period_end

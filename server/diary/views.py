@@ -4,6 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.permissions import get_request_user
+from accounts.validation import validate_input
 from diary.selectors import find_memory, list_calendar_days, list_calendar_months
 from diary.serializers import (
     CalendarDaySerializer,
@@ -26,9 +27,8 @@ class CalendarDayListView(APIView):
     @extend_schema(parameters=[CalendarQuerySerializer], responses=CalendarDaySerializer(many=True))
     def get(self, request: Request) -> Response:
         """List the dates of one month that have entries, oldest first."""
-        query = CalendarQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        days = list_calendar_days(owner=get_request_user(request), **query.validated_data)
+        query = validate_input(CalendarQuerySerializer, request.query_params)
+        days = list_calendar_days(owner=get_request_user(request), **query)
         return Response(CalendarDaySerializer(days, many=True).data)
 
 
@@ -36,7 +36,6 @@ class MemoryView(APIView):
     @extend_schema(parameters=[MemoryQuerySerializer], responses=MemoryResultSerializer)
     def get(self, request: Request) -> Response:
         """Return an entry from this day of an earlier year or of last month, if there is one."""
-        query = MemoryQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        memory = find_memory(owner=get_request_user(request), **query.validated_data)
+        query = validate_input(MemoryQuerySerializer, request.query_params)
+        memory = find_memory(owner=get_request_user(request), **query)
         return Response(MemoryResultSerializer({"memory": memory}).data)

@@ -7,6 +7,7 @@ from pathlib import Path
 
 from PIL import Image
 
+from accounts.models import Plan, User
 from common.files import read_file
 from entries.images import encode_jpeg, resize_to_width
 from entries.models import EntryVersion
@@ -22,6 +23,10 @@ PRINT_DPI = 300
 class ExportSize(StrEnum):
     FULL = "full"
     PRINT = "print"
+
+
+def needs_watermark(user: User) -> bool:
+    return user.active_plan == Plan.NONE
 
 
 def render_export(

@@ -1,8 +1,8 @@
 from django.db import transaction
 
+from accounts.locks import lock_user
 from accounts.models import User
 from entries.models import Entry
-from entries.quota import lock_user
 
 
 @transaction.atomic

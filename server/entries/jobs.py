@@ -1,4 +1,4 @@
-"""The life of an admitted drawing job: it runs, then either commits a version or fails.
+"""The lifecycle of an admitted drawing job: it runs, then either commits a version or fails.
 
 Locks are always taken in the order user, entry, job, and none is held while drawing.
 """

@@ -6,7 +6,6 @@ charged. A success turns the reservation into usage; a failure releases it. Redr
 
 from dataclasses import dataclass
 from datetime import datetime
-from uuid import UUID
 
 from django.db.models import Count, F, Q
 
@@ -27,11 +26,6 @@ class Allowance:
     remaining_entry_count: int
     custom_style_limit: int
     remaining_custom_style_count: int
-
-
-def lock_user(user_id: UUID) -> User:
-    """Lock and reload the user row. Admissions and charges of one user serialize on this lock."""
-    return User.objects.select_for_update(no_key=True).get(id=user_id)
 
 
 def get_period_start(user: User) -> datetime | None:

@@ -8,10 +8,10 @@ from django.http import HttpResponse
 from rest_framework import serializers
 from rest_framework.request import Request
 
-from accounts.models import Plan
 from accounts.permissions import get_request_user
+from accounts.validation import validate_input
 from common import responses
-from entries.exports import ExportSize, render_export
+from entries.exports import ExportSize, needs_watermark, render_export
 from entries.models import EntryVersion
 
 
@@ -36,11 +36,7 @@ def build_version_response(version: EntryVersion, kind: ImageKind) -> HttpRespon
 
 def build_export_response(request: Request, version: EntryVersion) -> HttpResponse:
     """Return version in the requested size, with a watermark if the requester has no plan."""
-    query = ExportQuerySerializer(data=request.query_params)
-    query.is_valid(raise_exception=True)
-    content = render_export(
-        version,
-        is_watermarked=get_request_user(request).active_plan == Plan.NONE,
-        size=ExportSize(query.validated_data["size"]),
-    )
+    size = ExportSize(validate_input(ExportQuerySerializer, request.query_params)["size"])
+    is_watermarked = needs_watermark(get_request_user(request))
+    content = render_export(version, is_watermarked=is_watermarked, size=size)
     return responses.build_export_response(content)

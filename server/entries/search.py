@@ -10,7 +10,8 @@ from django.db import models
 IGNORED_MARKS = re.compile(r"[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u0670\ufe0e\ufe0f]")
 # Characters that people type as plain ASCII but that Unicode does not decompose.
 ASCII_EQUIVALENTS = str.maketrans(
-    {"ø": "o", "ł": "l", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe", "’": "'", "‘": "'"}
+    {"ø": "o", "ł": "l", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe"}
+    | {"’": "'", "‘": "'", "“": '"', "”": '"', "–": "-", "—": "-"}
 )
 
 

@@ -4,9 +4,9 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from accounts.models import Plan
 from common.fields import GraphemeCharField
 from drawing.config import FeedbackChip, Stage
+from entries.exports import needs_watermark
 from entries.models import MAX_REDRAW_COUNT, Entry, EntryVersion, FailureCode
 from entries.responses import ImageKind, get_version_url
 from styles.serializers import FAMILY_CHOICES
@@ -100,7 +100,7 @@ class EntrySerializer(serializers.ModelSerializer[Entry]):
         return indexes_by_id.get(entry.current_version_id) if entry.current_version_id else None
 
     def get_watermarked(self, entry: Entry) -> bool:
-        return entry.owner.active_plan == Plan.NONE
+        return needs_watermark(entry.owner)
 
     def get_image_url(self, entry: Entry) -> str | None:
         return get_version_url(entry.id, entry.current_version_id, ImageKind.IMAGE)

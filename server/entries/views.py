@@ -13,12 +13,13 @@ from rest_framework.views import APIView
 
 from accounts.models import User
 from accounts.permissions import get_request_user
-from common.pagination import CursorPagination
+from accounts.validation import validate_input
 from common.responses import IMAGE_RESPONSES
 from entries.admission import create_entry, redraw_entry, retry_entry
 from entries.errors import EntryNotReadyError
 from entries.jobs import time_out_overdue_jobs
 from entries.models import Entry, EntryVersion
+from entries.pagination import EntryPagination
 from entries.responses import (
     ExportQuerySerializer,
     ImageKind,
@@ -38,19 +39,15 @@ from entries.services import delete_entry, update_entry
 from styles.models import CustomStyle, Style
 
 
-class EntryPagination(CursorPagination):
-    ordering = ("-date", "-created_at")
-
-
 def build_entry_response(user: User, entry_id: UUID, status_code: int = 200) -> Response:
     entry = list_entries(owner=user).get(id=entry_id)
     return Response(EntrySerializer(entry).data, status=status_code)
 
 
-def get_requested_style(user: User, data: dict[str, Any]) -> Style | CustomStyle:
-    if "custom_style_id" in data:
-        return user.custom_styles.get(id=data["custom_style_id"])
-    style = Style.objects.filter(id=data["style_id"], is_retired=False).first()
+def get_requested_style(user: User, fields: dict[str, Any]) -> Style | CustomStyle:
+    if "custom_style_id" in fields:
+        return user.custom_styles.get(id=fields["custom_style_id"])
+    style = Style.objects.filter(id=fields["style_id"], is_retired=False).first()
     if style is None:
         raise ValidationError({"style_id": ["Unknown style."]}, code="does_not_exist")
     return style
@@ -64,27 +61,24 @@ class EntryListView(generics.ListAPIView[Entry]):
 
     def get_queryset(self) -> QuerySet[Entry]:
         user = get_request_user(self.request)
-        filters = EntryFilterSerializer(data=self.request.query_params)
-        filters.is_valid(raise_exception=True)
+        filters = validate_input(EntryFilterSerializer, self.request.query_params)
         time_out_overdue_jobs(owner=user)
-        return list_entries(owner=user, **filters.validated_data)
+        return list_entries(owner=user, **filters)
 
     @extend_schema(request=EntryCreationSerializer, responses={201: EntrySerializer})
     def post(self, request: Request) -> Response:
         """Upload a photo and start its drawing."""
         user = get_request_user(request)
-        serializer = EntryCreationSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        data = serializer.validated_data
+        fields = validate_input(EntryCreationSerializer, request.data)
         create_entry(
             user=user,
-            entry_id=data["id"],
-            photo_file=data["photo"],
-            date=data["date"],
-            title=data["title"],
-            style=get_requested_style(user, data),
+            entry_id=fields["id"],
+            photo_file=fields["photo"],
+            date=fields["date"],
+            title=fields["title"],
+            style=get_requested_style(user, fields),
         )
-        return build_entry_response(user, data["id"], status.HTTP_201_CREATED)
+        return build_entry_response(user, fields["id"], status.HTTP_201_CREATED)
 
 
 class EntryDetailView(APIView):
@@ -97,9 +91,8 @@ class EntryDetailView(APIView):
     @extend_schema(request=EntryUpdateSerializer, responses=EntrySerializer)
     def patch(self, request: Request, entry_id: UUID) -> Response:
         user = get_request_user(request)
-        serializer = EntryUpdateSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        update_entry(user=user, entry_id=entry_id, **serializer.validated_data)
+        fields = validate_input(EntryUpdateSerializer, request.data)
+        update_entry(user=user, entry_id=entry_id, **fields)
         return build_entry_response(user, entry_id)
 
     @extend_schema(responses={204: None})
@@ -113,10 +106,9 @@ class RetryView(APIView):
     def post(self, request: Request, entry_id: UUID) -> Response:
         """Draw a failed entry again."""
         user = get_request_user(request)
-        serializer = RetrySerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
+        job_id = validate_input(RetrySerializer, request.data)["id"]
         time_out_overdue_jobs(owner=user)
-        retry_entry(user=user, entry_id=entry_id, job_id=serializer.validated_data["id"])
+        retry_entry(user=user, entry_id=entry_id, job_id=job_id)
         return build_entry_response(user, entry_id, status.HTTP_201_CREATED)
 
 
@@ -124,16 +116,14 @@ class RedrawView(APIView):
     @extend_schema(request=RedrawSerializer, responses={201: EntrySerializer})
     def post(self, request: Request, entry_id: UUID) -> Response:
         user = get_request_user(request)
-        serializer = RedrawSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        data = serializer.validated_data
+        fields = validate_input(RedrawSerializer, request.data)
         time_out_overdue_jobs(owner=user)
         redraw_entry(
             user=user,
             entry_id=entry_id,
-            job_id=data["id"],
-            feedback_chips=data["feedback_chips"],
-            feedback_note=data["feedback_note"],
+            job_id=fields["id"],
+            feedback_chips=fields["feedback_chips"],
+            feedback_note=fields["feedback_note"],
         )
         return build_entry_response(user, entry_id, status.HTTP_201_CREATED)
 

@@ -11,7 +11,8 @@ def sync_styles(**kwargs: Any) -> None:
             id=style.id,
             family=style.family,
             name=style.name,
-            description=style.description,
+            prompt_template=style.description,
+            sample_key=style.sample_path.name,
             config=style.config.to_dict(),
             position=position,
         )
@@ -21,6 +22,6 @@ def sync_styles(**kwargs: Any) -> None:
         rows,
         update_conflicts=True,
         unique_fields=["id"],
-        update_fields=["family", "name", "description", "config", "position", "is_retired"],
+        update_fields=[field.name for field in Style._meta.fields if not field.primary_key],
     )
     Style.objects.exclude(id__in=STYLES_BY_ID).update(is_retired=True)

@@ -8,7 +8,10 @@ class Style(models.Model):
     id = models.CharField(primary_key=True, max_length=64)
     family = models.CharField(max_length=16)
     name = models.CharField(max_length=64)
-    description = models.TextField()
+    # The style in words. The API returns it as `description`.
+    prompt_template = models.TextField()
+    # The name of the sample image in drawing/samples.
+    sample_key = models.CharField(max_length=100)
     # The StyleConfig that the drawing backend receives.
     config = models.JSONField()
     position = models.PositiveSmallIntegerField()

@@ -14,6 +14,7 @@ FAMILY_CHOICES = [family.value for family in Family]
 
 class StyleSerializer(serializers.ModelSerializer[Style]):
     family = serializers.ChoiceField(FAMILY_CHOICES)
+    description = serializers.CharField(source="prompt_template")
     sample_url = serializers.SerializerMethodField()
 
     class Meta:

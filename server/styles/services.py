@@ -3,10 +3,11 @@ from uuid import UUID
 from django.db import transaction
 from django.http import Http404
 
+from accounts.locks import lock_user
 from accounts.models import Plan, User
 from common.throttling import enforce_rate_limit
 from drawing.descriptions import parse_description
-from entries.quota import get_allowance, lock_user
+from entries.quota import get_allowance
 from styles.errors import (
     CustomStyleQuotaExceededError,
     DescriptionNotUnderstoodError,

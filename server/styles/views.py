@@ -1,5 +1,5 @@
 from django.db.models import QuerySet
-from django.http import Http404, HttpResponse
+from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework import generics, status
 from rest_framework.permissions import AllowAny
@@ -8,10 +8,11 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.permissions import get_request_user
+from accounts.validation import validate_input
 from common.pagination import CursorPagination
 from common.responses import IMAGE_RESPONSES
 from common.throttling import enforce_rate_limit
-from drawing.catalog import STYLES_BY_ID
+from drawing.catalog.style import SAMPLE_DIRECTORY
 from drawing.descriptions import parse_description
 from styles.models import CustomStyle, Style
 from styles.serializers import (
@@ -37,10 +38,9 @@ class StyleSampleView(APIView):
 
     @extend_schema(responses=IMAGE_RESPONSES)
     def get(self, request: Request, style_id: str) -> HttpResponse:
-        if style_id not in STYLES_BY_ID:
-            raise Http404
+        style = Style.objects.get(id=style_id, is_retired=False)
         return HttpResponse(
-            STYLES_BY_ID[style_id].sample_path.read_bytes(),
+            (SAMPLE_DIRECTORY / style.sample_key).read_bytes(),
             content_type="image/webp",
             headers={"Cache-Control": "public, max-age=604800"},
         )
@@ -50,11 +50,9 @@ class DescriptionParsingView(APIView):
     @extend_schema(request=DescriptionSerializer, responses=ParsedDescriptionSerializer)
     def post(self, request: Request) -> Response:
         """Show how a custom description or a redraw note would be understood. Charges nothing."""
-        serializer = DescriptionSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
+        text = validate_input(DescriptionSerializer, request.data)["text"]
         enforce_rate_limit("description_parsing", get_request_user(request).id)
-        parsed_description = parse_description(serializer.validated_data["text"])
-        return Response(ParsedDescriptionSerializer(parsed_description).data)
+        return Response(ParsedDescriptionSerializer(parse_description(text)).data)
 
 
 class CustomStyleListView(generics.ListAPIView[CustomStyle]):
@@ -66,11 +64,8 @@ class CustomStyleListView(generics.ListAPIView[CustomStyle]):
 
     @extend_schema(request=CustomStyleCreationSerializer, responses={201: CustomStyleSerializer})
     def post(self, request: Request) -> Response:
-        serializer = CustomStyleCreationSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
+        fields = validate_input(CustomStyleCreationSerializer, request.data)
         custom_style = create_custom_style(
-            user=get_request_user(request),
-            style_id=serializer.validated_data["id"],
-            description=serializer.validated_data["description"],
+            user=get_request_user(request), style_id=fields["id"], description=fields["description"]
         )
         return Response(CustomStyleSerializer(custom_style).data, status=status.HTTP_201_CREATED)

@@ -4,21 +4,24 @@ from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
+from rest_framework_simplejwt.tokens import RefreshToken
 
 from accounts.authentication import SessionTokenAuthentication
 from accounts.password_reset import reset_password
-from accounts.permissions import HasAccount, find_request_session, get_request_session
+from accounts.permissions import find_request_session, get_request_session
 from accounts.serializers import (
     CredentialsSerializer,
     PasswordResetSerializer,
     RefreshSerializer,
     ResetCodeSerializer,
+    SignOutSerializer,
     SignUpSerializer,
     TokenPairSerializer,
 )
 from accounts.services import sign_up
-from accounts.sessions import refresh_session, sign_in, start_guest_session
+from accounts.sessions import refresh_session, sign_in, sign_out, start_guest_session
 from accounts.tasks import send_password_reset_code
+from accounts.tokens import get_token_session
 from accounts.validation import validate_input
 from common.throttling import enforce_rate_limit, get_client_address, refund_attempt
 
@@ -78,13 +81,15 @@ class SignInView(APIView):
 
 
 class SignOutView(APIView):
-    # A guest could not sign in again, and would lose its entry.
-    permission_classes = [HasAccount]
+    permission_classes = [AllowAny]
 
-    @extend_schema(request=None, responses={204: None})
+    @extend_schema(request=SignOutSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        """Revoke the session of the bearer token."""
-        get_request_session(request).delete()
+        """Revoke the session of `refresh` or, without it, the session of the bearer token."""
+        if refresh_token := validate_input(SignOutSerializer, request.data).get("refresh"):
+            sign_out(get_token_session(refresh_token, RefreshToken))
+        else:
+            sign_out(get_request_session(request))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

@@ -7,7 +7,7 @@ from albums.models import Block, Comment, Membership
 from live.events import EventType, publish_event
 
 
-def refresh_user_albums(user: User) -> None:
+def publish_block_change(user: User) -> None:
     """Make user's devices refetch every album, because a block changes what each one shows."""
     for album_id in user.memberships.values_list("album_id", flat=True):
         publish_event(EventType.ALBUM_CHANGED, object_id=album_id, user_ids=[user.id])
@@ -23,9 +23,9 @@ def block_user(*, user: User, blocked_id: UUID) -> None:
     if blocked_id == user.id or not is_visible:
         raise Http404
     Block.objects.get_or_create(blocker=user, blocked_id=blocked_id)
-    refresh_user_albums(user)
+    publish_block_change(user)
 
 
 def unblock_user(*, user: User, blocked_id: UUID) -> None:
     Block.objects.filter(blocker=user, blocked_id=blocked_id).delete()
-    refresh_user_albums(user)
+    publish_block_change(user)

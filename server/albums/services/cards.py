@@ -45,10 +45,6 @@ def add_cards(*, user: User, album_id: UUID, entry_ids: Sequence[UUID]) -> None:
     publish_album_change(album_id)
 
 
-def add_card(*, user: User, album_id: UUID, entry_id: UUID) -> None:
-    add_cards(user=user, album_id=album_id, entry_ids=[entry_id])
-
-
 @transaction.atomic
 def remove_card(*, user: User, album_id: UUID, entry_id: UUID) -> None:
     """Remove a card and its comments, as its author or the album's owner. The entry remains."""

@@ -25,7 +25,7 @@ class InvitePreview:
     member_count: int
 
 
-def require_vacancy(album: Album) -> None:
+def check_member_limit(album: Album) -> None:
     if album.memberships.count() >= MAX_MEMBER_COUNT:
         raise AlbumFullError(f"The album has the maximum of {MAX_MEMBER_COUNT} members.")
 
@@ -41,7 +41,7 @@ def get_invite(code: str) -> Invite:
     return invite
 
 
-def require_admission(*, user: User, invite: Invite) -> None:
+def check_invite_usable(*, user: User, invite: Invite) -> None:
     """Raise unless invite can admit user now. A block gets the same reply as an unknown code."""
     inviter_id = invite.created_by_id
     is_usable = Invite.objects.filter_usable().filter(code=invite.code).exists()
@@ -50,7 +50,7 @@ def require_admission(*, user: User, invite: Invite) -> None:
     )
     if not is_usable or blocks.exists():
         raise InviteUnavailableError
-    require_vacancy(invite.album)
+    check_member_limit(invite.album)
 
 
 @transaction.atomic
@@ -58,7 +58,7 @@ def create_invite(*, user: User, album_id: UUID) -> Invite:
     membership = lock_membership(user=user, album_id=album_id)
     require_owner(membership)
     album = membership.album
-    require_vacancy(album)
+    check_member_limit(album)
     if album.invites.filter_usable().count() >= MAX_OPEN_INVITE_COUNT:
         raise InviteLimitError(f"The album has the maximum of {MAX_OPEN_INVITE_COUNT} invites.")
     defaults = {"album": album, "created_by": user, "expires_at": timezone.now() + INVITE_LIFETIME}
@@ -86,7 +86,7 @@ def preview_invite(*, user: User, code: str) -> InvitePreview:
     album = invite.album
     is_member = has_membership(user=user, album=album)
     if not is_member:
-        require_admission(user=user, invite=invite)
+        check_invite_usable(user=user, invite=invite)
     return InvitePreview(
         is_member=is_member,
         album_name=album.name,
@@ -104,7 +104,7 @@ def accept_invite(*, user: User, code: str) -> Album:
         raise InviteUnavailableError
     if has_membership(user=user, album=album):
         return album
-    require_admission(user=user, invite=invite)
+    check_invite_usable(user=user, invite=invite)
     invite.status = Invite.Status.USED
     invite.save(update_fields=["status"])
     album.memberships.create(user=user)

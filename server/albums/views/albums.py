@@ -5,6 +5,7 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from accounts.validation import validate_input
 from albums.selectors import build_album_summaries, get_album_summary, select_memberships
 from albums.serializers import (
     AlbumCreateSerializer,
@@ -33,10 +34,9 @@ class AlbumListView(AccountView):
 
     @extend_schema(parameters=[AlbumFilterSerializer], responses=AlbumSerializer(many=True))
     def get(self, request: Request) -> Response:
-        filters = AlbumFilterSerializer(data=request.query_params)
-        filters.is_valid(raise_exception=True)
+        filters = validate_input(AlbumFilterSerializer, request.query_params)
         memberships = select_memberships(self.user)
-        if entry_id := filters.validated_data.get("entry_id"):
+        if entry_id := filters.get("entry_id"):
             memberships = memberships.filter(album__cards__entry_id=entry_id)
         page = self.paginate_queryset(memberships) or []
         albums = build_album_summaries(user=self.user, memberships=page)
@@ -44,7 +44,7 @@ class AlbumListView(AccountView):
 
     @extend_schema(request=AlbumCreateSerializer, responses={201: AlbumSerializer})
     def post(self, request: Request) -> Response:
-        fields = self.validate_body(AlbumCreateSerializer)
+        fields = validate_input(AlbumCreateSerializer, request.data)
         album = create_album(owner=self.user, album_id=fields["id"], name=fields["name"])
         summary = get_album_summary(user=self.user, album_id=album.id)
         return Response(AlbumSerializer(summary).data, status=status.HTTP_201_CREATED)
@@ -58,7 +58,8 @@ class AlbumDetailView(AccountView):
 
     @extend_schema(request=AlbumUpdateSerializer)
     def patch(self, request: Request, album_id: UUID) -> Response:
-        update_album(user=self.user, album_id=album_id, **self.validate_body(AlbumUpdateSerializer))
+        fields = validate_input(AlbumUpdateSerializer, request.data)
+        update_album(user=self.user, album_id=album_id, **fields)
         return self.get(request, album_id)
 
     def delete(self, request: Request, album_id: UUID) -> Response:

@@ -5,7 +5,6 @@ from django.db.models import QuerySet
 from rest_framework.generics import GenericAPIView
 from rest_framework.permissions import BasePermission
 from rest_framework.response import Response
-from rest_framework.serializers import Serializer
 
 from accounts.models import User
 from accounts.permissions import HasAccount, get_request_user
@@ -19,11 +18,6 @@ class AccountView(GenericAPIView[Any]):
     @property
     def user(self) -> User:
         return get_request_user(self.request)
-
-    def validate_body(self, serializer_class: type[Serializer[Any]]) -> Any:
-        serializer = serializer_class(data=self.request.data)
-        serializer.is_valid(raise_exception=True)
-        return serializer.validated_data
 
     def build_page_response(self, queryset: QuerySet[Any]) -> Response:
         page = self.paginate_queryset(queryset)

@@ -8,6 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.models import User
+from accounts.validation import validate_input
 from albums.access import get_membership
 from albums.models import AlbumCard
 from albums.selectors import get_card, select_album_cards, select_available_entries
@@ -17,11 +18,12 @@ from albums.serializers import (
     AlbumCardSerializer,
     AvailableEntrySerializer,
 )
-from albums.services.cards import add_card, add_cards, remove_card
+from albums.services.cards import add_cards, remove_card
 from albums.views.base import AccountView
 from common.pagination import CursorPagination
 from common.responses import IMAGE_RESPONSES
 from entries.models import EntryVersion
+from entries.pagination import EntryPagination
 from entries.responses import (
     ExportQuerySerializer,
     ImageKind,
@@ -46,10 +48,6 @@ class CardPagination(CursorPagination):
     ordering = "-added_at"
 
 
-class AvailableEntryPagination(CursorPagination):
-    ordering = ("-date", "-created_at")
-
-
 class CardListView(AccountView):
     serializer_class = AlbumCardSerializer
     pagination_class = CardPagination
@@ -61,8 +59,8 @@ class CardListView(AccountView):
 
     @extend_schema(request=AlbumCardCreateSerializer, responses={201: AlbumCardSerializer})
     def post(self, request: Request, album_id: UUID) -> Response:
-        entry_id = self.validate_body(AlbumCardCreateSerializer)["entry_id"]
-        add_card(user=self.user, album_id=album_id, entry_id=entry_id)
+        entry_id = validate_input(AlbumCardCreateSerializer, request.data)["entry_id"]
+        add_cards(user=self.user, album_id=album_id, entry_ids=[entry_id])
         card = get_annotated_card(user=self.user, album_id=album_id, entry_id=entry_id)
         return Response(AlbumCardSerializer(card).data, status=status.HTTP_201_CREATED)
 
@@ -71,13 +69,14 @@ class CardBatchView(AccountView):
     @extend_schema(request=AlbumCardBatchSerializer, responses={204: None})
     def post(self, request: Request, album_id: UUID) -> Response:
         """Add several of the requester's entries, all or none."""
-        add_cards(user=self.user, album_id=album_id, **self.validate_body(AlbumCardBatchSerializer))
+        fields = validate_input(AlbumCardBatchSerializer, request.data)
+        add_cards(user=self.user, album_id=album_id, **fields)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
 class AvailableEntryListView(AccountView):
     serializer_class = AvailableEntrySerializer
-    pagination_class = AvailableEntryPagination
+    pagination_class = EntryPagination
 
     @extend_schema(responses=AvailableEntrySerializer(many=True))
     def get(self, request: Request, album_id: UUID) -> Response:

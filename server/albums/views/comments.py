@@ -5,6 +5,7 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from accounts.validation import validate_input
 from albums.selectors import get_card, select_visible_comments
 from albums.serializers import CommentSerializer
 from albums.services.comments import create_comment, delete_comment
@@ -26,7 +27,7 @@ class CommentListView(AccountView):
 
     @extend_schema(responses={201: CommentSerializer})
     def post(self, request: Request, album_id: UUID, entry_id: UUID) -> Response:
-        fields = self.validate_body(CommentSerializer)
+        fields = validate_input(CommentSerializer, request.data)
         enforce_rate_limit("comment", self.user.id)
         comment = create_comment(
             user=self.user,

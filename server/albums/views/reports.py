@@ -6,8 +6,9 @@ from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from accounts.validation import validate_input
 from albums.serializers import ReportSerializer
-from albums.services.reports import Complaint, report_card, report_comment, report_drawing
+from albums.services.reports import ReportInput, report_card, report_comment, report_drawing
 from albums.views.base import AccountView
 from common.throttling import enforce_rate_limit
 
@@ -15,10 +16,10 @@ report_schema = extend_schema(request=ReportSerializer, responses={204: None})
 
 
 class ReportView(AccountView):
-    def admit_complaint(self) -> Complaint:
-        complaint = Complaint(**self.validate_body(ReportSerializer))
+    def validate_report(self) -> ReportInput:
+        report_input = ReportInput(**validate_input(ReportSerializer, self.request.data))
         enforce_rate_limit("report", self.user.id)
-        return complaint
+        return report_input
 
 
 class DrawingReportView(ReportView):
@@ -27,7 +28,7 @@ class DrawingReportView(ReportView):
 
     @report_schema
     def post(self, request: Request, entry_id: UUID) -> Response:
-        report_drawing(user=self.user, entry_id=entry_id, complaint=self.admit_complaint())
+        report_drawing(user=self.user, entry_id=entry_id, report_input=self.validate_report())
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
@@ -35,7 +36,10 @@ class CardReportView(ReportView):
     @report_schema
     def post(self, request: Request, album_id: UUID, entry_id: UUID) -> Response:
         report_card(
-            user=self.user, album_id=album_id, entry_id=entry_id, complaint=self.admit_complaint()
+            user=self.user,
+            album_id=album_id,
+            entry_id=entry_id,
+            report_input=self.validate_report(),
         )
         return Response(status=status.HTTP_204_NO_CONTENT)
 
@@ -48,6 +52,6 @@ class CommentReportView(ReportView):
             album_id=album_id,
             entry_id=entry_id,
             comment_id=comment_id,
-            complaint=self.admit_complaint(),
+            report_input=self.validate_report(),
         )
         return Response(status=status.HTTP_204_NO_CONTENT)

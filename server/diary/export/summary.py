@@ -4,8 +4,9 @@ from statistics import mean
 from django.core.files.storage import default_storage
 from django.db.models import QuerySet
 
-from accounts.models import Plan, User
+from accounts.models import User
 from common.files import translate_storage_errors
+from entries.exports import needs_watermark
 from entries.models import Entry, EntryVersion
 
 SIZE_SAMPLE_COUNT = 12
@@ -26,7 +27,7 @@ def summarize_export(user: User) -> ExportSummary:
         entry_count=entries.count(),
         estimated_byte_count=estimate_total_size(photos, "source_photo_key")
         + estimate_total_size(versions, "image_key"),
-        is_watermarked=user.active_plan == Plan.NONE,
+        is_watermarked=needs_watermark(user),
     )
 
 

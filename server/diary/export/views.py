@@ -10,13 +10,13 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.models import Plan
 from accounts.permissions import get_request_user
 from common.database import release_connection
 from common.throttling import enforce_rate_limit
 from diary.export.archive import generate_archive
 from diary.export.manifest import load_entries
 from diary.export.summary import summarize_export
+from entries.exports import needs_watermark
 
 
 class ExportSummarySerializer(serializers.Serializer[Any]):
@@ -44,7 +44,7 @@ class ExportView(APIView):
         """Stream the whole diary as a ZIP of drawings, photos, diary.json and index.html."""
         user = get_request_user(request)
         enforce_rate_limit("diary_export", user.id)
-        chunks = generate_archive(load_entries(user), is_watermarked=user.active_plan == Plan.NONE)
+        chunks = generate_archive(load_entries(user), is_watermarked=needs_watermark(user))
         # A download can take minutes, and must not hold a pooled connection meanwhile.
         release_connection()
         return StreamingHttpResponse(

@@ -5,8 +5,9 @@ from django.contrib.admin.models import LogEntry
 from django.contrib.auth.models import Permission
 from django.utils import timezone
 
-from accounts.models import Plan
+from accounts.models import Plan, User
 from tests.factories.accounts import create_api_client, create_guest, create_user
+from tests.factories.entries import create_custom_style, create_ready_entry
 
 pytestmark = pytest.mark.django_db
 
@@ -78,3 +79,13 @@ def test_staff_find_user_by_email(staff_client):
     user = create_user()
 
     assert str(user.id) in staff_client.get("/admin/accounts/user/", {"q": user.email}).text
+
+
+def test_superuser_deletes_an_account_with_a_custom_style_entry(client):
+    user = create_user()
+    create_ready_entry(owner=user, custom_style=create_custom_style(owner=user))
+    client.force_login(create_user(is_staff=True, is_superuser=True))
+
+    client.post(f"/admin/accounts/user/{user.id}/delete/", {"post": "yes"})
+
+    assert not User.objects.filter(id=user.id).exists()

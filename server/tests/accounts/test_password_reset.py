@@ -64,6 +64,15 @@ def test_reset_moves_guest_entry_to_account():
     assert create_api_client(user).get(f"/api/v1/entries/{entry.id}").status_code == 200
 
 
+@pytest.mark.parametrize("typed_code", ["012 345", "012-345.", "０１２３４５", "٠١٢٣٤٥"])
+def test_code_is_accepted_as_typed(monkeypatch, typed_code):
+    monkeypatch.setattr("secrets.randbelow", lambda limit: 12345)
+    user = create_user()
+    request_code(user)
+
+    assert post_reset(user, typed_code).status_code == 200
+
+
 def test_code_works_once():
     user = create_user()
     code = request_code(user)

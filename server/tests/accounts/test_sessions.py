@@ -67,6 +67,18 @@ def test_sign_out_revokes_both_tokens():
     assert (get_me_status(tokens.access), post_refresh(tokens.refresh).status_code) == (401, 401)
 
 
+def test_refresh_token_alone_signs_out():
+    tokens = create_tokens(create_user())
+
+    APIClient().post("/api/v1/auth/sign-out", {"refresh": tokens.refresh})
+
+    assert get_me_status(tokens.access) == 401
+
+
+def test_sign_out_without_any_token_is_refused():
+    assert APIClient().post("/api/v1/auth/sign-out").status_code == 401
+
+
 def test_sign_out_keeps_other_device():
     user = create_user()
     other_device = create_tokens(user)

@@ -55,8 +55,10 @@ def test_accepting_joins_and_shares_the_album(album, invitee_client):
     assert (body["id"], body["role"], body["shared"]) == (str(album.id), "member", True)
 
 
-@pytest.mark.parametrize("typed_code", ["abcd2345", "ABCD 2345", " abcd-2345 "])
-def test_code_ignores_case_spaces_and_hyphens(album, invitee_client, typed_code):
+@pytest.mark.parametrize(
+    "typed_code", ["abcd2345", "ABCD 2345", " abcd-2345 ", "ABCD–2345.", "ＡＢＣＤ２３４５"]
+)
+def test_code_ignores_case_width_and_punctuation(album, invitee_client, typed_code):
     create_invite(album, code="ABCD2345")
 
     assert accept_code(invitee_client, typed_code).status_code == 200

@@ -1,19 +1,18 @@
 import time
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from threading import Event
 
 import pytest
-from django.db import connection
 
 from albums.limits import MAX_MEMBER_COUNT
 from albums.services import cards, invites
-from tests.factories.accounts import create_api_client, create_user
+from tests.concurrency import send_concurrently
+from tests.factories.accounts import PASSWORD, create_api_client, create_user
 from tests.factories.albums import create_invite, create_member, get_album_path
 from tests.factories.entries import create_ready_entry
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
-RACER_COUNT = 4
+REQUEST_COUNT = 4
 RACE_WINDOW_SECONDS = 0.2
 
 
@@ -29,23 +28,8 @@ def add_delay(function):
 @pytest.fixture(autouse=True)
 def widen_race_window(monkeypatch):
     """Pause between each check and its write, so that a missing lock fails these tests."""
-    monkeypatch.setattr(invites, "require_admission", add_delay(invites.require_admission))
+    monkeypatch.setattr(invites, "check_invite_usable", add_delay(invites.check_invite_usable))
     monkeypatch.setattr(cards, "lock_membership", add_delay(cards.lock_membership))
-
-
-def send_concurrently(requests):
-    """Call each function of requests in its own thread, and return the sorted statuses."""
-    barrier = Barrier(len(requests))
-
-    def send(request):
-        barrier.wait()
-        try:
-            return request().status_code
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(requests)) as executor:
-        return sorted(executor.map(send, requests))
 
 
 def build_acceptance(code, *, user=None):
@@ -56,7 +40,7 @@ def build_acceptance(code, *, user=None):
 def test_race_for_one_invite_admits_one_person(album):
     code = create_invite(album).code
 
-    statuses = send_concurrently([build_acceptance(code) for _ in range(RACER_COUNT)])
+    statuses = send_concurrently([build_acceptance(code) for _ in range(REQUEST_COUNT)])
 
     assert (statuses, album.memberships.count()) == ([200, 404, 404, 404], 2)
 
@@ -64,7 +48,7 @@ def test_race_for_one_invite_admits_one_person(album):
 def test_race_to_be_the_twentieth_member_admits_one_person(album):
     for _ in range(MAX_MEMBER_COUNT - 2):
         create_member(album)
-    codes = [create_invite(album).code for _ in range(RACER_COUNT)]
+    codes = [create_invite(album).code for _ in range(REQUEST_COUNT)]
 
     statuses = send_concurrently([build_acceptance(code) for code in codes])
 
@@ -90,3 +74,29 @@ def test_card_added_during_removal_does_not_remain(album, member, owner_client, 
     )
 
     assert (album.memberships.count(), album.cards.count()) == (1, 0)
+
+
+@pytest.mark.parametrize("deleted_role", ["owner", "member"])
+def test_account_is_deleted_while_a_card_is_being_added(
+    album, member, member_client, monkeypatch, deleted_role
+):
+    deleted_user = album.memberships.get(role=deleted_role).user
+    deleting_client = create_api_client(deleted_user)
+    body = {"entry_ids": [create_ready_entry(owner=member).id]}
+    card_inserted = Event()
+
+    def pause_before_commit(album_id):
+        card_inserted.set()
+        time.sleep(RACE_WINDOW_SECONDS)
+
+    def delete_account():
+        card_inserted.wait(timeout=30)
+        return deleting_client.delete("/api/v1/me", {"password": PASSWORD})
+
+    monkeypatch.setattr(cards, "publish_album_change", pause_before_commit)
+
+    statuses = send_concurrently(
+        [lambda: member_client.post(f"{get_album_path(album)}/cards/batch", body), delete_account]
+    )
+
+    assert statuses == [204, 204]

@@ -6,8 +6,9 @@ from django.test import Client
 from albums.models import AlbumCard, Comment, Report
 from common.files import read_file
 from entries.models import Entry
-from tests.factories.accounts import create_user
+from tests.factories.accounts import PASSWORD, create_api_client, create_guest, create_user
 from tests.factories.albums import create_card, create_comment, get_card_path
+from tests.factories.entries import create_ready_entry
 
 QUEUE_PATH = "/admin/albums/report/"
 
@@ -38,9 +39,12 @@ def report_comment(client, comment):
     return send_report(client, f"{get_card_path(comment.card)}/comments/{comment.id}")
 
 
-def run_action(client, action, report):
-    client.post(QUEUE_PATH, {"action": action, "_selected_action": [report.id]})
-    report.refresh_from_db()
+def run_action(client, action, *reports):
+    client.post(
+        QUEUE_PATH, {"action": action, "_selected_action": [report.id for report in reports]}
+    )
+    for report in reports:
+        report.refresh_from_db()
 
 
 def test_card_report_appears_in_the_queue_as_text(card, owner_client, staff_client):
@@ -117,3 +121,22 @@ def test_closing_a_report_removes_nothing(card, owner_client, staff_client):
     run_action(staff_client, "close_reports", report)
 
     assert (report.status, AlbumCard.objects.count()) == ("closed", 1)
+
+
+def test_two_reports_of_one_comment_are_removed_together(card, owner_client, staff_client):
+    comment = create_comment(card)
+    reports = [report_comment(owner_client, comment) for _ in range(2)]
+
+    run_action(staff_client, "remove_content", *reports)
+
+    assert [report.status for report in reports] == ["removed", "removed"]
+
+
+def test_guests_report_survives_sign_in(db):
+    entry, user = create_ready_entry(owner=create_guest()), create_user()
+    client = create_api_client(entry.owner)
+    send_report(client, f"/api/v1/entries/{entry.id}")
+
+    client.post("/api/v1/auth/sign-in", {"email": user.email, "password": PASSWORD})
+
+    assert Report.objects.get().author == user

@@ -127,6 +127,15 @@ def test_downgrade_at_renewal_starts_new_count(user, move_to_day):
     assert get_plan_and_remaining_count(user) == ("basic", 4)
 
 
+def test_downgrade_posted_a_minute_before_its_period_starts_new_count(user, time_machine):
+    buy_and_use(user, build_receipt("premium"), entry_count=20)
+    time_machine.move_to(DAY_ZERO + timedelta(days=30, minutes=-1))
+
+    post_receipt(user, build_receipt("basic", start_day=30, end_day=60))
+
+    assert get_plan_and_remaining_count(user) == ("basic", 4)
+
+
 def test_downgrade_within_period_keeps_count(user):
     buy_and_use(user, build_receipt("premium"), entry_count=20)
 

@@ -138,3 +138,11 @@ def test_summary_estimates_size_beyond_its_sample():
         "estimated_byte_count": 15 * (len(encode_photo()) + len(encode_drawing()[0])),
         "is_watermarked": False,
     }
+
+
+def test_index_page_has_no_link_to_a_photo_that_a_redraw_refused():
+    archive = download_archive(create_ready_entry(source_photo_key="", date=DATE).owner)
+
+    links = re.findall(r'href="([^"]*)"', archive.read("index.html").decode())
+
+    assert links == ["drawings/2027-01-11.jpg"]

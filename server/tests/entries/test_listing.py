@@ -52,6 +52,8 @@ def test_pages_run_newest_first_through_entries_of_one_date(client, user):
         ("공원 산책 🐶", "산책"),
         ("שָׁלוֹם", "שלום"),
         ("Mom’s birthday", "mom's"),
+        ("The “big” day", '"big"'),
+        ("Paris–Lyon", "paris-lyon"),
         ("100% fun", "0%"),
     ],
 )

@@ -41,3 +41,9 @@ def test_style_that_left_the_catalog_keeps_its_row_but_is_not_listed():
 
     assert Style.objects.filter(id="dropped").exists()
     assert "dropped" not in {style["id"] for style in list_styles()}
+
+
+def test_prompt_template_is_the_description_that_the_api_returns():
+    style = Style.objects.first()
+
+    assert list_styles()[0]["description"] == style.prompt_template == STYLES[0].description

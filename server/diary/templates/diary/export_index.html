@@ -37,7 +37,7 @@
             {% if entry.title %}<strong dir="auto">{{ entry.title }}</strong><small>{{ entry.date|date:"F j, Y" }}</small>
             {% else %}<strong>{{ entry.date|date:"F j, Y" }}</strong>{% endif %}
             <small>
-              {% if not entry.drawing %}Not drawn{% else %}<a href="{{ entry.photo }}">Photo</a>{% endif %}
+              {% if not entry.drawing %}Not drawn{% elif entry.photo %}<a href="{{ entry.photo }}">Photo</a>{% else %}No photo{% endif %}
               {% for version in entry.versions %}{% if version.drawing != entry.drawing %} · <a href="{{ version.drawing }}">Version {{ forloop.counter }}</a>{% endif %}{% endfor %}
             </small>
           </figcaption>

@@ -1,0 +1,5 @@
+from common.pagination import CursorPagination
+
+
+class EntryPagination(CursorPagination):
+    ordering = ("-date", "-created_at")
