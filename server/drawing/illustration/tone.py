@@ -14,7 +14,8 @@ from drawing.scene import Person, Scene
 SHADOW_CONTRAST, HIGHLIGHT_CONTRAST = 6.5, 13.0
 MIN_CEL_AREA, MAX_CEL_AREA = 70, 9000
 # Hatching as dense as a measurement of light skin would hide the features.
-SKIN_DARKNESS_CURVE = (25, 45, 60, 72, 85), (0.6, 0.45, 0.24, 0.09, 0.03)
+MAX_SKIN_DARKNESS = 0.82
+SKIN_DARKNESS_CURVE = (25, 45, 60, 72, 85), (0.68, 0.5, 0.26, 0.09, 0.03)
 # Blur, as a fraction of the face's height, and strength of the photo's shading on skin.
 SKIN_MODELING = {
     FaceTreatment.LIKENESS: (0.006, 0.72),
@@ -30,7 +31,9 @@ def model_skin(person: Person, scene: Scene, treatment: FaceTreatment) -> FloatA
     lightness = blur_masked(scene.lab[..., 0], skin, max(sigma * person.size, 0.8))
     shade = (person.skin_lab[0] - lightness) / (person.skin_lab[0] + 14)
     level = np.interp(person.skin_lab[0], *SKIN_DARKNESS_CURVE)
-    return np.asarray(np.clip(level + gain * np.clip(shade, -0.32, 0.4), 0, 1).astype(np.float32))
+    return np.asarray(
+        np.clip(level + gain * np.clip(shade, -0.32, 0.4), 0, MAX_SKIN_DARKNESS).astype(np.float32)
+    )
 
 
 def measure_darkness(scene: Scene, regions: list[Region]) -> FloatArray:

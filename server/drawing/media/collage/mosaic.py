@@ -81,8 +81,8 @@ def paint_tiles(
 def outline_subject(illustration: Illustration, width: float) -> FloatArray:
     """The flat colors with a dark band around the subject, which its first row of tiles takes."""
     subject, colors = illustration.scene.subject, illustration.flat_colors.copy()
-    distance = 2 * cv2.distanceTransform((subject < 0.5).view(np.uint8), cv2.DIST_L2, 3)
-    band = ((distance > 0) & (distance < width)).astype(np.float32)
+    distance = cv2.distanceTransform((subject < 0.5).view(np.uint8), cv2.DIST_L2, 3)
+    band = ((distance > 0) & (distance < width / 2)).astype(np.float32)
     blend_layer(colors, OUTLINE_COLOR, resize_field(OUTLINE_OPACITY * band, FULL_SIZE))
     return colors
 

@@ -151,7 +151,9 @@ def shade_with_brush(illustration: Illustration) -> FloatArray:
 def shade_with_graphite(illustration: Illustration) -> FloatArray:
     """A smudged base tone, strongest on faces, under up to four layers of hatching."""
     scene, tone = illustration.scene, compute_tone(illustration)
-    smudge = 0.42 + 0.32 * scene.skin_mask + 0.3 * scene.focus + 0.1 * scene.hair_mask
+    smudge = (
+        0.42 + (0.2 + 0.42 * tone) * scene.skin_mask + 0.3 * scene.focus + 0.1 * scene.hair_mask
+    )
     coverage = resize_field(blur_field(tone * smudge, sigma=1), FULL_SIZE)
     hatched = blur_field(tone, sigma=1.5) * (1 - 0.75 * illustration.hair) * (1 - scene.skin_mask)
     draw_hatching(coverage, illustration, hatched, GRAPHITE_HATCHING)
@@ -165,6 +167,8 @@ def shade_with_graphite(illustration: Illustration) -> FloatArray:
 def shade_with_dots(illustration: Illustration) -> FloatArray:
     """Stipple placed by error diffusion (Floyd and Steinberg 1976), then jittered."""
     rng, tone = illustration.create_rng("stipple"), compute_tone(illustration)
+    # Dots cover only part of their cells, which would make dark skin pale.
+    tone *= 1 + 0.6 * illustration.scene.skin_mask * np.minimum(tone, 0.4)
     spacing = STIPPLE_SPACING * min(illustration.mark_scale, 1) ** 0.6
     grid_size = round(WIDTH / spacing), round(HEIGHT / spacing)
     density = convert_to_bytes(resize_field(np.maximum(tone - 0.03, 0) ** 1.1, grid_size))
@@ -203,7 +207,7 @@ def draw_loops(coverage: FloatArray, illustration: Illustration, tone: FloatArra
 def shade_with_ballpoint(illustration: Illustration) -> FloatArray:
     """Long quick hatching, looping scribbles in the darks and fine even hatching on skin."""
     scene, tone = illustration.scene, compute_tone(illustration)
-    smudge = 0.16 + 0.3 * np.maximum(scene.focus, scene.skin_mask)
+    smudge = 0.16 + np.maximum(0.3 * scene.focus, (0.15 + 0.8 * tone) * scene.skin_mask)
     coverage = resize_field(tone * smudge, FULL_SIZE)
     hatched = blur_field(tone, sigma=1.5) * (1 - scene.skin_mask) * (1 - 0.5 * illustration.hair)
     draw_hatching(coverage, illustration, hatched, BALLPOINT_HATCHING)
@@ -222,7 +226,7 @@ def apply_dry_texture(coverage: FloatArray) -> FloatArray:
 
 def apply_ballpoint_texture(coverage: FloatArray) -> FloatArray:
     """A ballpoint's flow varies along the line."""
-    textured: FloatArray = coverage * (0.92 + 0.07 * get_noise(24, variant=4) + 0.06 * get_tooth())
+    textured: FloatArray = coverage * (0.92 + 0.025 * get_noise(24, variant=4) + 0.09 * get_tooth())
     return np.clip(textured, 0, 1)
 
 
