@@ -146,10 +146,12 @@ def separate_pale_clothes(lab: FloatArray, scene: Scene) -> FloatArray:
     lightness, red_green, yellow_blue = cv2.split(lab)
     chroma = cv2.magnitude(red_green, yellow_blue)
     clothes = scene.subject * (1 - np.minimum(scene.skin_mask + scene.hair_mask + scene.focus, 1))
-    is_beige = smoothstep(76, 84, lightness) * smoothstep(11, 7, np.abs(red_green))
+    # Pale hands are redder than beige cloth, which only shows before the colors are simplified.
+    redness = np.abs(blur_field(np.ascontiguousarray(scene.lab[..., 1]), 6))
+    is_beige = smoothstep(76, 84, lightness) * smoothstep(6.5, 4.5, redness)
     is_beige *= smoothstep(34, 26, chroma) * (yellow_blue > 0)
     lab = blend_fields(lab, cv2.transform(lab, BEIGE_TO_CREAM), is_beige * clothes)
-    is_white = smoothstep(86, 93, lightness) * smoothstep(14, 7, chroma)
+    is_white = smoothstep(86, 93, lightness) * smoothstep(12, 7, blur_field(chroma, 12))
     return blend_fields(lab, np.full_like(lab, WHITE_CLOTHES_LAB), 0.85 * is_white * clothes)
 
 
