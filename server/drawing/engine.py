@@ -59,6 +59,7 @@ def draw_image(
     analysis = analyze_photo(rgb)
     report_stage(Stage.COMPOSING)
     scene = compose_style(analysis, config)
+    del rgb, analysis  # Rendering is when the process needs the most memory.
     report_stage(Stage.RENDERING)
     return DrawingResult(render_scene(scene, config), config)
 

@@ -1,5 +1,6 @@
 """The composed photo that every medium draws from."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import cached_property
@@ -43,6 +44,29 @@ class Eyewear(StrEnum):
     SUNGLASSES = "sunglasses"
 
 
+class CompactMask:
+    """A dataclass field that holds a HALF_SIZE mask but stores only its bounding box.
+
+    Each read returns a new array. Stored whole, the masks of twelve people would take 55 MB.
+    """
+
+    def __set_name__(self, owner: type, name: str) -> None:
+        self.key = f"{name}_box"
+
+    def __set__(self, instance: object, mask: FloatArray) -> None:
+        left, top, width, height = cv2.boundingRect((mask > 0).view(np.uint8))
+        box = np.s_[top : top + height, left : left + width]
+        vars(instance)[self.key] = (box, mask[box].copy())
+
+    def __get__(self, instance: object, owner: type) -> FloatArray:
+        if instance is None:
+            raise AttributeError(f"{self.key} has no default")
+        box, values = vars(instance)[self.key]
+        mask = np.zeros(HALF_SIZE[::-1], np.float32)
+        mask[box] = values
+        return mask
+
+
 @dataclass(frozen=True)
 class Person:
     """A human face. Masks are soft and have HALF_SIZE; points and size are in output pixels."""
@@ -58,15 +82,15 @@ class Person:
     skin_color: FloatArray
     """RGB to paint skin with: the lightness of skin_lab, with color casts removed."""
     hair_lab: FloatArray
-    face_mask: FloatArray
-    neck_mask: FloatArray
-    """Neck and ears. Nothing outside face_mask and neck_mask may be repainted as skin."""
-    hair_mask: FloatArray
-    """Hair or a head covering."""
     beard_outlines: list[FloatArray]
     lip_redness: float
     """0 for lips close to the skin color, 1 for lipstick."""
     eyewear: Eyewear
+    face_mask: CompactMask = CompactMask()
+    neck_mask: CompactMask = CompactMask()
+    """Neck and ears. Nothing outside face_mask and neck_mask may be repainted as skin."""
+    hair_mask: CompactMask = CompactMask()
+    """Hair or a head covering."""
 
     @property
     def box(self) -> FloatArray:
@@ -137,8 +161,8 @@ class Scene:
         return merge_masks([person.hair_mask for person in self.people])
 
 
-def merge_masks(masks: list[FloatArray]) -> FloatArray:
-    """Return the per-pixel maximum of HALF_SIZE masks; all zero for an empty list."""
+def merge_masks(masks: Iterable[FloatArray]) -> FloatArray:
+    """Return the per-pixel maximum of HALF_SIZE masks; all zero when there are none."""
     merged = np.zeros(HALF_SIZE[::-1], np.float32)
     for mask in masks:
         np.maximum(merged, mask, out=merged)
