@@ -3,11 +3,11 @@ import { LIBRARY_ALBUM_NAME } from "./photos";
 export const DRAWING_FAILED_MESSAGE = "Couldn't draw — try again";
 export const UNSAFE_PHOTO_MESSAGE = "This photo can't be drawn.";
 export const NOT_TODAY_MESSAGE = "Pick a photo from today.";
-export const WATERMARK_MESSAGE = "Saved and printed copies carry a watermark.";
+export const WATERMARK_MESSAGE = "Saved copies carry a watermark.";
 
 /** The user's words for each code with which the server refuses a drawing or a custom style. */
 export const DRAWING_ERROR_MESSAGES = {
-  quota_exceeded: "You have no drawings left.",
+  quota_exceeded: "You have no diaries left.",
   custom_style_quota_exceeded: "You've used this month's custom styles. Pick another style.",
   premium_required: "Custom styles need Premium. Pick another style.",
   description_not_understood: "We couldn't find a style in that. Try naming a medium or colors.",

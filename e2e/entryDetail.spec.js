@@ -74,6 +74,19 @@ test("with add-only access, the screen says that the save has no album", async (
   expect(await listSavedAlbums(page)).toEqual([null]);
 });
 
+test("on a small phone, a notice leaves every action visible", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openNewEntry(page, await createSubscriber(), { access: "denied" });
+
+  await getButton(page, "Save to photos").click();
+
+  await expectFullyVisible(
+    page.getByText("Not saved."),
+    getButton(page, "Save to photos"),
+    getButton(page, "Redraw · 2 left")
+  );
+});
+
 test("a drawing that finished while the app was closed is saved at launch", async ({
   page,
   context

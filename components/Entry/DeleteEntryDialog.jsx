@@ -6,7 +6,7 @@ import ConfirmDialog from "../Modal/ConfirmDialog";
 
 const READY_MESSAGE =
   "Its drawings and photo go for good, from your albums too. Copies in your photo library stay. " +
-  "You won't get the drawing back in your allowance.";
+  "The drawing still counts as used.";
 const FAILED_MESSAGE = "It goes from your diary. The photo in your library stays.";
 
 /** Confirms, deletes `entry` and leaves its screen. */
@@ -16,6 +16,11 @@ export default function DeleteEntryDialog({ entry, isVisible, onClose }) {
     goBack();
     showToast("Entry deleted");
   });
+
+  function closeDialog() {
+    mutation.reset();
+    onClose();
+  }
 
   return (
     <ConfirmDialog
@@ -27,7 +32,7 @@ export default function DeleteEntryDialog({ entry, isVisible, onClose }) {
       isDestructive
       isLoading={mutation.isPending}
       onConfirm={() => mutation.mutate()}
-      onCancel={onClose}
+      onCancel={closeDialog}
     />
   );
 }

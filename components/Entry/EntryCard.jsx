@@ -4,9 +4,6 @@ import { View } from "react-native";
 import { styled } from "styled-components/native";
 import { STAGE_DISPLAYS } from "../../constants/drawingMessages";
 import { shadows, spacing } from "../../constants/theme";
-import { useEntryCardWidth } from "../../hooks/useEntryCardWidth";
-import { useIsOffline } from "../../stores/connectivityStore";
-import { useSaveProblem } from "../../stores/savingStore";
 import Card from "../Card/Card";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
@@ -18,9 +15,7 @@ import VersionHistory from "./VersionHistory";
 const MIN_DETAILS_WIDTH = 280;
 
 /** The card of `entry` showing `version`, above the version history. */
-export default function EntryCard({ entry, version, onShowVersion, onEditTitle }) {
-  const notices = [useIsOffline(), useSaveProblem(entry), entry.error_code];
-  const width = useEntryCardWidth(notices.filter(Boolean).length);
+export default function EntryCard({ entry, version, width, onShowVersion, onEditTitle }) {
   const { label, progress } = STAGE_DISPLAYS[entry.stage];
   const isSaved = entry.saved_to_library && version.index === entry.current_version;
   const card = { ...entry, image_url: version.image_url, thumbnail_url: version.thumbnail_url };

@@ -1,9 +1,10 @@
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
-import { View } from "react-native";
-import { spacing } from "../../constants/theme";
+import { useMeQuery } from "../../api/me";
+import { useEntryCardWidth } from "../../hooks/useEntryCardWidth";
 import { useRedrawAnnouncement } from "../../hooks/useRedrawAnnouncement";
 import { useIsOffline } from "../../stores/connectivityStore";
+import { useSaveProblem } from "../../stores/savingStore";
 import { formatDayHeading } from "../../utils/dates";
 import IconButton from "../common/IconButton";
 import OfflineBanner from "../common/OfflineBanner";
@@ -18,12 +19,21 @@ import RedrawFailureNotice from "./RedrawFailureNotice";
 import RedrawSheet from "./RedrawSheet";
 import ReportLink from "./ReportLink";
 import RestoreVersionButton from "./RestoreVersionButton";
+import SaveNotice from "./SaveNotice";
 import TitleSheet from "./TitleSheet";
 import VersionSummary from "./VersionSummary";
+import WatermarkNote from "./WatermarkNote";
 
 /** @param {{ entry: import("../../api/entries").Entry }} props `entry` has the status "ready". */
 export default function EntryDetail({ entry }) {
+  const { data: me } = useMeQuery();
   const isOffline = useIsOffline();
+  const saveProblem = useSaveProblem(entry);
+  const isWatermarked = me ? me.plan === "none" : entry.watermarked;
+  const cardWidth = useEntryCardWidth({
+    noticeCount: [isOffline, saveProblem, entry.error_code].filter(Boolean).length,
+    isWatermarked
+  });
   const [openModal, setOpenModal] = useState(null);
   // A preview ends when another version becomes the current one.
   const [preview, setPreview] = useState(null);
@@ -46,10 +56,10 @@ export default function EntryDetail({ entry }) {
     />
   );
   const footer = isCurrent ? (
-    <View style={{ gap: spacing.sm }}>
-      {entry.error_code && <RedrawFailureNotice errorCode={entry.error_code} />}
+    <>
+      <EntryActions entry={entry} />
       <RedrawButton entry={entry} onPress={() => setOpenModal("redraw")} />
-    </View>
+    </>
   ) : (
     <RestoreVersionButton entryId={entry.id} versionIndex={version.index} />
   );
@@ -60,13 +70,17 @@ export default function EntryDetail({ entry }) {
       footer={footer}
     >
       <OfflineBanner message="You can still edit the title." />
+      {entry.error_code && <RedrawFailureNotice errorCode={entry.error_code} />}
+      {saveProblem && <SaveNotice outcome={saveProblem} />}
       <EntryCard
         entry={entry}
+        width={cardWidth}
         version={version}
         onShowVersion={(index) => setPreview({ index, currentIndex: entry.current_version })}
         onEditTitle={() => setOpenModal("title")}
       />
-      {isCurrent ? <EntryActions entry={entry} /> : <VersionSummary version={version} />}
+      {!isCurrent && <VersionSummary version={version} />}
+      {isCurrent && isWatermarked && <WatermarkNote />}
       {isCurrent && !isOffline && <ReportLink onPress={() => setOpenModal("report")} />}
       <TitleSheet entry={entry} {...getModalProps("title")} />
       <RedrawSheet key={entry.redraws_used} entry={entry} {...getModalProps("redraw")} />

@@ -11,18 +11,27 @@ import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 
-const CARD_HEIGHT_RATIO = 0.38;
+const MAX_CARD_HEIGHT_RATIO = 0.38;
+const MIN_CARD_HEIGHT = 110;
+// The header, style link, title field and footer of the title screen.
+const CONTROLS_HEIGHT = 400;
+const NOTICE_HEIGHT = 80;
 
 /** The draft's photo on its future card, with `title` as it is typed, and the chosen style. */
-export default function DraftPreview({ draft, title }) {
+export default function DraftPreview({ draft, title, hasNotice }) {
   const { draftPhoto } = useServices();
   const { height } = useWindowDimensions();
+  const freeHeight = height - CONTROLS_HEIGHT - (hasNotice ? NOTICE_HEIGHT : 0);
+  const cardHeight = Math.min(
+    height * MAX_CARD_HEIGHT_RATIO,
+    Math.max(MIN_CARD_HEIGHT, freeHeight)
+  );
 
   return (
     <Container>
       <Card
         card={{ title: title.trim(), date: draft.date }}
-        width={height * CARD_HEIGHT_RATIO * CARD_ASPECT_RATIO}
+        width={cardHeight * CARD_ASPECT_RATIO}
         style={{ transform: [{ rotate: "-2deg" }] }}
       >
         <Image

@@ -56,7 +56,11 @@ export default function TitleForm({ draft }) {
 
   return (
     <Screen header={<StepHeader title="Name the day" stepIndex={2} />} footer={footer}>
-      <DraftPreview draft={draft} title={title} />
+      <DraftPreview
+        draft={draft}
+        title={title}
+        hasNotice={isOffline || Boolean(submission.error)}
+      />
       <TitleField control={control} />
       {me?.plan === "none" && (
         <AppText variant="caption" color="textMuted">

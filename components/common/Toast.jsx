@@ -1,3 +1,4 @@
+import { useSegments } from "expo-router";
 import { useEffect } from "react";
 import Animated, { FadeInUp, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,10 +9,11 @@ import AppText from "./AppText";
 
 const VISIBLE_DURATION_MS = 3500;
 
-/** Shows the message of `showToast` under the header. */
+/** Shows the message of `showToast` over a pushed screen's title, or under a tab's top row. */
 export default function Toast() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const isTab = useSegments()[0] === "(tabs)";
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -20,7 +22,7 @@ export default function Toast() {
   }, [toast]);
 
   return (
-    <Layer $top={insets.top + sizes.button + spacing.sm}>
+    <Layer $top={insets.top + spacing.sm + (isTab ? sizes.button : 0)}>
       {toast && (
         <Animated.View entering={FadeInUp.duration(180)} exiting={FadeOut.duration(180)}>
           <Bubble role="status">
@@ -44,7 +46,7 @@ const Layer = styled.View`
 `;
 
 const Bubble = styled.View`
-  padding: ${spacing.md}px ${spacing.screen}px;
+  padding: ${spacing.md}px ${spacing.lg}px;
   border-radius: ${radii.button}px;
   background-color: ${getColor("text")};
 `;
