@@ -8,7 +8,7 @@ import { apiClient } from "./client";
 /** @typedef {import("./schema").components["schemas"]["Memory"]} Memory */
 
 // The keys start with "entries", so whatever invalidates the entries invalidates these too.
-export const calendarKeys = {
+const calendarKeys = {
   all: ["entries", "calendar"],
   months: ["entries", "calendar", "months"],
   days: (month) => ["entries", "calendar", "days", month],

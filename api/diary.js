@@ -1,4 +1,5 @@
-import { entryKeys, useEntriesQuery } from "./entries";
+import { useEntriesQuery } from "./entries";
+import { entryKeys } from "./entryCache";
 import { selectAllResults } from "./pagination";
 import { keepFirstPages } from "./queryPersistence";
 

@@ -2,7 +2,7 @@ import { isAxiosError } from "axios";
 import { getOfflineImageKey, useOfflineImageStore } from "../stores/offlineImageStore";
 import { albumKeys } from "./albumCache";
 import { apiClient, getServerUrl } from "./client";
-import { entryKeys } from "./entries";
+import { entryKeys } from "./entryCache";
 import { selectAllResults } from "./pagination";
 import { keepFirstPages } from "./queryPersistence";
 

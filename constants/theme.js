@@ -81,6 +81,9 @@ export const textVariants = {
   scriptSmall: { fontFamily: fonts.script, fontSize: 19, lineHeight: 24, paddingRight: 3 }
 };
 
+/** The largest system text size that the app follows. */
+export const MAX_FONT_SCALE = 2;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 };
 
 export const radii = { field: 16, tile: 16, button: 18, panel: 24, sheet: 30, pill: 999 };

@@ -56,6 +56,15 @@ test("acceptance 11: nine cards on A4 print at 5.5 × 8.5 cm with cut marks", as
   expect(Math.min(...readDrawingResolutions(pdf))).toBeGreaterThanOrEqual(300);
 });
 
+test("Back from the preview returns to the chosen cards", async ({ page }) => {
+  await openApp(page, { user: await createDiary(listDailyEntries(3)), path: "/print" });
+  await chooseCards(page, 2);
+
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(2);
+});
+
 for (const [paperName, { width, height }] of Object.entries(PAGE_SIZES)) {
   test(`9, 10 and 18 cards fill 1, 2 and 2 pages of ${paperName}`, async ({ page }) => {
     await openEntryPrint(page, { title: "Quiet lake" });

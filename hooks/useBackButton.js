@@ -1,9 +1,20 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback } from "react";
+import { useFocusEffect, useNavigation } from "expo-router";
+import { useCallback, useEffect } from "react";
 import { BackHandler } from "react-native";
 
-/** Makes Android's back button call `onBack` while the screen has focus and `isEnabled` holds. */
+/**
+ * While `isEnabled` holds, Android's back button calls `onBack` on the focused screen, and iOS's
+ * back swipe, which would pop the whole screen, is disabled.
+ */
 export function useBackButton(onBack, isEnabled = true) {
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isEnabled]);
+
   useFocusEffect(
     useCallback(() => {
       if (!isEnabled) return undefined;

@@ -9,7 +9,7 @@ export function useUnblocking(person) {
   async function unblockPerson() {
     try {
       await unblocking.mutateAsync(person.id);
-      showToast(`${person.display_name} is unblocked.`);
+      showToast(`${person.display_name} is unblocked`);
     } catch (error) {
       showToast(getErrorMessage(error));
     }

@@ -2,7 +2,7 @@ import { TEXT_LIMITS } from "../constants/limits";
 import { createLengthRules } from "./validation";
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const RESET_CODE_LENGTH = 6;
+const RESET_CODE_LENGTH = 6;
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
 
 /** The user's words for the field error codes of the account routes. */

@@ -39,7 +39,7 @@ export function isIsoMonth(value) {
   return isIsoDate(`${value}-01`);
 }
 
-export function shiftDate(date, dayCount) {
+function shiftDate(date, dayCount) {
   return toIsoDate(addDays(parseISO(date), dayCount));
 }
 

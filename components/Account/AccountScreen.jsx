@@ -12,11 +12,10 @@ import { useMeQuery } from "../../api/me";
 import { radii, spacing } from "../../constants/theme";
 import { useAllowance } from "../../hooks/useAllowance";
 import { useHasAccount } from "../../hooks/useHasAccount";
-import { useIsOffline } from "../../stores/connectivityStore";
 import { openPrivacyPolicy, openSubscriptionSettings, openTerms } from "../../utils/links";
 import AppText from "../common/AppText";
+import InlineFallback from "../common/InlineFallback";
 import ListRow from "../common/ListRow";
-import Notice from "../common/Notice";
 import OfflineBanner from "../common/OfflineBanner";
 import Panel from "../common/Panel";
 import Screen from "../common/Screen";
@@ -79,15 +78,11 @@ export default function AccountScreen() {
 /** Stands in for the plan alone, so that the device's settings and Sign out stay reachable. */
 function PlanFallback() {
   const meQuery = useMeQuery();
-  const isOffline = useIsOffline();
-  if (isOffline) return null;
-  if (!meQuery.isError) return <Skeleton height={120} radius={radii.panel} />;
   return (
-    <Notice
-      tone="error"
-      message="Couldn't load your account."
-      actionLabel="Try again"
-      onAction={() => meQuery.refetch()}
+    <InlineFallback
+      query={meQuery}
+      errorMessage="Couldn't load your account."
+      skeleton={<Skeleton height={120} radius={radii.panel} />}
     />
   );
 }

@@ -4,10 +4,10 @@ import { MAX_CARD_BATCH_SIZE } from "../../constants/albums";
 import { showToast } from "../../stores/toastStore";
 import { goBack } from "../../utils/navigation";
 import { formatCount } from "../../utils/text";
+import ChoiceCard from "../Card/ChoiceCard";
 import StateView from "../common/StateView";
 import AlbumGate from "./AlbumGate";
 import AlbumGrid from "./AlbumGrid";
-import ChoiceCard from "./ChoiceCard";
 import PickerScreen from "./PickerScreen";
 
 function AddCards({ album }) {

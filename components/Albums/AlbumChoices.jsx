@@ -4,10 +4,10 @@ import { getErrorMessage } from "../../api/errors";
 import { ALBUM_ERROR_MESSAGES } from "../../constants/albums";
 import { useIsOffline } from "../../stores/connectivityStore";
 import AppText from "../common/AppText";
+import InlineFallback from "../common/InlineFallback";
 import Notice from "../common/Notice";
-import AlbumChoiceRow from "./AlbumChoiceRow";
 import { getTintIndex } from "./AlbumCover";
-import InlineFallback from "./InlineFallback";
+import AlbumChoiceRow from "./AlbumChoiceRow";
 
 /** The user's albums, marking those that hold `entryId`. `addition` is useAddCardsMutation's. */
 export default function AlbumChoices({ entryId, addition }) {

@@ -5,7 +5,7 @@ import { useHasAccount } from "../../hooks/useHasAccount";
 import CardGridSkeleton from "../Card/CardGridSkeleton";
 import QueryFallback from "../common/QueryFallback";
 import Screen from "../common/Screen";
-import ScrollingState from "../Diary/ScrollingState";
+import ScrollingState from "../common/ScrollingState";
 import StackHeader from "../Header/StackHeader";
 import ScreenExit from "./ScreenExit";
 

@@ -2,9 +2,9 @@ import { useMemo } from "react";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
 import { buildCardRows } from "../../utils/diaryRows";
 import CardGridSkeleton from "../Card/CardGridSkeleton";
+import CardList from "../Card/CardList";
 import QueryFallback from "../common/QueryFallback";
-import CardList from "../Diary/CardList";
-import ScrollingState from "../Diary/ScrollingState";
+import ScrollingState from "../common/ScrollingState";
 
 const COLUMN_COUNT = 3;
 

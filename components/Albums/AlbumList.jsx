@@ -6,9 +6,9 @@ import { useAlbumsQuery } from "../../api/albums";
 import { radii, sizes, spacing } from "../../constants/theme";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
 import QueryFallback from "../common/QueryFallback";
+import ScrollingState from "../common/ScrollingState";
 import Skeleton from "../common/Skeleton";
 import StateView from "../common/StateView";
-import ScrollingState from "../Diary/ScrollingState";
 import { COVER_ASPECT_RATIO, getTintIndex } from "./AlbumCover";
 import AlbumTile from "./AlbumTile";
 

@@ -3,10 +3,10 @@ import { useAlbumCardsQuery } from "../../api/albumCards";
 import { useUpdateAlbumMutation } from "../../api/albums";
 import { showToast } from "../../stores/toastStore";
 import { goBack } from "../../utils/navigation";
+import ChoiceCard from "../Card/ChoiceCard";
 import StateView from "../common/StateView";
 import AlbumGate from "./AlbumGate";
 import AlbumGrid from "./AlbumGrid";
-import ChoiceCard from "./ChoiceCard";
 import PickerScreen from "./PickerScreen";
 
 function CoverPicker({ album }) {
@@ -15,7 +15,7 @@ function CoverPicker({ album }) {
   const [entryId, setEntryId] = useState(album.cover_entry_id);
 
   function handleSaved() {
-    showToast("Cover changed.");
+    showToast("Cover changed");
     goBack(`/albums/${album.id}`);
   }
 

@@ -1,12 +1,12 @@
 import { useBlockedPeopleQuery } from "../../api/blocks";
 import { useHasAccount } from "../../hooks/useHasAccount";
 import AccountPrompt from "../Albums/AccountPrompt";
-import RowsSkeleton from "../Albums/RowsSkeleton";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import OfflineBanner from "../common/OfflineBanner";
 import Panel from "../common/Panel";
 import QueryFallback from "../common/QueryFallback";
+import RowsSkeleton from "../common/RowsSkeleton";
 import Screen from "../common/Screen";
 import StateView from "../common/StateView";
 import StackHeader from "../Header/StackHeader";

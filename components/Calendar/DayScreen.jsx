@@ -4,12 +4,15 @@ import { useEntriesQuery } from "../../api/entries";
 import { selectAllResults } from "../../api/pagination";
 import { isIsoDate } from "../../utils/calendar";
 import { formatLongDate } from "../../utils/dates";
+import { goBack } from "../../utils/navigation";
 import NotFoundScreen from "../App/NotFoundScreen";
 import CardGridSkeleton from "../Card/CardGridSkeleton";
+import Button from "../common/Button";
 import QueryFallback from "../common/QueryFallback";
 import Screen from "../common/Screen";
+import ScrollingState from "../common/ScrollingState";
 import StateView from "../common/StateView";
-import EntryGrid from "../Diary/EntryGrid";
+import EntryGrid from "../Entry/EntryGrid";
 import StackHeader from "../Header/StackHeader";
 
 /** Returns the entries of `date`. Until the server answers, they come from Home's pages. */
@@ -23,9 +26,18 @@ function useDayEntries(date) {
 function DayEntries({ date }) {
   const { query, entries } = useDayEntries(date);
 
-  if (!entries) return <QueryFallback query={query} skeleton={<CardGridSkeleton rowCount={1} />} />;
-  if (entries.length === 0) return <StateView title="Nothing was drawn on this day." />;
-  return <EntryGrid query={query} entries={entries} />;
+  if (entries?.length) return <EntryGrid query={query} entries={entries} />;
+  return (
+    <ScrollingState>
+      {entries ? (
+        <StateView title="Nothing was drawn on this day.">
+          <Button label="Back to your diary" variant="secondary" onPress={() => goBack()} />
+        </StateView>
+      ) : (
+        <QueryFallback query={query} skeleton={<CardGridSkeleton rowCount={1} />} />
+      )}
+    </ScrollingState>
+  );
 }
 
 export default function DayScreen() {

@@ -5,7 +5,14 @@ import { styled, useTheme } from "styled-components/native";
 import { useCreateCommentMutation } from "../../api/comments";
 import { getErrorMessage } from "../../api/errors";
 import { TEXT_LIMITS } from "../../constants/limits";
-import { fonts, getColor, radii, spacing, textVariants } from "../../constants/theme";
+import {
+  fonts,
+  getColor,
+  MAX_FONT_SCALE,
+  radii,
+  spacing,
+  textVariants
+} from "../../constants/theme";
 import {
   removeSentDraft,
   setCommentDraft,
@@ -20,7 +27,6 @@ import OfflineBanner from "../common/OfflineBanner";
 
 const MAX_LENGTH = TEXT_LIMITS.comment.max;
 const MIN_LENGTH_FOR_COUNTER = MAX_LENGTH - 50;
-const MAX_FONT_SCALE = 2;
 const INPUT_PADDING = 6;
 const SINGLE_LINE_HEIGHT = 47;
 

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { useLibraryQuery } from "../../api/photos";
 import { NOT_TODAY_MESSAGE } from "../../constants/drawingMessages";
 import { spacing } from "../../constants/theme";
@@ -7,6 +6,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { usePhotoChoice } from "../../hooks/usePhotoChoice";
 import { useToday } from "../../hooks/useToday";
 import Button from "../common/Button";
+import LoadingView from "../common/LoadingView";
 import Notice from "../common/Notice";
 import Screen from "../common/Screen";
 import NoPhotosView from "./NoPhotosView";
@@ -77,9 +77,9 @@ export default function PhotoScreen() {
         />
       )}
       {query.isPending && (
-        <View accessible role="progressbar" aria-label="Loading" style={{ flex: 1 }}>
+        <LoadingView style={{ flex: 1 }}>
           <TileGridSkeleton />
-        </View>
+        </LoadingView>
       )}
       {photos.length > 0 && (
         <PhotoGrid

@@ -3,7 +3,7 @@ import { spacing } from "../../constants/theme";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
 
 export const COLUMN_COUNT = 3;
-export const TILE_GAP = 10;
+const TILE_GAP = 10;
 
 const CONTENT_STYLE = {
   gap: TILE_GAP,

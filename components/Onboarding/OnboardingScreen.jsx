@@ -12,7 +12,7 @@ import CardFan from "./CardFan";
 import OnboardingPanel from "./OnboardingPanel";
 import PageDots from "./PageDots";
 import PhotoToCard from "./PhotoToCard";
-import StyleGrid from "./StyleGrid";
+import StyleSamples from "./StyleSamples";
 
 const PANELS = [
   {
@@ -21,7 +21,7 @@ const PANELS = [
     message: "Pick a photo from today and a style. There is nothing to edit and nothing to write."
   },
   {
-    Illustration: StyleGrid,
+    Illustration: StyleSamples,
     title: "53 styles to\ncollect and print",
     message: "Each day becomes a card for your private albums. No likes, no followers, no ads."
   },

@@ -2,20 +2,19 @@ import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { styled } from "styled-components/native";
 import { spacing } from "../../constants/theme";
-import { useBackButton } from "../../hooks/useBackButton";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
 import { buildCardRows } from "../../utils/diaryRows";
 import { CARDS_PER_PAGE } from "../../utils/print/cardSheet";
 import { getCopyCount, listCopies, setCopyCount } from "../../utils/print/selection";
 import { formatCount } from "../../utils/text";
 import CardGridSkeleton from "../Card/CardGridSkeleton";
+import CardList from "../Card/CardList";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import QueryFallback from "../common/QueryFallback";
 import Screen from "../common/Screen";
+import ScrollingState from "../common/ScrollingState";
 import StateView from "../common/StateView";
-import CardList from "../Diary/CardList";
-import ScrollingState from "../Diary/ScrollingState";
 import StackHeader from "../Header/StackHeader";
 import SelectableCard from "./SelectableCard";
 
@@ -30,17 +29,16 @@ const MIN_WIDTH_FOR_THREE_COLUMNS = 375;
  *   infinite `query`.
  * @param {import("../../utils/print/selection").Selection} props.initialSelection
  */
-export default function CardPicker({ query, cards, initialSelection, onDone, onCancel }) {
+export default function CardPicker({ query, cards, initialSelection, onDone, onBack }) {
   const [selection, setSelection] = useState(initialSelection);
   const columnCount = useWindowDimensions().width >= MIN_WIDTH_FOR_THREE_COLUMNS ? 3 : 2;
   const cardWidth = useColumnWidth(columnCount);
   const rows = useMemo(() => buildCardRows(cards ?? [], columnCount), [cards, columnCount]);
   const totalCount = listCopies(selection).length;
-  useBackButton(onCancel);
 
   if (rows.length === 0) {
     return (
-      <Screen isScrollable={false} header={<StackHeader title="Choose cards" onBack={onCancel} />}>
+      <Screen isScrollable={false} header={<StackHeader title="Choose cards" onBack={onBack} />}>
         <ScrollingState>
           {cards ? (
             <StateView title="No cards to print yet" message="Every drawing becomes a card." />
@@ -68,7 +66,7 @@ export default function CardPicker({ query, cards, initialSelection, onDone, onC
   return (
     <Screen
       isScrollable={false}
-      header={<StackHeader title="Choose cards" onBack={onCancel} action={headerAction} />}
+      header={<StackHeader title="Choose cards" onBack={onBack} action={headerAction} />}
       footer={
         <Button
           label={totalCount > 0 ? `Preview ${formatCount(totalCount, "card")}` : "Preview"}

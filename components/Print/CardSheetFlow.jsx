@@ -1,4 +1,5 @@
 import { useMemo, useState } from "react";
+import { useBackButton } from "../../hooks/useBackButton";
 import { usePaper } from "../../stores/paperStore";
 import { goBack } from "../../utils/navigation";
 import { layOutCardSheets } from "../../utils/print/cardSheet";
@@ -9,7 +10,7 @@ import Button from "../common/Button";
 import CardPicker from "./CardPicker";
 import PrintPreview from "./PrintPreview";
 
-/** Alternates between choosing from `cards` and the preview. `initialCard` skips the first step. */
+/** Alternates between choosing from `cards` and the preview. `initialCard` starts at the preview. */
 export default function CardSheetFlow({ query, cards, initialCard }) {
   const [selection, setSelection] = useState(
     initialCard ? [{ card: initialCard, copyCount: 1 }] : []
@@ -18,6 +19,9 @@ export default function CardSheetFlow({ query, cards, initialCard }) {
   const paper = usePaper();
   const copies = useMemo(() => listCopies(selection), [selection]);
   const pages = useMemo(() => layOutCardSheets(copies, paper), [copies, paper]);
+  const isFirstStep = isChoosing === !initialCard;
+  const handleBack = () => (isFirstStep ? goBack() : setIsChoosing(!isChoosing));
+  useBackButton(handleBack, !isFirstStep);
 
   function confirmSelection(newSelection) {
     setSelection(newSelection);
@@ -31,7 +35,7 @@ export default function CardSheetFlow({ query, cards, initialCard }) {
         cards={cards}
         initialSelection={selection}
         onDone={confirmSelection}
-        onCancel={() => (selection.length > 0 ? setIsChoosing(false) : goBack())}
+        onBack={handleBack}
       />
     );
   }
@@ -44,6 +48,7 @@ export default function CardSheetFlow({ query, cards, initialCard }) {
       paper={paper}
       fileName="Crayday-cards.pdf"
       summary={`${amount}, ${copies.length > 1 ? "each " : ""}5.5 × 8.5 cm`}
+      onBack={handleBack}
     >
       {/* expo-print preselects two-sided printing on iOS and has no option for it. */}
       {pages.length > 1 && (

@@ -25,7 +25,7 @@ const PAGER_WIDTH = 240;
  *
  * @param {{ pages: import("../../utils/print/page").Page[] }} props Laid out for `paper`.
  */
-export default function PrintPreview({ title, pages, paper, fileName, summary, children }) {
+export default function PrintPreview({ title, pages, paper, fileName, summary, onBack, children }) {
   const [requestedPageIndex, setPageIndex] = useState(0);
   const { data: me } = useMeQuery();
   const [pageHeight, setPageHeight] = useState(MIN_PAGE_HEIGHT);
@@ -35,7 +35,7 @@ export default function PrintPreview({ title, pages, paper, fileName, summary, c
 
   return (
     <Screen
-      header={<StackHeader title={title} />}
+      header={<StackHeader title={title} onBack={onBack} />}
       footer={<PrintActions pages={pages} paper={paper} fileName={fileName} />}
     >
       <OfflineBanner message="Printing is back when you are." />

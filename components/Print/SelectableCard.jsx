@@ -8,11 +8,9 @@ import { getColor } from "../../constants/theme";
 import { describeCard } from "../../utils/cardCaption";
 import { MAX_COPY_COUNT } from "../../utils/print/selection";
 import { formatCount } from "../../utils/text";
-import Card from "../Card/Card";
+import ChoiceCard from "../Card/ChoiceCard";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
-import SelectionBadge from "../common/SelectionBadge";
-import Touchable from "../common/Touchable";
 
 /** A card that a tap selects. While selected, it shows a stepper for its number of copies. */
 export default function SelectableCard({ card, width, copyCount, onChange }) {
@@ -27,15 +25,13 @@ export default function SelectableCard({ card, width, copyCount, onChange }) {
 
   return (
     <View>
-      <Touchable
+      <ChoiceCard
         role="checkbox"
-        aria-checked={isSelected}
-        aria-label={description}
-        onPress={() => changeCopyCount(isSelected ? 0 : 1)}
-      >
-        <Card aria-hidden card={{ ...card, thumbnail_url: card.thumbnailPath }} width={width} />
-        {isSelected && <SelectionBadge radius={radius} />}
-      </Touchable>
+        card={{ ...card, thumbnail_url: card.thumbnailPath }}
+        width={width}
+        isSelected={isSelected}
+        onPress={() => onChange(isSelected ? 0 : 1)}
+      />
       {isSelected && (
         <Stepper $radius={radius}>
           <IconButton

@@ -4,9 +4,9 @@ import { selectAllResults } from "../../api/pagination";
 import { useIsOffline } from "../../stores/connectivityStore";
 import CardGridSkeleton from "../Card/CardGridSkeleton";
 import QueryFallback from "../common/QueryFallback";
+import ScrollingState from "../common/ScrollingState";
 import StateView from "../common/StateView";
-import EntryGrid from "../Diary/EntryGrid";
-import ScrollingState from "../Diary/ScrollingState";
+import EntryGrid from "../Entry/EntryGrid";
 
 const QUERY_OPTIONS = {
   select: selectAllResults,

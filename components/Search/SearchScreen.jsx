@@ -7,7 +7,7 @@ import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { splitCharacters } from "../../utils/text";
 import IconButton from "../common/IconButton";
 import Screen from "../common/Screen";
-import ScrollingState from "../Diary/ScrollingState";
+import ScrollingState from "../common/ScrollingState";
 import StateView from "../common/StateView";
 import TextField from "../common/TextField";
 import StackHeader from "../Header/StackHeader";

@@ -1,8 +1,6 @@
 import { Text } from "react-native";
 import { useTheme } from "styled-components/native";
-import { textVariants } from "../../constants/theme";
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE, textVariants } from "../../constants/theme";
 
 /**
  * @param {object} props Other props go to React Native's Text.

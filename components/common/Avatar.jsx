@@ -4,7 +4,7 @@ import { splitCharacters } from "../../utils/text";
 import AppText from "./AppText";
 
 /** Returns the tint of `theme` that always goes with the text `key`. */
-export function getTint(theme, key) {
+function getTint(theme, key) {
   const checksum = [...key].reduce((total, character) => total + character.codePointAt(0), 0);
   return theme.tints[checksum % theme.tints.length];
 }

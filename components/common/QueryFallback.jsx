@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { getErrorMessage } from "../../api/errors";
 import { useIsOffline } from "../../stores/connectivityStore";
 import Button from "./Button";
+import LoadingView from "./LoadingView";
 import StateView from "./StateView";
 
 /**
@@ -33,14 +33,5 @@ export default function QueryFallback({ query, skeleton, messagesByCode }) {
       </StateView>
     );
   }
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={{ flex: 1, overflow: "hidden" }}
-    >
-      {skeleton}
-    </View>
-  );
+  return <LoadingView style={{ flex: 1, overflow: "hidden" }}>{skeleton}</LoadingView>;
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { styled, useTheme } from "styled-components/native";
-import { fonts, getColor, radii, sizes, spacing } from "../../constants/theme";
+import { fonts, getColor, MAX_FONT_SCALE, radii, sizes, spacing } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { countCharacters } from "../../utils/text";
 import AppText from "./AppText";
@@ -57,7 +57,7 @@ export default function TextField({
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? "dark" : "light"}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
         />
         {characterLimit !== undefined && (

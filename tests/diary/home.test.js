@@ -7,6 +7,7 @@ import { createTokens, mockServer } from "../support/server";
 
 jest.mock("expo-router", () => ({
   useFocusEffect: (effect) => require("react").useEffect(effect, [effect]),
+  useNavigation: () => ({ setOptions: jest.fn() }),
   useScrollToTop: jest.fn()
 }));
 

@@ -2,7 +2,7 @@ import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { albumKeys } from "../../api/albumCache";
 import { dropOlderDiaryPages } from "../../api/diary";
-import { entryKeys } from "../../api/entries";
+import { entryKeys } from "../../api/entryCache";
 import { listOfflineImagePaths } from "../../api/offlineImages";
 import { useOfflineImages } from "../../hooks/useOfflineImages";
 import { offlineImages } from "../../services/offlineImages";

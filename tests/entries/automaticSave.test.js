@@ -1,6 +1,6 @@
 import * as Sentry from "@sentry/react-native";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
-import { entryKeys } from "../../api/entries";
+import { entryKeys } from "../../api/entryCache";
 import { useAutomaticSave } from "../../hooks/useAutomaticSave";
 import { startAwaitingVersion, useSavingStore } from "../../stores/savingStore";
 import { endSession, startSession } from "../../stores/sessionStore";

@@ -1,6 +1,6 @@
 import { styled } from "styled-components/native";
 import { radii, spacing } from "../../constants/theme";
-import Skeleton from "../common/Skeleton";
+import Skeleton from "./Skeleton";
 
 const LINE_WIDTHS = ["55%", "70%", "40%"];
 

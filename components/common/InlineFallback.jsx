@@ -1,10 +1,10 @@
-import { View } from "react-native";
 import { useIsOffline } from "../../stores/connectivityStore";
-import Notice from "../common/Notice";
+import LoadingView from "./LoadingView";
+import Notice from "./Notice";
 import RowsSkeleton from "./RowsSkeleton";
 
 /** QueryFallback for a part of a screen. Offline it is empty, because the banner explains that. */
-export default function InlineFallback({ query, errorMessage }) {
+export default function InlineFallback({ query, errorMessage, skeleton = <RowsSkeleton /> }) {
   const isOffline = useIsOffline();
 
   if (isOffline) return null;
@@ -18,9 +18,5 @@ export default function InlineFallback({ query, errorMessage }) {
       />
     );
   }
-  return (
-    <View accessible role="progressbar" aria-label="Loading">
-      <RowsSkeleton />
-    </View>
-  );
+  return <LoadingView>{skeleton}</LoadingView>;
 }

@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
 import { buildCardRows } from "../../utils/diaryRows";
-import EntryTile from "../Entry/EntryTile";
-import CardList from "./CardList";
+import CardList from "../Card/CardList";
+import EntryTile from "./EntryTile";
 
 const COLUMN_COUNT = 2;
 

@@ -1,9 +1,9 @@
 import * as Haptics from "expo-haptics";
 import { CARD } from "../../constants/card";
 import { describeCard } from "../../utils/cardCaption";
-import Card from "../Card/Card";
 import SelectionBadge from "../common/SelectionBadge";
 import Touchable from "../common/Touchable";
+import Card from "./Card";
 
 /** @param {"checkbox" | "radio"} props.role */
 export default function ChoiceCard({ card, width, role, isSelected, onPress }) {

@@ -14,7 +14,7 @@ const DRAWINGS = [
 const COLUMN_COUNT = 3;
 
 /** One photo in six styles. */
-export default function StyleGrid({ size }) {
+export default function StyleSamples({ size }) {
   const width = Math.floor((size - (COLUMN_COUNT - 1) * spacing.md) / COLUMN_COUNT);
   return (
     <View style={{ flexDirection: "row", flexWrap: "wrap", gap: spacing.md }}>
