@@ -28,10 +28,13 @@ TRAILING_MODIFIERS = {
     "gone": Modifier.NONE,
     "enough": Modifier.MORE,
 }
+# These refer back when they end a clause, as in "the pink is too much".
+FINAL_MODIFIERS = frozenset({"too much", "too many"})
 CLAUSE_BREAKS = frozenset({",", "but", "with", "just", "only", "then", "on", "in"})
 DISJUNCTIONS = frozenset({"or", "nor"})
 # "The pencil is too dark" and "on the flowers" point at the drawing; they ask for neither.
-DETERMINERS = frozenset({"the", "this", "that", "these", "my", "our"})
+POSSESSIVES = frozenset({"my", "our"})
+DETERMINERS = POSSESSIVES | {"the", "this", "that", "these"}
 COPULAS = frozenset({"is", "are", "was", "were", "isnt", "arent", "looks", "look", "seems"})
 # These occur in the styles' descriptions, but say nothing about which one is meant.
 FILLER_TEXT = (

@@ -3,13 +3,16 @@
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
+from itertools import zip_longest
 
 from drawing.descriptions.grammar import (
     CLAUSE_BREAKS,
     COPULAS,
     DETERMINERS,
     DISJUNCTIONS,
+    FINAL_MODIFIERS,
     MODIFIER_PHRASES,
+    POSSESSIVES,
     TRAILING_MODIFIERS,
 )
 from drawing.descriptions.terms import Modifier, Term
@@ -64,7 +67,8 @@ class PhraseMatcher:
         self.known_words = dict.fromkeys(sorted(known_words)).keys()
 
     def read_text(self, text: str) -> Reading:
-        return apply_modifiers(drop_references(list(self.scan_tokens(text))))
+        tokens = move_final_modifiers(list(self.scan_tokens(text)))
+        return apply_modifiers(drop_references(tokens))
 
     def scan_tokens(self, text: str) -> Iterator[Token]:
         """Yield the longest phrase at each position, or the word if there is none."""
@@ -93,21 +97,40 @@ class PhraseMatcher:
         )
 
 
+def move_final_modifiers(tokens: list[Token]) -> list[Token]:
+    """Reorder "the pink is too much" as "the too much pink is"."""
+    moved: list[Token] = []
+    term_index = None
+    for token, following in zip_longest(tokens, tokens[1:]):
+        ends_clause = following is None or following.text == ","
+        if token.text in FINAL_MODIFIERS and ends_clause and term_index is not None:
+            moved.insert(term_index, token)
+            continue
+        if token.topic or token.text == ",":
+            term_index = len(moved) if token.topic else None
+        moved.append(token)
+    return moved
+
+
 def drop_references(tokens: list[Token]) -> list[Token]:
     return [token for index, token in enumerate(tokens) if not is_reference(tokens, index)]
 
 
 def is_reference(tokens: list[Token], index: int) -> bool:
-    """Return whether the medium or decoration at index names something that is already there."""
-    token = tokens[index]
+    """Return whether the term at index names something that is already in the drawing."""
     if index == 0 or tokens[index - 1].text not in DETERMINERS:
         return False
-    if token.topic == "decorations":
-        return not any(
-            isinstance(item.value, Modifier) for item in tokens[max(index - 2, 0) : index]
-        )
+    has_modifier = index > 1 and isinstance(tokens[index - 2].value, Modifier)
     has_copula = any(item.text in COPULAS for item in tokens[index + 1 : index + 3])
-    return token.topic == "family" and has_copula
+    match tokens[index].topic:
+        case "decorations":
+            return not has_modifier
+        case "family":
+            return has_copula or tokens[index - 1].text in POSSESSIVES
+        case "boosted_hues":
+            return has_copula
+        case _:
+            return False
 
 
 def apply_modifiers(tokens: list[Token]) -> Reading:

@@ -57,6 +57,8 @@ def test_case_plurals_typos_and_accents_are_tolerated(text):
         ("don't add hearts", ["no hearts"]),
         ("remove the flowers", ["no flowers"]),
         ("no more pink", ["no pink"]),
+        ("the pink is too much", ["less pink"]),
+        ("the blue is too dark", ["lighter"]),
         ("too pink", ["less pink"]),
         ("not enough pink", ["more pink"]),
         ("not pink enough", ["more pink"]),

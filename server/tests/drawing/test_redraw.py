@@ -108,7 +108,7 @@ def test_wrong_style_chip_with_the_same_medium_uses_another_technique():
     assert (config.family, config.technique == SOFT_WASH.technique) == (Family.WATERCOLOR, False)
 
 
-@pytest.mark.parametrize("text", ["my pet is too dark", "the pencil lines are too thick"])
+@pytest.mark.parametrize("text", ["you forgot my pet", "the pencil lines are too thick"])
 def test_note_that_only_describes_the_drawing_keeps_the_style(text):
     config = apply_redraw_note(SOFT_WASH, RedrawNote(text=text))
 

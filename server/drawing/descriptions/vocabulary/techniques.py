@@ -11,7 +11,7 @@ def define_style(style_id: str, phrases: str, precedence: Precedence = Precedenc
 
 
 TERMS = (
-    define_style("wet_bloom", "wet on wet, wet in wet, drip, bleed, splatter"),
+    define_style("wet_bloom", "wet on wet, wet in wet, drip, splatter"),
     define_style("travel_journal", "ink and wash, line and wash, urban sketch"),
     define_style("picnic_gouache", "gouache, poster paint"),
     define_style("sepia_study", "dry brush"),

@@ -103,12 +103,16 @@ def paint_comic_backdrop(canvas: FloatArray, illustration: Illustration) -> None
     blend_layer(canvas, dots, 0.8 * compute_halftone(resize_field(tone, FULL_SIZE)))
 
 
+def paint_comic_panel(canvas: FloatArray, illustration: Illustration) -> None:
+    paper = canvas.copy()
+    paint_comic_backdrop(canvas, illustration)
+    blend_layer(canvas, paper, 1 - rasterize_polygons([COMIC_PANEL]))
+
+
 def paint_comic_colors(canvas: FloatArray, illustration: Illustration) -> None:
     """Solid flat color, shaded with a coarse dot screen."""
     if illustration.config.background in BACKDROPS:
-        paper = canvas.copy()
-        paint_comic_backdrop(canvas, illustration)
-        blend_layer(canvas, paper, 1 - rasterize_polygons([COMIC_PANEL]))
+        paint_comic_panel(canvas, illustration)
     blend_layer(canvas, illustration.flat_colors, illustration.alpha)
     paint_hair_strands(canvas, illustration, width=9)
     tone = 0.55 * smoothstep(0.08, 0.8, illustration.darkness) * illustration.shadable_area
