@@ -11,6 +11,7 @@ from rest_framework.views import APIView
 from rest_framework_simplejwt.tokens import AccessToken
 
 from accounts.permissions import get_request_user
+from common.validation import validate_input
 from dev.drawing_backend import OUTCOMES, set_drawing_outcome
 from dev.sample_entries import SampleEntry, create_sample_entries
 from dev.settings import MAIL_DIRECTORY
@@ -19,11 +20,6 @@ from drawing.catalog import STYLES_BY_ID
 from entries.models import MAX_REDRAW_COUNT, Usage
 
 MAX_ENTRY_COUNT = 3650
-
-
-def validate_input(serializer: serializers.BaseSerializer[Any]) -> Any:
-    serializer.is_valid(raise_exception=True)
-    return serializer.validated_data
 
 
 class EntriesView(APIView):
@@ -36,12 +32,11 @@ class EntriesView(APIView):
         )
 
     def post(self, request: Request) -> Response:
-        rows = validate_input(
-            serializers.ListSerializer(
-                data=request.data, child=self.InputSerializer(), max_length=MAX_ENTRY_COUNT
-            )
+        rows: serializers.ListSerializer[Any] = serializers.ListSerializer(
+            data=request.data, child=self.InputSerializer(), max_length=MAX_ENTRY_COUNT
         )
-        samples = [SampleEntry(**row) for row in rows]
+        rows.is_valid(raise_exception=True)
+        samples = [SampleEntry(**row) for row in rows.validated_data]
         entries = create_sample_entries(get_request_user(request), samples)
         return Response(
             [{"id": entry.id, "date": entry.date, "title": entry.title} for entry in entries]
@@ -56,7 +51,7 @@ class UsageView(APIView):
 
     def post(self, request: Request) -> Response:
         user = get_request_user(request)
-        counts = validate_input(self.InputSerializer(data=request.data))
+        counts = validate_input(self.InputSerializer, request.data)
         user.free_drawing_used = counts.pop("free_drawing_used", user.free_drawing_used)
         user.save(update_fields=["free_drawing_used"])
         if counts:
@@ -73,7 +68,7 @@ class DrawingOutcomeView(APIView):
         outcome = serializers.ChoiceField(OUTCOMES)
 
     def post(self, request: Request) -> Response:
-        fields = validate_input(self.InputSerializer(data=request.data))
+        fields = validate_input(self.InputSerializer, request.data)
         set_drawing_outcome(get_request_user(request).id, fields["outcome"])
         return Response(status=204)
 

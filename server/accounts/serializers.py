@@ -6,7 +6,7 @@ from rest_framework import serializers
 
 from accounts.models import Plan, User
 from accounts.password_reset import RESET_CODE_LENGTH
-from common.fields import GraphemeCharField
+from common.fields import SingleLineField
 from entries.quota import get_allowance
 
 MAX_DISPLAY_NAME_LENGTH = 30
@@ -57,7 +57,7 @@ class CredentialsSerializer(serializers.Serializer[Any]):
 
 
 class ProfileSerializer(serializers.Serializer[Any]):
-    display_name = GraphemeCharField(max_length=MAX_DISPLAY_NAME_LENGTH)
+    display_name = SingleLineField(max_length=MAX_DISPLAY_NAME_LENGTH)
 
 
 class SignUpSerializer(ProfileSerializer):

@@ -67,3 +67,9 @@ def delete_idle_guests() -> None:
     User.objects.filter(is_guest=True, created_at__lt=cutoff, entries__isnull=True).exclude(
         device_sessions__refreshed_at__gte=cutoff
     ).delete()
+
+
+def delete_idle_sessions() -> None:
+    """Delete the sessions of accounts that have not refreshed within SESSION_IDLE_TIMEOUT."""
+    cutoff = timezone.now() - SESSION_IDLE_TIMEOUT
+    DeviceSession.objects.filter(user__is_guest=False, refreshed_at__lt=cutoff).delete()

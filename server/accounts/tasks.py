@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from accounts.password_reset import mail_reset_code
-from accounts.sessions import delete_idle_guests
+from accounts.sessions import delete_idle_guests, delete_idle_sessions
 
 
 # SMTPException and socket errors are OSErrors.
@@ -13,3 +13,8 @@ def send_password_reset_code(email: str) -> None:
 @shared_task
 def delete_expired_guests() -> None:
     delete_idle_guests()
+
+
+@shared_task
+def delete_expired_sessions() -> None:
+    delete_idle_sessions()

@@ -9,7 +9,7 @@ from albums.limits import (
     MAX_REPORT_NOTE_LENGTH,
 )
 from albums.models import AlbumCard, Membership, Report
-from common.fields import GraphemeCharField
+from common.fields import GraphemeCharField, SingleLineField
 from entries.models import Entry
 from entries.responses import ImageKind, get_version_url
 
@@ -73,11 +73,11 @@ class AlbumFilterSerializer(serializers.Serializer[Any]):
 
 class AlbumCreateSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
-    name = GraphemeCharField(max_length=MAX_ALBUM_NAME_LENGTH)
+    name = SingleLineField(max_length=MAX_ALBUM_NAME_LENGTH)
 
 
 class AlbumUpdateSerializer(serializers.Serializer[Any]):
-    name = GraphemeCharField(max_length=MAX_ALBUM_NAME_LENGTH, required=False)
+    name = SingleLineField(max_length=MAX_ALBUM_NAME_LENGTH, required=False)
     cover_entry_id = serializers.UUIDField(required=False)
 
 

@@ -5,11 +5,11 @@ from rest_framework.views import APIView
 
 from accounts.permissions import HasAccount, get_request_user
 from accounts.serializers import MeSerializer
-from accounts.validation import validate_input
 from billing.receipts import verify_receipt
 from billing.serializers import ReceiptSerializer
 from billing.services import record_entitlement
 from common.throttling import enforce_rate_limit
+from common.validation import validate_input
 
 
 class EntitlementView(APIView):

@@ -9,7 +9,7 @@ from rest_framework.request import Request
 
 from common.files import read_file
 
-CONTENT_TYPES_BY_SUFFIX = {".jpg": "image/jpeg", ".png": "image/png", ".webp": "image/webp"}
+CONTENT_TYPES_BY_SUFFIX = {".jpg": "image/jpeg", ".webp": "image/webp"}
 # The responses argument of extend_schema for a view that returns an image.
 IMAGE_RESPONSES = {(200, "image/*"): OpenApiTypes.BINARY}
 
@@ -31,7 +31,3 @@ def build_private_image_response(key: str) -> HttpResponse:
         content_type=CONTENT_TYPES_BY_SUFFIX[PurePosixPath(key).suffix],
         headers={"Cache-Control": "private, max-age=31536000, immutable", "Vary": "Authorization"},
     )
-
-
-def build_export_response(content: bytes, *, content_type: str = "image/jpeg") -> HttpResponse:
-    return HttpResponse(content, content_type=content_type, headers={"Cache-Control": "no-store"})

@@ -142,7 +142,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "SCHEMA_PATH_PREFIX_TRIM": True,
     "SERVERS": [{"url": "/api/v1"}],
     "COMPONENT_SPLIT_REQUEST": True,
-    "ENUM_NAME_OVERRIDES": {},
+    "PATH_CONVERTER_OVERRIDES": {"id": {"type": "string", "format": "uuid"}},
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",
         "common.schema.add_error_responses",
@@ -236,6 +236,7 @@ PERIODIC_TASK_INTERVALS = {
     "entries.tasks.fail_overdue_jobs": timedelta(seconds=15),
     "common.tasks.delete_unreferenced_files": timedelta(seconds=10),
     "accounts.tasks.delete_expired_guests": timedelta(hours=1),
+    "accounts.tasks.delete_expired_sessions": timedelta(hours=1),
 }
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": interval, "options": {"expires": interval.total_seconds()}}

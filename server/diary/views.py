@@ -4,7 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.permissions import get_request_user
-from accounts.validation import validate_input
+from common.validation import validate_input
 from diary.selectors import find_memory, list_calendar_days, list_calendar_months
 from diary.serializers import (
     CalendarDaySerializer,

@@ -9,8 +9,8 @@ from rest_framework import serializers
 from rest_framework.request import Request
 
 from accounts.permissions import get_request_user
-from accounts.validation import validate_input
-from common import responses
+from common.responses import build_private_image_response
+from common.validation import validate_input
 from entries.exports import ExportSize, needs_watermark, render_export
 from entries.models import EntryVersion
 
@@ -31,7 +31,7 @@ def get_version_url(entry_id: UUID, version_id: UUID | None, kind: ImageKind) ->
 
 def build_version_response(version: EntryVersion, kind: ImageKind) -> HttpResponse:
     key = version.image_key if kind == ImageKind.IMAGE else version.thumbnail_key
-    return responses.build_private_image_response(key)
+    return build_private_image_response(key)
 
 
 def build_export_response(request: Request, version: EntryVersion) -> HttpResponse:
@@ -39,4 +39,4 @@ def build_export_response(request: Request, version: EntryVersion) -> HttpRespon
     size = ExportSize(validate_input(ExportQuerySerializer, request.query_params)["size"])
     is_watermarked = needs_watermark(get_request_user(request))
     content = render_export(version, is_watermarked=is_watermarked, size=size)
-    return responses.build_export_response(content)
+    return HttpResponse(content, content_type="image/jpeg", headers={"Cache-Control": "no-store"})

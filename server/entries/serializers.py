@@ -4,7 +4,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from common.fields import GraphemeCharField
+from common.fields import GraphemeCharField, SingleLineField
 from drawing.config import FeedbackChip, Stage
 from entries.exports import needs_watermark
 from entries.models import MAX_REDRAW_COUNT, Entry, EntryVersion, FailureCode
@@ -15,16 +15,6 @@ MAX_TITLE_LENGTH = 40
 MAX_NOTE_LENGTH = 120
 CHIP_CHOICES = [chip.value for chip in FeedbackChip]
 STAGE_CHOICES = [stage.value for stage in Stage]
-
-
-class TitleField(GraphemeCharField):
-    """One line of text. Line breaks and repeated spaces, as in pasted text, become one space."""
-
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(max_length=MAX_TITLE_LENGTH, allow_blank=True, **kwargs)
-
-    def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(" ".join(data.split()) if isinstance(data, str) else data)
 
 
 class EntryVersionSerializer(serializers.ModelSerializer[EntryVersion]):
@@ -131,7 +121,7 @@ class EntryCreationSerializer(serializers.Serializer[Any]):
     date = serializers.DateField()
     style_id = serializers.CharField(required=False)
     custom_style_id = serializers.UUIDField(required=False)
-    title = TitleField(default="")
+    title = SingleLineField(max_length=MAX_TITLE_LENGTH, allow_blank=True, default="")
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if ("style_id" in attrs) == ("custom_style_id" in attrs):
@@ -142,7 +132,7 @@ class EntryCreationSerializer(serializers.Serializer[Any]):
 
 
 class EntryUpdateSerializer(serializers.Serializer[Any]):
-    title = TitleField(required=False)
+    title = SingleLineField(max_length=MAX_TITLE_LENGTH, allow_blank=True, required=False)
     current_version = serializers.IntegerField(
         required=False, min_value=0, max_value=MAX_REDRAW_COUNT
     )

@@ -13,8 +13,8 @@ from rest_framework.views import APIView
 
 from accounts.models import User
 from accounts.permissions import get_request_user
-from accounts.validation import validate_input
 from common.responses import IMAGE_RESPONSES
+from common.validation import validate_input
 from entries.admission import create_entry, redraw_entry, retry_entry
 from entries.errors import EntryNotReadyError
 from entries.jobs import time_out_overdue_jobs

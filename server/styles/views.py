@@ -8,10 +8,10 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.permissions import get_request_user
-from accounts.validation import validate_input
 from common.pagination import CursorPagination
 from common.responses import IMAGE_RESPONSES
 from common.throttling import enforce_rate_limit
+from common.validation import validate_input
 from drawing.catalog.style import SAMPLE_DIRECTORY
 from drawing.descriptions import parse_description
 from styles.models import CustomStyle, Style

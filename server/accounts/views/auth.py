@@ -22,8 +22,8 @@ from accounts.services import sign_up
 from accounts.sessions import refresh_session, sign_in, sign_out, start_guest_session
 from accounts.tasks import send_password_reset_code
 from accounts.tokens import get_token_session
-from accounts.validation import validate_input
 from common.throttling import enforce_rate_limit, get_client_address, refund_attempt
+from common.validation import validate_input
 
 
 class TokenlessView(APIView):

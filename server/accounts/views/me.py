@@ -14,7 +14,7 @@ from accounts.serializers import (
     ProfileSerializer,
 )
 from accounts.services import change_display_name, change_email, change_password, delete_account
-from accounts.validation import validate_input
+from common.validation import validate_input
 
 
 class MeView(APIView):

@@ -5,7 +5,6 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts.validation import validate_input
 from albums.selectors import build_album_summaries, get_album_summary, select_memberships
 from albums.serializers import (
     AlbumCreateSerializer,
@@ -22,6 +21,7 @@ from albums.services.albums import (
 )
 from albums.views.base import AccountView
 from common.pagination import CursorPagination
+from common.validation import validate_input
 
 
 class AlbumPagination(CursorPagination):

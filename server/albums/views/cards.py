@@ -8,7 +8,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.models import User
-from accounts.validation import validate_input
 from albums.access import get_membership
 from albums.models import AlbumCard
 from albums.selectors import get_card, select_album_cards, select_available_entries
@@ -22,6 +21,7 @@ from albums.services.cards import add_cards, remove_card
 from albums.views.base import AccountView
 from common.pagination import CursorPagination
 from common.responses import IMAGE_RESPONSES
+from common.validation import validate_input
 from entries.models import EntryVersion
 from entries.pagination import EntryPagination
 from entries.responses import (

@@ -5,13 +5,13 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts.validation import validate_input
 from albums.selectors import get_card, select_visible_comments
 from albums.serializers import CommentSerializer
 from albums.services.comments import create_comment, delete_comment
 from albums.views.base import AccountView
 from common.pagination import CursorPagination
 from common.throttling import enforce_rate_limit
+from common.validation import validate_input
 
 
 class CommentListView(AccountView):

@@ -6,11 +6,11 @@ from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts.validation import validate_input
 from albums.serializers import ReportSerializer
 from albums.services.reports import ReportInput, report_card, report_comment, report_drawing
 from albums.views.base import AccountView
 from common.throttling import enforce_rate_limit
+from common.validation import validate_input
 
 report_schema = extend_schema(request=ReportSerializer, responses={204: None})
 

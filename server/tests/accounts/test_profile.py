@@ -23,6 +23,12 @@ def test_display_name_is_changed():
     assert client.get("/api/v1/me").json()["display_name"] == "민지 🐶"
 
 
+def test_pasted_display_name_becomes_one_line():
+    response = create_api_client(create_user()).patch("/api/v1/me", {"display_name": "Ann\n Lee"})
+
+    assert response.json()["display_name"] == "Ann Lee"
+
+
 def test_profile_update_ignores_plan():
     client = create_api_client(create_user())
 

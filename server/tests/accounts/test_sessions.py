@@ -3,9 +3,9 @@ from datetime import timedelta
 import pytest
 from rest_framework.test import APIClient
 
-from accounts.models import User
+from accounts.models import DeviceSession, User
 from accounts.signals import session_revoked
-from accounts.tasks import delete_expired_guests
+from accounts.tasks import delete_expired_guests, delete_expired_sessions
 from tests.factories.accounts import (
     create_api_client,
     create_bearer_client,
@@ -172,3 +172,15 @@ def test_guest_expiry_keeps_idle_account(time_machine):
     delete_expired_guests()
 
     assert User.objects.filter(id=user.id).exists()
+
+
+def test_periodic_task_deletes_only_idle_sessions_of_accounts(time_machine):
+    guest, idle_user, active_user = create_guest(), create_user(), create_user()
+    create_tokens(guest)
+    create_tokens(idle_user)
+    time_machine.shift(timedelta(days=181))
+    create_tokens(active_user)
+
+    delete_expired_sessions()
+
+    assert {session.user for session in DeviceSession.objects.all()} == {guest, active_user}

@@ -56,6 +56,17 @@ def test_invalid_name_is_refused(owner_client, name, error_code):
     assert (response.status_code, response.json()["fields"]) == (400, {"name": [error_code]})
 
 
+def test_pasted_name_becomes_one_line(owner_client):
+    assert post_album(owner_client, name="Our\r\n  trip").json()["name"] == "Our trip"
+
+
+def test_uppercase_id_works_in_the_path(owner_client):
+    album_id = str(uuid4()).upper()
+    post_album(owner_client, name="Trip", album_id=album_id)
+
+    assert owner_client.get(f"/api/v1/albums/{album_id}").status_code == 200
+
+
 def test_name_length_counts_user_perceived_characters(owner_client):
     assert post_album(owner_client, name=FAMILY_EMOJI * 30).status_code == 201
 

@@ -17,6 +17,7 @@ def test_length_counts_user_perceived_characters(text):
         (FAMILY_EMOJI, "min_length"),
         (FAMILY_EMOJI * 4, "max_length"),
         ("ab" + "\u0301" * 100, "max_length"),
+        ("\u200b \u3164", "blank"),
         ("a\x00", "null_characters_not_allowed"),
     ],
 )

@@ -162,6 +162,10 @@ def test_pasted_title_becomes_one_line(client):
     assert post_entry(client, title="  Walk\r\n home ").data["title"] == "Walk home"
 
 
+def test_invisible_title_is_blank(client):
+    assert post_entry(client, title="\u200b").data["title"] == ""
+
+
 def test_unknown_style_is_invalid_input(client):
     response = post_entry(client, style_id="no_such_style")
 
