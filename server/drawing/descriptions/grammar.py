@@ -8,8 +8,8 @@ MODIFIER_PHRASES = {
     Modifier.NONE: (
         "no, not, non, never, without, w o, dont, doesnt, isnt, arent, shouldnt, cant, nothing, "
         "none, zero, remove, delete, erase, drop, skip, omit, avoid, lose, ditch, hate, dislike, "
-        "rid of, dont want, take out, take away, leave out, instead of, rather than, "
-        "anything but, except"
+        "rid of, dont want, dont like, dont need, take out, take away, leave out, instead of, "
+        "rather than, anything but, except"
     ),
     Modifier.LESS: (
         "less, fewer, too, too much, too many, not so, not as, not too, not very, nothing too, "

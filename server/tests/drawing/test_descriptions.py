@@ -59,6 +59,7 @@ def test_case_plurals_typos_and_accents_are_tolerated(text):
         ("no more pink", ["no pink"]),
         ("the pink is too much", ["less pink"]),
         ("the blue is too dark", ["lighter"]),
+        ("I don't like the hearts", ["no hearts"]),
         ("too pink", ["less pink"]),
         ("not enough pink", ["more pink"]),
         ("not pink enough", ["more pink"]),

@@ -24,7 +24,9 @@ def define_colored_background(hue_term: Term) -> Term:
     hue = hue_term.plain
     changes = (*hue.changes, Assign("background", Background.WASH))
     return Term(
-        ", ".join(f"{phrase} background" for phrase in hue_term.phrases.split(", ")),
+        ", ".join(
+            f"{phrase} background, background {phrase}" for phrase in hue_term.phrases.split(", ")
+        ),
         Meaning(f"{hue.label} background", changes),
         hue_term.less,
         precedence=Precedence.MOOD,
@@ -48,7 +50,7 @@ PAPERS = (
     define_paper("gray paper", "gray paper, toned paper, gray background", Paper.GRAY),
     define_paper(
         "black paper",
-        "black paper, dark paper, black background, on black",
+        "black paper, dark paper, black background, background black, on black",
         Paper.BLACK,
     ),
     define_paper("canvas", "canvas, linen, fabric", Paper.CANVAS),
@@ -72,7 +74,8 @@ BACKGROUNDS = (
     ),
     Term(
         "plain background, white background, blank background, empty background, clean background, "
-        "simple background, on white, plain, isolated, just the subject, only the subject",
+        "simple background, background white, on white, plain, isolated, just the subject, "
+        "only the subject",
         PLAIN_BACKGROUND,
         FULL_BACKGROUND,
     ),
