@@ -35,6 +35,10 @@ from drawing.raster import grow_mask, rasterize_mask, shift_field
 from drawing.scene import Eyewear, Person
 
 SHADING_GAIN = 0.6
+SKIN_CHROMA_GAIN = 1.18
+MAX_BOOSTED_CHROMA = 32
+# Skin lightness, and the lightness added to it. Dark skin gets none.
+SKIN_GLOW = (48, 58, 72, 82), (0, 3, 3, 0)
 # The form of dark skin shows in its highlights, and that of light skin in its shadows.
 SKIN_LIGHTNESS_RANGE = (32, 62)
 HIGHLIGHT_GAINS = (0.8, 0.4)
@@ -101,6 +105,16 @@ def find_face_parts(person: Person, window: Window) -> FaceParts:
         beard=blur_field(rasterize_mask(person.beard_outlines)[window], 0.015 * person.size),
         skin=np.maximum(person.face_mask[window], person.neck_mask[window]),
     )
+
+
+def choose_skin_color(person: Person) -> FloatArray:
+    """Lab skin color with the extra chroma and glow that keep a painted face from looking gray."""
+    lightness, red_green, yellow_blue = convert_to_lab(person.skin_color)
+    gain = np.clip(
+        MAX_BOOSTED_CHROMA / (np.hypot(red_green, yellow_blue) + 1e-3), 1, SKIN_CHROMA_GAIN
+    )
+    glow = np.interp(lightness, *SKIN_GLOW)
+    return np.array([lightness + glow, gain * red_green, gain * yellow_blue], np.float32)
 
 
 def find_chin_shadow(person: Person, window: Window) -> FloatArray:
@@ -200,7 +214,7 @@ def simplify_face(
 
     An emphasis of 1 restores all of the photographed light and shade.
     """
-    parts, skin = find_face_parts(person, window), convert_to_lab(person.skin_color)
+    parts, skin = find_face_parts(person, window), choose_skin_color(person)
     smooth = smooth_skin(lab[window], parts, person.size / 2)
     shading, contrast = separate_shading(np.ascontiguousarray(smooth[..., 0]), parts, person)
     shading -= CHIN_SHADOW_DEPTH * find_chin_shadow(person, window)

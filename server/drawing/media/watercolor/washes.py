@@ -129,11 +129,11 @@ def lighten_skin(density: FloatArray, bare_skin: FloatArray) -> FloatArray:
     """The skin's lightest tone. Removing gray, unlike thinning, keeps dark skin from ashiness."""
     even = blur_masked(density, bare_skin, 3)
     gray = compute_gray(even)
-    light_tone = 0.8 * blur_field(cv2.erode(gray, np.ones((21, 21), np.uint8)), 16)
+    light_tone = 0.74 * blur_field(cv2.erode(gray, np.ones((21, 21), np.uint8)), 16)
     thinned = scale_channels(even, np.minimum(light_tone / (gray + 1e-3), 1))
     without_gray = even - np.maximum(gray - light_tone, 0)[..., None]
     # On dark skin a glaze's edge looks like a patch, so most shading goes into the wet wash.
-    wet_shading = 0.5 * smoothstep(0.35, 0.8, light_tone)
+    wet_shading = 0.5 * smoothstep(0.45, 0.8, light_tone)
     return np.clip(blend_fields(0.5 * (thinned + without_gray), even, wet_shading), 0, density)
 
 
