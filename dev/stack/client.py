@@ -15,6 +15,8 @@ from dev.stack.deployment import PROXY_HEADERS, Deployment
 from dev.stack.processes import wait_until
 
 STYLE_ID = "soft_wash"
+# Creating one for each client would take CPU time from the reads that are being timed.
+SSL_CONTEXT = httpx.create_ssl_context()
 
 
 def create_subscriber() -> User:
@@ -34,7 +36,7 @@ class ApiClient:
         self.access_token = start_session(user=self.user, previous_session=None).access
         self.origins = cycle(deployment.api_origins)
         headers = {**PROXY_HEADERS, "Authorization": f"Bearer {self.access_token}"}
-        self.http = httpx.Client(headers=headers, timeout=60)
+        self.http = httpx.Client(headers=headers, timeout=60, verify=SSL_CONTEXT)
 
     def build_request(self, method: str, path: str, **options: Any) -> httpx.Request:
         """path is relative to /api/v1, or a server-relative URL that a reply gave."""
