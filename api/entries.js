@@ -103,7 +103,7 @@ export function useDeleteEntryMutation(entryId, onDeleted) {
   return useMutation({
     mutationFn: () =>
       apiClient.delete(`/entries/${entryId}`).catch((error) => {
-        // After a lost reply, the entry is already gone.
+        // After a lost reply, the entry is already deleted.
         if (getErrorCode(error) !== "not_found") throw error;
       }),
     onSuccess: () => {

@@ -78,14 +78,21 @@ test("a mailed code resets the password and signs in", async ({ page }) => {
   await expect(page.getByRole("button", { name: `Mina, ${email}` })).toBeVisible();
 });
 
-test("the name, email and password can be changed", async ({ page }) => {
-  const user = await createAccount();
-  const email = createEmail();
-  await openApp(page, { user, path: "/settings/profile" });
+test("the name can be changed", async ({ page }) => {
+  await openApp(page, { user: await createAccount(), path: "/settings/profile" });
 
   await pressButton(page, /^Name/);
   await fillFields(page, { Name: "민지 🐶" });
   await pressButton(page, "Save");
+
+  await expect(page.getByRole("button", { name: "Name 민지 🐶" })).toBeVisible();
+});
+
+test("a changed email and password sign in", async ({ page }) => {
+  const user = await createAccount();
+  const email = createEmail();
+  await openApp(page, { user, path: "/settings/profile" });
+
   await pressButton(page, /^Email/);
   await fillFields(page, { "New email": email, Password: user.password });
   await pressButton(page, "Save");
@@ -93,7 +100,7 @@ test("the name, email and password can be changed", async ({ page }) => {
   await fillFields(page, { "Current password": user.password, "New password": NEW_PASSWORD });
   await pressButton(page, "Save");
 
-  await expect(page.getByRole("button", { name: "Name 민지 🐶" })).toBeVisible();
+  await expect(page.getByText("Password changed")).toBeVisible();
   await expect(signInByApi({ email, password: NEW_PASSWORD })).resolves.toHaveProperty("access");
 });
 

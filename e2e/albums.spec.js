@@ -54,22 +54,31 @@ test("an entry is added to an existing album and to a new one", async ({ page })
   await expect(page.getByText("Added", { exact: true })).toHaveCount(2);
 });
 
-test("the owner renames an album and chooses its cover", async ({ page }) => {
+test("the owner renames an album", async ({ page }) => {
   const user = await createAccount();
   const album = await createAlbum(user);
-  const [, olderCard] = await addCards(user, album, ["Walk home", "Pizza night"]);
   await openApp(page, { user, path: `/albums/${album.id}` });
 
   await getButton(page, "Album options").click();
   await getButton(page, "Rename").click();
   await page.getByLabel("Album name").fill("산책 🐶 <b>&");
   await getButton(page, "Save").click();
+
+  await expect(page.getByRole("heading", { name: "산책 🐶 <b>&" })).toBeVisible();
+});
+
+test("the owner chooses an album's cover", async ({ page }) => {
+  const user = await createAccount();
+  const album = await createAlbum(user);
+  const [, olderCard] = await addCards(user, album, ["Walk home", "Pizza night"]);
+  await openApp(page, { user, path: `/albums/${album.id}` });
+
   await getButton(page, "Album options").click();
   await getButton(page, "Choose cover").click();
   await page.getByRole("radio", { name: "Pizza night" }).click();
   await getButton(page, "Use as cover").click();
 
-  await expect(page.getByRole("heading", { name: "산책 🐶 <b>&" })).toBeVisible();
+  await expect(page.getByText("Cover changed")).toBeVisible();
   expect((await callApi(user, "GET", `/albums/${album.id}`)).cover_entry_id).toBe(olderCard.id);
 });
 

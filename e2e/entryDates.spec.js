@@ -53,7 +53,9 @@ test.describe("in Seoul", () => {
     expect((await drawDraft(page, user)).date).toBe(date);
   });
 
-  test("a photo picked at 23:58 is drawn at 00:02 under its own date", async ({ page }) => {
+  test("a photo picked at 23:58 is drawn at 00:02 under its own date, and the strip moves on", async ({
+    page
+  }) => {
     const date = getToday("Asia/Seoul");
     const pickTime = Date.parse(`${date}T23:58+09:00`);
     const user = await createSubscriber();
@@ -64,5 +66,9 @@ test.describe("in Seoul", () => {
     await page.clock.setSystemTime(pickTime + 4 * 60_000);
 
     expect((await drawDraft(page, user)).date).toBe(date);
+    await getButton(page, "Back").click();
+    const days = page.getByRole("group", { name: "Last seven days" }).getByLabel(/day, /);
+    await expect(days.nth(-2)).toHaveAccessibleName(/, 1 entry$/);
+    await expect(days.last()).toHaveAccessibleName(/^Today, /);
   });
 });

@@ -16,13 +16,13 @@ const PAGE_SIZES = { A4: { width: 595, height: 842 }, Letter: { width: 612, heig
 const EXPORT_URL = /\/export\?size=print/;
 
 /** Matches a number that is at most 0.5 from `points`. */
-const approximate = (points) => expect.closeTo(points, 0);
+const matchPoints = (points) => expect.closeTo(points, 0);
 
 function expectTrueCardSize(pdf) {
   expect(measureCards(pdf)).toEqual({
-    widths: Array(3).fill(approximate(155.9)),
-    heights: Array(3).fill(approximate(240.9)),
-    gutters: Array(4).fill(approximate(4 * POINTS_PER_MILLIMETER))
+    widths: Array(3).fill(matchPoints(155.9)),
+    heights: Array(3).fill(matchPoints(240.9)),
+    gutters: Array(4).fill(matchPoints(4 * POINTS_PER_MILLIMETER))
   });
 }
 
@@ -79,7 +79,7 @@ for (const [paperName, { width, height }] of Object.entries(PAGE_SIZES)) {
       const pdf = await savePdf(page);
 
       expect(pdf.pageSizes).toEqual(
-        Array(pageCount).fill({ width: approximate(width), height: approximate(height) })
+        Array(pageCount).fill({ width: matchPoints(width), height: matchPoints(height) })
       );
       expectTrueCardSize(pdf);
     }

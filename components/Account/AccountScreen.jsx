@@ -5,7 +5,7 @@ import FileText from "lucide-react-native/icons/file-text";
 import LogOut from "lucide-react-native/icons/log-out";
 import Shield from "lucide-react-native/icons/shield";
 import Sparkles from "lucide-react-native/icons/sparkles";
-import Trash from "lucide-react-native/icons/trash-2";
+import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { styled } from "styled-components/native";
 import { useMeQuery } from "../../api/me";
@@ -58,7 +58,7 @@ export default function AccountScreen() {
           <ListRow icon={LogOut} label="Sign out" onPress={() => setIsConfirmingSignOut(true)} />
         )}
         <ListRow
-          icon={Trash}
+          icon={Trash2}
           label={hasAccount ? "Delete account" : "Delete my data"}
           isDestructive
           onPress={() => router.push("/settings/delete-account")}

@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import { showToast } from "../../stores/toastStore";
 import Screen from "../common/Screen";
 
-/** Replaces a screen whose subject is gone: returns to `href` and explains why with `message`. */
+/** Replaces a screen whose subject no longer exists: returns to `href` and explains why with `message`. */
 export default function ScreenExit({ href, message }) {
   useFocusEffect(
     useCallback(() => {

@@ -31,7 +31,7 @@ function DayEntries({ date }) {
     <ScrollingState>
       {entries ? (
         <StateView title="Nothing was drawn on this day.">
-          <Button label="Back to your diary" variant="secondary" onPress={() => goBack()} />
+          <Button label="Back to my diary" variant="secondary" onPress={() => goBack()} />
         </StateView>
       ) : (
         <QueryFallback query={query} skeleton={<CardGridSkeleton rowCount={1} />} />

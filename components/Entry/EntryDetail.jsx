@@ -1,4 +1,4 @@
-import Trash from "lucide-react-native/icons/trash";
+import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { useMeQuery } from "../../api/me";
 import { useEntryCardWidth } from "../../hooks/useEntryCardWidth";
@@ -31,7 +31,7 @@ export default function EntryDetail({ entry }) {
   const saveProblem = useSaveProblem(entry);
   const isWatermarked = me ? me.plan === "none" : entry.watermarked;
   const cardWidth = useEntryCardWidth({
-    noticeCount: [isOffline, saveProblem, entry.error_code].filter(Boolean).length,
+    noticeCount: [isOffline || saveProblem, entry.error_code].filter(Boolean).length,
     isWatermarked
   });
   const [openModal, setOpenModal] = useState(null);
@@ -49,7 +49,7 @@ export default function EntryDetail({ entry }) {
 
   const deleteButton = (
     <IconButton
-      icon={Trash}
+      icon={Trash2}
       label="Delete"
       isDisabled={isOffline}
       onPress={() => setOpenModal("delete")}
@@ -71,7 +71,7 @@ export default function EntryDetail({ entry }) {
     >
       <OfflineBanner message="You can still edit the title." />
       {entry.error_code && <RedrawFailureNotice errorCode={entry.error_code} />}
-      {saveProblem && <SaveNotice outcome={saveProblem} />}
+      {saveProblem && !isOffline && <SaveNotice outcome={saveProblem} />}
       <EntryCard
         entry={entry}
         width={cardWidth}

@@ -32,7 +32,7 @@ export default function EntryFallbackScreen({ query }) {
     <Screen header={<StackHeader />}>
       {isDeleted(query) ? (
         <StateView title="This entry was deleted">
-          <Button label="Back to your diary" variant="secondary" onPress={() => goBack()} />
+          <Button label="Back to my diary" variant="secondary" onPress={() => goBack()} />
         </StateView>
       ) : (
         <QueryFallback query={query} skeleton={skeleton} />

@@ -9,7 +9,7 @@ export default function MissingDraftScreen() {
   return (
     <Screen header={<StackHeader />}>
       <StateView title="A drawing starts with a photo">
-        <Button label="Go to your diary" onPress={() => router.dismissTo("/")} />
+        <Button label="Go to my diary" onPress={() => router.dismissTo("/")} />
       </StateView>
     </Screen>
   );

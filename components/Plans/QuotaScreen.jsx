@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { styled } from "styled-components/native";
 import { useEntitlementSyncQuery } from "../../api/billing";
 import { useMeQuery } from "../../api/me";
-import { radii, spacing } from "../../constants/theme";
+import { spacing } from "../../constants/theme";
 import { useAllowance } from "../../hooks/useAllowance";
 import { formatRemainingEntries, formatRenewalDate } from "../../utils/allowance";
 import { goBack } from "../../utils/navigation";
@@ -63,6 +63,16 @@ function getVariant(allowance) {
   return { ...usedUp, pose: "empty", actions: [{ label: "Back to my diary" }] };
 }
 
+function QuotaSkeleton() {
+  return (
+    <Content style={{ alignItems: "center" }}>
+      <Skeleton width={130} height={200} />
+      <Skeleton width="75%" height={30} />
+      <Skeleton width="90%" height={18} />
+    </Content>
+  );
+}
+
 /** Explains why + cannot start an entry. It updates if a renewal turns out to have arrived. */
 export default function QuotaScreen() {
   useEntitlementSyncQuery();
@@ -73,7 +83,7 @@ export default function QuotaScreen() {
   if (!allowance || (allowance.remaining_entry_count > 0 && meQuery.isFetching)) {
     return (
       <Screen header={header}>
-        <QueryFallback query={meQuery} skeleton={<Skeleton height={280} radius={radii.panel} />} />
+        <QueryFallback query={meQuery} skeleton={<QuotaSkeleton />} />
       </Screen>
     );
   }

@@ -12,8 +12,9 @@ import {
   getCardTile
 } from "../support/albums";
 import { API_URL, callApi, createAccount, createGuest } from "../support/api";
-import { expect, failRequests, openApp, setServerReachable, test } from "../support/fixtures";
+import { expect, openApp, setServerReachable, test } from "../support/fixtures";
 import { captureScreen } from "../support/screens";
+import { captureFallbacks, captureModal, captureWhenVisible } from "./capture";
 
 const TITLES = [
   "One stick, two dogs",
@@ -30,36 +31,6 @@ const TITLES = [
 const LONGEST_ALBUM_NAME = "Grandma's ninetieth birthday 🎂";
 const LONGEST_DISPLAY_NAME = "Maximiliana Wolkenstein-Okafor";
 const LONGEST_COMMENT = "This one belongs on the fridge, right next to the last one. ".repeat(5);
-// A client error is not retried, so the error state appears without the retries' delay.
-const UNRETRIED_FAILURE = { status: 400, code: "service_unavailable" };
-
-/** Waits for `text`, then captures the screen. */
-async function captureText(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
-/** Captures the open sheet or dialog whose title is `title`, then closes it. */
-async function captureModal(page, title, name) {
-  const modal = page.getByRole("dialog", { name: title });
-  await expect(modal).toBeVisible();
-  await captureScreen(page, name);
-  await page.keyboard.press("Escape");
-  await expect(modal).toBeHidden();
-}
-
-/** Captures the loading and the error state of the screen that `openScreen` opens. */
-async function captureFallbacks(page, { name, pattern, openScreen }) {
-  const heldRoute = new Promise((resolve) => page.route(pattern, resolve));
-  await openScreen();
-  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
-  await captureScreen(page, `${name}-loading`);
-  await failRequests(page, pattern, UNRETRIED_FAILURE);
-  await (await heldRoute).abort();
-  await captureText(page, /^Couldn't load/, `${name}-error`);
-  await page.unroute(pattern);
-  await getButton(page, "Try again").click();
-}
 
 async function createFamily() {
   const [{ owner, member, album }, sam] = await Promise.all([
@@ -80,27 +51,27 @@ test("Albums: loading, error, empty and its sheets", async ({ page }) => {
     pattern: /\/api\/v1\/albums\?/,
     openScreen: () => openApp(page, { user, path: "/albums" })
   });
-  await captureText(page, "Make an album to collect your cards.", "albums-empty");
+  await captureWhenVisible(page, "albums-empty", "Make an album to collect your cards.");
 
   await getButton(page, "Enter a code").click();
   await page.getByLabel("Invite code").fill("zzzz 2222");
   await getButton(page, "Continue").click();
   await expect(page.getByText("This invite no longer works.")).toBeVisible();
-  await captureModal(page, "Enter a code", "albums-code-refused");
+  await captureModal(page, "albums-code-refused", "Enter a code");
 
   await getButton(page, "New album").click();
-  await captureText(page, "Only you see it", "albums-new");
+  await captureWhenVisible(page, "albums-new", "Only you see it");
   await page.getByLabel("Album name").fill(LONGEST_ALBUM_NAME);
   await getButton(page, "Create album").click();
-  await captureText(page, "No cards here yet", "album-empty");
+  await captureWhenVisible(page, "album-empty", "No cards here yet");
   await captureFallbacks(page, {
     name: "album-add-cards",
     pattern: /\/available-entries/,
     openScreen: () => getButton(page, "Add cards").click()
   });
-  await captureText(page, "No cards to add", "album-add-cards-empty");
+  await captureWhenVisible(page, "album-add-cards-empty", "No cards to add");
   await setServerReachable(page, false);
-  await captureText(page, "Offline.", "album-add-cards-offline");
+  await captureWhenVisible(page, "album-add-cards-offline", "Offline.");
 });
 
 test("Albums: the owner's screens", async ({ page }) => {
@@ -112,15 +83,15 @@ test("Albums: the owner's screens", async ({ page }) => {
   await addEntries(owner, await createAlbum(owner, "Just for me"), cards.slice(2, 9));
   await createTitledEntries(owner, ["Market morning", "Rainy tram", "Late swim", "Blue hour"]);
   await openApp(page, { user: owner, path: "/albums" });
-  await captureText(page, "Little walks", "albums-full");
+  await captureWhenVisible(page, "albums-full", "Little walks");
 
   await page.getByRole("button", { name: "Family, shared" }).click();
   await expect(getCardTile(page, TITLES[0])).toBeVisible();
   await captureScreen(page, "album-full");
   await getButton(page, "Album options").click();
-  await captureText(page, "Choose cover", "album-menu");
+  await captureWhenVisible(page, "album-menu", "Choose cover");
   await getButton(page, "Delete album").click();
-  await captureModal(page, "Delete “Family”?", "album-delete");
+  await captureModal(page, "album-delete", "Delete “Family”?");
   await getButton(page, "Album options").click();
   await getButton(page, "Choose cover").click();
   await page.getByRole("radio", { name: TITLES[1] }).click();
@@ -132,13 +103,13 @@ test("Albums: the owner's screens", async ({ page }) => {
   await getButton(page, "Close").click();
 
   await getCardTile(page, TITLES[0]).click();
-  await captureText(page, "Print this one", "card-comments");
+  await captureWhenVisible(page, "card-comments", "Print this one");
   await setServerReachable(page, false);
-  await captureText(page, "Offline.", "card-offline");
+  await captureWhenVisible(page, "card-offline", "Offline.");
   await getButton(page, "Back").click();
-  await captureText(page, "Offline.", "album-offline");
+  await captureWhenVisible(page, "album-offline", "Offline.");
   await getButton(page, "Back").click();
-  await captureText(page, "Offline.", "albums-offline");
+  await captureWhenVisible(page, "albums-offline", "Offline.");
 });
 
 test("Members and invites", async ({ page }) => {
@@ -150,24 +121,24 @@ test("Members and invites", async ({ page }) => {
     openScreen: () => openApp(page, { user: owner, path: `/albums/${album.id}` })
   });
   await page.getByRole("button", { name: "Members:" }).click();
-  await captureText(page, "3 of 20 people", "members");
+  await captureWhenVisible(page, "members", "3 of 20 people");
   await getButton(page, "Options for Jo").click();
   await getButton(page, "Remove from album").click();
-  await captureModal(page, "Remove Jo?", "members-remove");
+  await captureModal(page, "members-remove", "Remove Jo?");
 
   await captureFallbacks(page, {
     name: "invites",
     pattern: /\/api\/v1\/.*\/invites$/,
     openScreen: () => page.getByRole("button", { name: "Invites" }).click()
   });
-  await captureText(page, "No open invites", "invites-empty");
+  await captureWhenVisible(page, "invites-empty", "No open invites");
   await createInvite(owner, album);
   await getButton(page, "Invite someone").click();
-  await captureText(page, "Not used yet", "invites-open");
+  await captureWhenVisible(page, "invites-open", "Not used yet");
   await setServerReachable(page, false);
-  await captureText(page, "Offline.", "invites-offline");
+  await captureWhenVisible(page, "invites-offline", "Offline.");
   await getButton(page, "Back").click();
-  await captureText(page, "Offline.", "members-offline");
+  await captureWhenVisible(page, "members-offline", "Offline.");
 });
 
 test("A member's card, reports and blocks", async ({ page }) => {
@@ -180,21 +151,21 @@ test("A member's card, reports and blocks", async ({ page }) => {
     pattern: /\/comments$/,
     openScreen: () => openApp(page, { user: member, path: card.path })
   });
-  await captureText(page, "No comments yet", "card-empty");
+  await captureWhenVisible(page, "card-empty", "No comments yet");
   await addComment(author, card, LONGEST_COMMENT);
   await page.getByRole("textbox", { name: "Comment" }).fill(`${LONGEST_COMMENT} Really.`);
-  await captureText(page, `${LONGEST_DISPLAY_NAME}now`, "card-longest-text");
+  await captureWhenVisible(page, "card-longest-text", `${LONGEST_DISPLAY_NAME}now`);
 
   await getButton(page, "Card options").click();
-  await captureText(page, "Report card", "card-menu");
+  await captureWhenVisible(page, "card-menu", "Report card");
   await getButton(page, "Report card").click();
   await page.getByRole("radio", { name: "Spam" }).click();
-  await captureModal(page, "Report this card", "card-report");
+  await captureModal(page, "card-report", "Report this card");
   await getButton(page, "Card options").click();
   await getButton(page, `Block ${LONGEST_DISPLAY_NAME}`).click();
-  await captureText(page, "You won't see their cards", "card-block");
+  await captureWhenVisible(page, "card-block", "You won't see their cards");
   await chooseInModal(page, `Block ${LONGEST_DISPLAY_NAME}?`, "Block");
-  await captureText(page, "3 people", "album-as-member");
+  await captureWhenVisible(page, "album-as-member", "3 people");
 });
 
 test("Blocked people", async ({ page }) => {
@@ -205,12 +176,12 @@ test("Blocked people", async ({ page }) => {
     pattern: /\/api\/v1\/blocks$/,
     openScreen: () => openApp(page, { user: owner, path: "/settings/blocked" })
   });
-  await captureText(page, "Unblock", "blocked-full");
+  await captureWhenVisible(page, "blocked-full", "Unblock");
   await setServerReachable(page, false);
-  await captureText(page, "Offline.", "blocked-offline");
+  await captureWhenVisible(page, "blocked-offline", "Offline.");
   await setServerReachable(page, true);
   await getButton(page, "Unblock Jo").click();
-  await captureText(page, "You haven't blocked anyone", "blocked-empty");
+  await captureWhenVisible(page, "blocked-empty", "You haven't blocked anyone");
 });
 
 test("Add to album", async ({ page }) => {
@@ -218,9 +189,9 @@ test("Add to album", async ({ page }) => {
   await createAlbum(owner, LONGEST_ALBUM_NAME);
   await openApp(page, { user: owner, path: `/entries/${card.id}` });
   await getButton(page, "Add to album").click();
-  await captureText(page, "Added", "add-to-album");
+  await captureWhenVisible(page, "add-to-album", "Added");
   await setServerReachable(page, false);
-  await captureText(page, "You can add this card", "add-to-album-offline");
+  await captureWhenVisible(page, "add-to-album-offline", "You can add this card");
 });
 
 test("A guest's screens", async ({ page }) => {
@@ -228,16 +199,16 @@ test("A guest's screens", async ({ page }) => {
   const [entry] = await createTitledEntries(guest, ["Walk home"]);
   await openApp(page, { user: guest, path: `/entries/${entry.id}` });
   await getButton(page, "Add to album").click();
-  await captureModal(page, "Add to album", "add-to-album-guest");
+  await captureModal(page, "add-to-album-guest", "Add to album");
   await getButton(page, "Back").click();
   await page.getByRole("tab", { name: "Albums" }).click();
-  await captureText(page, "Albums come with a free account", "albums-guest");
+  await captureWhenVisible(page, "albums-guest", "Albums come with a free account");
   await getButton(page, "Enter a code").click();
   await page.getByLabel("Invite code").fill("ABCD2345");
   await getButton(page, "Continue").click();
-  await captureText(page, "You're invited to an album", "invite-guest");
+  await captureWhenVisible(page, "invite-guest", "You're invited to an album");
   await page.goto("/settings/blocked");
-  await captureText(page, "Sign in to see who", "blocked-guest");
+  await captureWhenVisible(page, "blocked-guest", "Sign in to see who");
 });
 
 test("Accepting an invite", async ({ page }) => {
@@ -249,17 +220,17 @@ test("Accepting an invite", async ({ page }) => {
     pattern: /\/api\/v1\/invites\//,
     openScreen: () => openApp(page, { user, path: `/invite/${code}` })
   });
-  await captureText(page, "Mina invited you to", "invite-offer");
+  await captureWhenVisible(page, "invite-offer", "Mina invited you to");
   await setServerReachable(page, false);
-  await captureText(page, "Offline.", "invite-offline");
+  await captureWhenVisible(page, "invite-offline", "Offline.");
   await setServerReachable(page, true);
   await expect(getButton(page, "Accept invite")).toBeEnabled();
   await callApi(owner, "DELETE", `/albums/${album.id}/invites/${code}`);
   await getButton(page, "Accept invite").click();
-  await captureText(page, "This invite no longer works.", "invite-unavailable");
+  await captureWhenVisible(page, "invite-unavailable", "This invite no longer works.");
 });
 
 test("The invite's landing page", async ({ page }) => {
   await page.goto(new URL("/invite/ABCD2345", API_URL).href);
-  await captureText(page, "ABCD 2345", "invite-landing-page");
+  await captureWhenVisible(page, "invite-landing-page", "ABCD 2345");
 });

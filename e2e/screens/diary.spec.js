@@ -9,6 +9,7 @@ import {
   test
 } from "../support/fixtures";
 import { captureScreen } from "../support/screens";
+import { captureFallbacks, captureLoading, captureWhenVisible } from "./capture";
 
 const LONGEST_TITLE = "Wednesday marmalade with Grandma Wilhelm";
 const LIST_URL = /\/api\/v1\/entries(\?|$)/;
@@ -17,13 +18,6 @@ const EXPORT_URL = /\/export\?size=print/;
 
 test.use({ timezoneId: "UTC" });
 test.beforeEach(({ page }) => setDate(page));
-
-/** Captures the screen as `name` once it shows `content`, which is a text or a locator. */
-async function captureWhenVisible(page, name, content) {
-  const locator = typeof content === "string" ? page.getByText(content) : content;
-  await expect(locator.filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 /** Six weeks with gaps, a day with two entries and the longest title, and a memory. */
 function createFullDiary() {
@@ -85,10 +79,18 @@ test("an empty diary", async ({ page }) => {
 });
 
 test("a day and a month without drawings", async ({ page }) => {
-  await openApp(page, { path: "/days/2027-01-02" });
+  await captureFallbacks(page, {
+    name: "day",
+    pattern: /\/api\/v1\/entries\?.*date=/,
+    openScreen: () => openApp(page, { path: "/days/2027-01-02" })
+  });
   await captureWhenVisible(page, "day-empty", "Nothing was drawn on this day.");
 
-  await page.goto("/poster?month=2026-03");
+  await captureFallbacks(page, {
+    name: "poster",
+    pattern: /\/api\/v1\/calendar\/.*2026-03/,
+    openScreen: () => page.goto("/poster?month=2026-03")
+  });
   await captureWhenVisible(page, "poster-empty", "No drawings in March 2026");
 });
 
@@ -96,13 +98,13 @@ test("a diary that is loading", async ({ page }) => {
   await holdRequests(page, LIST_URL);
   await holdRequests(page, CALENDAR_URL);
   await openApp(page);
-  await captureWhenVisible(page, "home-loading", page.getByLabel("Loading"));
+  await captureLoading(page, "home-loading");
 
   await page.getByRole("button", { name: /open calendar$/ }).click();
   await captureWhenVisible(page, "calendar-loading", "Close calendar");
 
-  await page.goto("/poster?month=2026-03");
-  await captureWhenVisible(page, "poster-loading", page.getByLabel("Loading"));
+  await pressButton(page, "Print cards");
+  await captureLoading(page, "print-picker-loading");
 });
 
 test("a diary that fails to load", async ({ page }) => {
@@ -113,13 +115,24 @@ test("a diary that fails to load", async ({ page }) => {
 
   await page.getByRole("button", { name: /open calendar$/ }).click();
   await captureWhenVisible(page, "calendar-error", "Couldn't load this month.");
+
+  await pressButton(page, "Print cards");
+  await captureWhenVisible(
+    page,
+    "print-picker-error",
+    page.getByRole("heading", { name: "Couldn't load this" })
+  );
 });
 
 test("search", async ({ page }) => {
   await openApp(page, { user: await createFullDiary(), path: "/search" });
   await captureWhenVisible(page, "search-start", "Find a day");
 
-  await page.getByLabel("Search titles").fill("wa");
+  await captureFallbacks(page, {
+    name: "search",
+    pattern: /\/api\/v1\/entries\?.*search=/,
+    openScreen: () => page.getByLabel("Search titles").fill("wa")
+  });
   await captureWhenVisible(page, "search-results", "Window watch");
 
   await page.getByLabel("Search titles").fill("zebra");

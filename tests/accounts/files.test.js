@@ -34,7 +34,7 @@ jest.mock("expo-file-system", () => {
   return { Directory: MockDirectory, File: MockFile, Paths: {} };
 });
 
-function download(overrides) {
+function startDownload(overrides) {
   return files.download({
     url: "https://crayday.test/export",
     headers: { Authorization: "Bearer token" },
@@ -65,7 +65,7 @@ beforeEach(() => {
 test("download hands the headers and the abort signal to the transfer", async () => {
   const { signal } = new AbortController();
 
-  await download({ signal });
+  await startDownload({ signal });
 
   expect(File.downloadFileAsync.mock.calls[0][2]).toMatchObject({
     headers: { Authorization: "Bearer token" },
@@ -76,15 +76,15 @@ test("download hands the headers and the abort signal to the transfer", async ()
 test("download reports the bytes written of a stream without a length", async () => {
   const onProgress = jest.fn();
 
-  await download({ onProgress });
+  await startDownload({ onProgress });
 
   expect(onProgress).toHaveBeenCalledWith(400);
 });
 
 test("download replaces the previous file", async () => {
-  await download({ fileName: "first.zip" });
+  await startDownload({ fileName: "first.zip" });
 
-  await download({ fileName: "second.zip" });
+  await startDownload({ fileName: "second.zip" });
 
   expect(Directory.names).toEqual(["second.zip"]);
 });
@@ -92,7 +92,7 @@ test("download replaces the previous file", async () => {
 test("a failed download leaves no partial file", async () => {
   mockTransfer(new Error("Connection reset"));
 
-  await expect(download()).rejects.toThrow("Connection reset");
+  await expect(startDownload()).rejects.toThrow("Connection reset");
 
   expect(Directory.names).toBeNull();
 });
@@ -100,7 +100,7 @@ test("a failed download leaves no partial file", async () => {
 test("a failed download releases the wake lock", async () => {
   mockTransfer(new Error("Connection reset"));
 
-  await expect(download()).rejects.toThrow();
+  await expect(startDownload()).rejects.toThrow();
 
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls);
@@ -109,13 +109,13 @@ test("a failed download releases the wake lock", async () => {
 test("download does not start without enough free space", async () => {
   Paths.availableDiskSpace = 999;
 
-  await expect(download()).rejects.toMatchObject({ code: "storage_full" });
+  await expect(startDownload()).rejects.toMatchObject({ code: "storage_full" });
 
   expect(File.downloadFileAsync).not.toHaveBeenCalled();
 });
 
 test("shareZip shares the downloaded file as a ZIP", async () => {
-  await files.shareZip(await download());
+  await files.shareZip(await startDownload());
 
   expect(Sharing.shareAsync).toHaveBeenCalledWith("file:///cache/downloads/diary.zip", {
     mimeType: "application/zip",
