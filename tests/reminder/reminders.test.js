@@ -1,4 +1,3 @@
-import * as Notifications from "expo-notifications";
 import { reminders } from "../../services/reminders";
 
 jest.mock("expo-notifications", () => {
@@ -16,7 +15,8 @@ jest.mock("expo-notifications", () => {
   };
 });
 
-const getScheduledDates = () => Notifications.scheduledTriggers.map((trigger) => trigger.date);
+const { scheduledTriggers } = jest.requireMock("expo-notifications");
+const getScheduledDates = () => scheduledTriggers.map((trigger) => trigger.date);
 const [FIRST_DATE, SECOND_DATE] = [new Date(2027, 0, 11), new Date(2027, 0, 12)];
 
 test("the permission is requested after the channel exists", async () => {
