@@ -15,9 +15,9 @@ from drawing.fields import (
 WHITE_LEVEL = 0.98
 MAX_SCENE_EXPOSURE = 1.9
 # By the level of a photo's brightest tones: the level that they are raised to for skin. A photo
-# at 0.5 or above is well exposed, one just below is low-key, and a far darker one is a mistake.
-PHOTO_LEVELS = (0.2, 0.42)
-CORRECTED_LEVELS = (0.8, 0.5)
+# at 0.4 may be low-key on purpose and is left alone, but a far darker one is a mistake.
+PHOTO_LEVELS = (0.2, 0.4)
+CORRECTED_LEVELS = (0.8, 0.42)
 MAX_SKIN_EXPOSURE = 6
 WHITE_BALANCE_STRENGTH = 0.55
 WHITE_BALANCE_LIMITS = (0.88, 1.18)
@@ -38,8 +38,8 @@ SHARPENING_GAIN = 0.7
 
 # Lab lightness added to skin, by the lightness of the darkest cheek. Features are illegible on the
 # darkest values, and a light face in dim light would otherwise be drawn brown.
-CHEEK_LIGHTNESSES = (19, 23, 48, 58, 75, 85)
-SKIN_LIFTS = (5, 1.5, 1.5, 4, 3, 1)
+CHEEK_LIGHTNESSES = (14, 23, 48, 58, 75, 85)
+SKIN_LIFTS = (5, 1, 1, 4, 3, 1)
 
 # By Lab hue in degrees. Screen greens, cyans and violets have no pigment equivalent.
 HUES = np.arange(361)
