@@ -4,7 +4,7 @@ import { useSessionStore } from "../stores/sessionStore";
 import { publicClient, REQUEST_TIMEOUT_MS } from "./publicClient";
 import { ensureSession, refreshSession } from "./tokens";
 
-const API_PREFIX = "/api/v1";
+export const API_PREFIX = "/api/v1";
 const EXPIRY_MARGIN_MS = 60_000;
 
 let serverOrigin = "";

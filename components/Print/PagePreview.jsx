@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
+import { API_PREFIX } from "../../api/client";
 import { CARD } from "../../constants/card";
 import { fonts, paperColors, shadows } from "../../constants/theme";
 import { LINE_WIDTH, MAX_PARAGRAPH_LINE_COUNT } from "../../utils/print/page";
@@ -13,8 +14,13 @@ const LINE_EMPHASIS = 2;
  *
  * @param {{ page: import("../../utils/print/page").Page }} props
  */
-export default function PagePreview({ page, paper, height, label, style }) {
+export default function PagePreview({ page, paper, height, isWatermarked, label, style }) {
   const scale = height / paper.height;
+  // Only the export has the watermark. Its path is the same for every version, so it is not cached.
+  const getImageProps = ({ source }) =>
+    isWatermarked
+      ? { path: `${API_PREFIX}${source.exportPath}?size=print`, cachePolicy: "none" }
+      : { path: source.thumbnailPath };
   const getBoxStyle = ({ frame, radius = 0 }) => ({
     position: "absolute",
     left: frame.x * scale,
@@ -39,7 +45,7 @@ export default function PagePreview({ page, paper, height, label, style }) {
       style={[styles.paper, { width: paper.width * scale, height }, style]}
     >
       {page.images.map((image, index) => (
-        <PrivateImage key={index} path={image.source.thumbnailPath} style={getBoxStyle(image)} />
+        <PrivateImage key={index} {...getImageProps(image)} style={getBoxStyle(image)} />
       ))}
       {page.panels.map((panel, index) => (
         <View key={index} style={[getBoxStyle(panel), { backgroundColor: panel.color }]} />

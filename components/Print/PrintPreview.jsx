@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { styled } from "styled-components/native";
 import { useMeQuery } from "../../api/me";
 import { useColumnWidth } from "../../hooks/useColumnWidth";
+import { useIsOffline } from "../../stores/connectivityStore";
 import { choosePaper } from "../../stores/paperStore";
 import { PAPERS } from "../../utils/print/paper";
 import AppText from "../common/AppText";
@@ -28,6 +29,8 @@ const PAGER_WIDTH = 240;
 export default function PrintPreview({ title, pages, paper, fileName, summary, onBack, children }) {
   const [requestedPageIndex, setPageIndex] = useState(0);
   const { data: me } = useMeQuery();
+  const isOffline = useIsOffline();
+  const isWatermarked = me?.plan === "none";
   const [pageHeight, setPageHeight] = useState(MIN_PAGE_HEIGHT);
   const maxPageHeight = (useColumnWidth(1) * paper.height) / paper.width;
   const pageIndex = Math.min(requestedPageIndex, pages.length - 1);
@@ -39,7 +42,7 @@ export default function PrintPreview({ title, pages, paper, fileName, summary, o
       footer={<PrintActions pages={pages} paper={paper} fileName={fileName} />}
     >
       <OfflineBanner message="Printing is back when you are." />
-      {me?.plan === "none" && <Notice message="Without a plan, prints carry a watermark." />}
+      {isWatermarked && <Notice message="Without a plan, prints carry a watermark." />}
       <SegmentedControl
         label="Paper size"
         options={PAPER_OPTIONS}
@@ -54,6 +57,7 @@ export default function PrintPreview({ title, pages, paper, fileName, summary, o
           page={pages[pageIndex]}
           paper={paper}
           height={pageHeight}
+          isWatermarked={isWatermarked && !isOffline}
           label={`Preview on ${paper.label} paper. ${pageLabel}`}
           style={{ position: "absolute" }}
         />
