@@ -5,10 +5,10 @@ import {
   createAlbum,
   createSharedAlbum,
   createTitledEntries,
-  getButton,
   getCardTile
 } from "./support/albums";
 import { callApi, createAccount } from "./support/api";
+import { getButton } from "./support/entries";
 import {
   expect,
   failRequests,

@@ -4,11 +4,11 @@ import {
   createAlbum,
   createInvite,
   createSharedAlbum,
-  getButton,
   getCardTile,
   openLiveApp
 } from "./support/albums";
 import { createAccount } from "./support/api";
+import { getButton } from "./support/entries";
 import { expect, openApp, test } from "./support/fixtures";
 
 async function createInvitation() {

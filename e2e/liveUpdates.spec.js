@@ -3,11 +3,11 @@ import {
   addComment,
   addMember,
   createSharedAlbum,
-  getButton,
   getCardTile,
   openLiveApp
 } from "./support/albums";
 import { callApi, createAccount } from "./support/api";
+import { getButton } from "./support/entries";
 import { expect, openApp, setAppState, test, waitForStoredCache } from "./support/fixtures";
 
 function readLocalStorage(page) {

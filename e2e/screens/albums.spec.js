@@ -8,10 +8,10 @@ import {
   createInvite,
   createSharedAlbum,
   createTitledEntries,
-  getButton,
   getCardTile
 } from "../support/albums";
 import { API_URL, callApi, createAccount, createGuest } from "../support/api";
+import { getButton } from "../support/entries";
 import { expect, openApp, setServerReachable, test } from "../support/fixtures";
 import { captureScreen } from "../support/screens";
 import { captureFallbacks, captureModal, captureWhenVisible } from "./capture";

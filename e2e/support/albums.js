@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { callApi, createAccount } from "./api";
 import { createEntries } from "./devApi";
+import { getButton } from "./entries";
 import { openApp } from "./fixtures";
 
 export function createAlbum(owner, name = "Family") {
@@ -63,10 +64,6 @@ export async function openLiveApp(page, options) {
   });
   await openApp(page, options);
   await readyFrame;
-}
-
-export function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
 }
 
 /** Taps the button `name` of the sheet or dialog whose title is `title`. */

@@ -1,7 +1,7 @@
 // Client of the routes in dev/test_api, which arrange server state without drawing.
 const API_ORIGIN = `http://127.0.0.1:${process.env.TEST_API_PORT || 8010}`;
 
-async function post(path, accessToken, body) {
+async function postDevRequest(path, accessToken, body) {
   const response = await fetch(`${API_ORIGIN}/dev/${path}`, {
     method: "POST",
     headers: { Authorization: `Bearer ${accessToken}`, "Content-Type": "application/json" },
@@ -25,12 +25,12 @@ export function createEntries(accessToken, entries) {
     style_id: styleId,
     redraws_used: redrawsUsed
   }));
-  return post("entries", accessToken, rows);
+  return postDevRequest("entries", accessToken, rows);
 }
 
 /** Sets the given usage values. `entriesUsed` and `customUsed` require a plan. */
 export function setUsage(accessToken, { entriesUsed, customUsed, freeDrawingUsed }) {
-  return post("usage", accessToken, {
+  return postDevRequest("usage", accessToken, {
     entries_used: entriesUsed,
     custom_used: customUsed,
     free_drawing_used: freeDrawingUsed
@@ -39,12 +39,12 @@ export function setUsage(accessToken, { entriesUsed, customUsed, freeDrawingUsed
 
 /** @param {"real" | "success" | "slow" | "failure" | "unsafe"} outcome Of the user's next jobs. */
 export function setDrawingOutcome(accessToken, outcome) {
-  return post("drawing-outcome", accessToken, { outcome });
+  return postDevRequest("drawing-outcome", accessToken, { outcome });
 }
 
 /** Returns a copy of `accessToken` that expired a minute ago. Its session stays valid. */
 export async function createExpiredAccessToken(accessToken) {
-  return (await post("expired-access-token", accessToken, {})).access;
+  return (await postDevRequest("expired-access-token", accessToken, {})).access;
 }
 
 /**
