@@ -10,7 +10,7 @@ module.exports = defineConfig({
   globalSetup: "./e2e/support/globalSetup.js",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: "75%",
+  workers: "100%",
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
