@@ -1,5 +1,6 @@
 """The engine's entry point: a photo and a style in, a drawing out."""
 
+import ctypes
 from collections.abc import Callable
 
 import cv2
@@ -54,6 +55,7 @@ def draw_image(
     config = style if note is None else apply_redraw_note(style, note)
     rgb = np.asarray(photo)
     report_stage(Stage.CHECKING)
+    release_free_memory()
     check_content_safety(rgb)
     report_stage(Stage.ANALYZING)
     analysis = analyze_photo(rgb)
@@ -62,6 +64,13 @@ def draw_image(
     del rgb, analysis  # Rendering is when the process needs the most memory.
     report_stage(Stage.RENDERING)
     return DrawingResult(render_scene(scene, config), config)
+
+
+def release_free_memory() -> None:
+    """Return the heap's free pages to the system, or fragmentation grows a long-lived worker."""
+    # Only glibc keeps these pages, and only glibc has this function.
+    if malloc_trim := getattr(ctypes.CDLL(None), "malloc_trim", None):
+        malloc_trim(0)
 
 
 def compose_style(analysis: PhotoAnalysis, config: StyleConfig) -> Scene:
