@@ -5,8 +5,8 @@ from datetime import date
 from itertools import groupby
 from typing import Any
 
-from django.db.models import Count, Q
-from django.db.models.functions import TruncMonth
+from django.db.models import CharField, Count, Q
+from django.db.models.functions import Cast, Left
 
 from accounts.models import User
 from entries.models import Entry
@@ -29,10 +29,10 @@ class Memory:
 
 
 def list_calendar_months(*, owner: User) -> Iterable[Any]:
-    """Return the month and entry_count of every month with entries, oldest first."""
+    """Return the month ("YYYY-MM") and entry_count of every month with entries, oldest first."""
     return (
         Entry.objects.filter(owner=owner)
-        .values(month=TruncMonth("date"))
+        .values(month=Left(Cast("date", CharField()), len("YYYY-MM")))
         .annotate(entry_count=Count("*"))
         .order_by("month")
     )

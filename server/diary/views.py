@@ -20,7 +20,7 @@ class CalendarMonthListView(APIView):
     def get(self, request: Request) -> Response:
         """List the months that have entries, oldest first."""
         months = list_calendar_months(owner=get_request_user(request))
-        return Response(CalendarMonthSerializer(months, many=True).data)
+        return Response(list(months))
 
 
 class CalendarDayListView(APIView):
