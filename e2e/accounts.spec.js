@@ -9,12 +9,11 @@ import {
   pressButton,
   readResetCode,
   signOut,
-  submitSignIn,
-  TODAY
+  submitSignIn
 } from "./support/accounts";
 import { callApi, createAccount } from "./support/api";
 import { createEntries, createExpiredAccessToken } from "./support/devApi";
-import { createSubscriber, prepareDraft, waitForEntryDetail } from "./support/entries";
+import { createSubscriber, getToday, prepareDraft, waitForEntryDetail } from "./support/entries";
 import { expect, openApp, setServerReachable, test, waitForStoredCache } from "./support/fixtures";
 
 const NEW_PASSWORD = "amber-river-77";
@@ -106,8 +105,8 @@ test("a changed email and password sign in", async ({ page }) => {
 
 test("after sign-out, nothing of the first account is shown or sent", async ({ page }) => {
   const [first, second] = await Promise.all([createAccount(), createAccount()]);
-  const [entry] = await createEntries(first.access, [{ date: TODAY, title: "Secret day" }]);
-  await createEntries(second.access, [{ date: TODAY, title: "Second diary" }]);
+  const [entry] = await createEntries(first.access, [{ date: getToday(), title: "Secret day" }]);
+  await createEntries(second.access, [{ date: getToday(), title: "Second diary" }]);
   const queue = { state: { titles: { [entry.id]: "Secret edit" } }, version: 0 };
   await page.route(`**/entries/${entry.id}`, (route) => route.abort());
   await openApp(page, { user: first, storage: { "crayday.titleQueue": JSON.stringify(queue) } });
@@ -157,7 +156,7 @@ test("an access token that expires while a drawing is polled is refreshed once",
 
 test("a revoked session returns to sign-in, and then to the diary", async ({ page }) => {
   const user = await createAccount();
-  await createEntries(user.access, [{ date: TODAY, title: "Still here" }]);
+  await createEntries(user.access, [{ date: getToday(), title: "Still here" }]);
   await callApi(user, "POST", "/auth/sign-out");
   await openApp(page, { user });
   await expect(page.getByText("You were signed out on this phone.")).toBeVisible();
@@ -180,7 +179,7 @@ test("a revoked session can continue as a guest", async ({ page }) => {
 
 test("deleting an account names its shared album, then leaves an empty guest", async ({ page }) => {
   const [user, member] = await Promise.all([createAccount({ plan: "basic" }), createAccount()]);
-  await createEntries(user.access, [{ date: TODAY, title: "Last day" }]);
+  await createEntries(user.access, [{ date: getToday(), title: "Last day" }]);
   const album = await callApi(user, "POST", "/albums", { id: randomUUID(), name: "Family" });
   const { code } = await callApi(user, "POST", `/albums/${album.id}/invites`);
   await callApi(member, "POST", `/invites/${code}/accept`);

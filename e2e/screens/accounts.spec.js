@@ -9,11 +9,11 @@ import {
   pressButton,
   setStoreEntitlement,
   setStoreOutcome,
-  submitSignIn,
-  TODAY
+  submitSignIn
 } from "../support/accounts";
 import { callApi, createAccount } from "../support/api";
 import { createEntries } from "../support/devApi";
+import { getToday } from "../support/entries";
 import {
   expect,
   failRequests,
@@ -186,7 +186,7 @@ test("the account and its quota while they load, fail and are revoked", async ({
 
 test("export", async ({ page }) => {
   const user = await createAccount();
-  await createEntries(user.access, Array(12).fill({ date: TODAY }));
+  await createEntries(user.access, Array(12).fill({ date: getToday() }));
   await captureFallbacks(page, {
     name: "accounts-export",
     pattern: "**/me/export/summary",

@@ -94,6 +94,18 @@ test("a day and a month without drawings", async ({ page }) => {
   await captureWhenVisible(page, "poster-empty", "No drawings in March 2026");
 });
 
+test("screens that were never loaded, offline", async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByText("No days yet")).toBeVisible();
+  await setServerReachable(page, false);
+
+  await page.goto("/days/2027-01-02");
+  await captureWhenVisible(page, "day-offline", "You're offline");
+
+  await page.goto("/poster?month=2026-03");
+  await captureWhenVisible(page, "poster-offline", "You're offline");
+});
+
 test("a diary that is loading", async ({ page }) => {
   await holdRequests(page, LIST_URL);
   await holdRequests(page, CALENDAR_URL);
@@ -121,6 +133,14 @@ test("a diary that fails to load", async ({ page }) => {
     page,
     "print-picker-error",
     page.getByRole("heading", { name: "Couldn't load this" })
+  );
+
+  await page.unrouteAll();
+  await setServerReachable(page, false);
+  await captureWhenVisible(
+    page,
+    "print-picker-offline",
+    page.getByRole("heading", { name: "You're offline" })
   );
 });
 

@@ -1,11 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { createAccount, createGuest } from "./api";
 import { createEntries, getLastMail, setUsage } from "./devApi";
+import { getToday } from "./entries";
 import { expect } from "./fixtures";
 
 const DAY_SECONDS = 24 * 60 * 60;
-
-export const TODAY = new Date().toLocaleDateString("en-CA");
 
 export function createEmail() {
   return `${randomUUID().slice(0, 8)}@example.com`;
@@ -54,7 +53,7 @@ export async function readResetCode(email) {
 /** Returns a guest whose free drawing is today's entry `title`. */
 export async function createUsedGuest(title) {
   const guest = await createGuest();
-  await createEntries(guest.access, [{ date: TODAY, title }]);
+  await createEntries(guest.access, [{ date: getToday(), title }]);
   await setUsage(guest.access, { freeDrawingUsed: true });
   return guest;
 }
@@ -62,7 +61,10 @@ export async function createUsedGuest(title) {
 /** Returns an account that has used its free drawing and `entriesUsed` entries of `plan`, with a few cards. */
 export async function createUsedAccount({ plan, entriesUsed } = {}) {
   const account = await createAccount({ plan });
-  await createEntries(account.access, Array(Math.min(entriesUsed ?? 1, 4)).fill({ date: TODAY }));
+  await createEntries(
+    account.access,
+    Array(Math.min(entriesUsed ?? 1, 4)).fill({ date: getToday() })
+  );
   await setUsage(account.access, { entriesUsed, freeDrawingUsed: true });
   return account;
 }
