@@ -84,8 +84,8 @@ def build_modeling(face: Face) -> list[Shape]:
     mask = compute_face_shape(face.person, face.scene)
     bare = grow_mask(mask, -1) * (1 - grow_mask(rasterize_mask(covered), 1))
     lightness = blur_masked(face.scene.lab[..., 0], bare, max(face.size / 95, 1))
-    median = np.median(lightness[mask >= mask.max() / 2])
-    ratio = (lightness + LIGHTNESS_OFFSET) / (median + LIGHTNESS_OFFSET)
+    # The flat color below is the cheeks' color, so a darker reference would lighten them twice.
+    ratio = (lightness + LIGHTNESS_OFFSET) / (face.person.skin_lab[0] + LIGHTNESS_OFFSET)
     shadows = [(ratio < level) * mask for level in SHADOW_LEVELS]
     highlights = [(ratio > level) * mask for level in HIGHLIGHT_LEVELS]
     return [

@@ -23,6 +23,7 @@ from drawing.fields import (
     parse_color,
     resize_field,
     sample_field,
+    smoothstep,
 )
 from drawing.geometry import Shape
 from drawing.illustration.tone import measure_darkness, model_skin, paint_cel_shading
@@ -45,7 +46,7 @@ FADED_WHITENESS = 0.58
 FADED_DARKNESS = 0.3
 MIN_INK_LIGHTNESS = 20
 MAX_INK_CHROMA = 42
-LIMB_DARKNESS = 0.75
+LIGHT_LIMB_DARKNESS = 0.75
 SCENE_LINE_BONUS = 0.9
 BAND_ALLOWANCE = 1.13
 
@@ -88,7 +89,7 @@ class Illustration:
     @property
     def line_weight(self) -> float:
         """The config's line weight, thinned at high detail so that more lines do not clog."""
-        return float(self.config.line_weight * min(self.mark_scale, 1) ** 1.2)
+        return float(self.config.line_weight * min(self.mark_scale, 1) ** 1.6)
 
     @property
     def liveliness(self) -> float:
@@ -204,7 +205,8 @@ class Illustration:
         """How much of a single ink each point needs, from 0 to 1."""
         darkness = measure_darkness(self.scene, self.regions)
         darkness *= 1 - (1 - FADED_DARKNESS) * self.fading
-        darkness *= 1 - (1 - LIMB_DARKNESS) * self.possible_skin
+        light_limbs = self.possible_skin * smoothstep(0.7, 0.4, darkness)
+        darkness *= 1 - (1 - LIGHT_LIMB_DARKNESS) * light_limbs
         for person in self.scene.people:
             modeled = model_skin(person, self.scene, self.config.face_treatment)
             darkness += np.maximum(person.face_mask, person.neck_mask) * (modeled - darkness)

@@ -24,6 +24,7 @@ from drawing.raster import grow_mask, paint_polygons
 
 # Fainter tints model the skin, which a single ink does with its own shading.
 MAX_OMITTED_TINT_OPACITY = 0.2
+HALFTONE_PERIOD = 15
 SHEEN_COLOR = np.array([0.2, 0.16, 0.13], np.float32)
 
 
@@ -67,16 +68,16 @@ def paint_hair_strands(canvas: FloatArray, illustration: Illustration, width: fl
 
 
 @lru_cache(maxsize=1)
-def get_dot_screen(period: float = 15) -> FloatArray:
+def get_dot_screen(period: float) -> FloatArray:
     """Threshold map of a 45-degree clustered-dot screen (Ulichney 1987), from 0 to 1."""
     x, y = create_pixel_grid(FULL_SIZE)
     frequency = np.float32(np.sqrt(2) * np.pi / period)
     return freeze_texture(0.5 - 0.25 * (np.cos((x + y) * frequency) + np.cos((x - y) * frequency)))
 
 
-def compute_halftone(tone: FloatArray) -> FloatArray:
+def compute_halftone(tone: FloatArray, period: float = HALFTONE_PERIOD) -> FloatArray:
     """Coverage of dots whose area follows the FULL_SIZE tone."""
-    coverage: FloatArray = np.clip(8 * (tone - get_dot_screen()) - 0.1, 0, 1)
+    coverage: FloatArray = np.clip(8 * (tone - get_dot_screen(period)) - 0.1, 0, 1)
     return coverage
 
 

@@ -24,6 +24,8 @@ MIN_LINE_EXTENT = 34
 MAX_OUTLINED_TINT = 0.5
 # Extra line length for a photo without a subject, which has no silhouette to carry the drawing.
 SILHOUETTE_LENGTH = 8000
+# Detail, and the multiplier of the line width that keeps the added lines from merging.
+DETAIL_WIDTH_CURVE = (0.6, 1), (1, 0.5)
 
 
 @dataclass(frozen=True)
@@ -38,8 +40,8 @@ class Outline:
     stroke_length: float = 220
     """Length in pixels after which the hand lifts."""
     smoothing: float = 5.0
-    includes_faces: bool = True
-    """False for a light line, which would look like a mask around a face."""
+    is_light: bool = False
+    """A light line does not outline faces, where it would look like a mask."""
     is_glowing: bool = False
     """Whether wax lines are drawn in bright colors with a halo, in place of color."""
 
@@ -50,7 +52,7 @@ def replace_face_lines(lines: list[Line], reference: Reference, outline: Outline
     interior = grow_mask(scene.subject, -4) if scene.has_subject else scene.coverage
     lines = clip_lines(lines, 1 - grow_mask(scene.face_mask, 4) * interior)
     for person in scene.people:
-        if outline.includes_faces and is_drawn_from_mesh(person, treatment):
+        if not outline.is_light and is_drawn_from_mesh(person, treatment):
             # Growing the mask cancels the inset that trace_face_outline applies.
             grown = grow_mask(person.face_mask, max(round(person.size * FACE_INSET / 2), 1))
             lines += clip_lines(
@@ -76,6 +78,7 @@ def draw_by_hand(lines: list[Line], reference: Reference, outline: Outline) -> l
     rng, strokes = create_rng(reference.config, "outlines"), []
     faces = np.maximum(reference.skin, reference.scene.focus)
     width = outline.width * reference.config.line_weight
+    width *= float(np.interp(reference.config.detail, *DETAIL_WIDTH_CURVE))
     thinning = 0.12 if reference.layout.is_flat else 0.3
     for line in split_into_strokes(lines, outline.stroke_length, rng):
         face = float(sample_field(faces, line.points).max())
@@ -90,7 +93,9 @@ def trace_outlines(reference: Reference, outline: Outline) -> list[Line]:
     scene, config = reference.scene, reference.config
     if config.line_weight == 0:
         return []
-    budget = outline.length * 2 ** (2.4 * (config.detail - 0.5))
+    # A light line covers the dark crease that it follows, so more of them would hide detail.
+    detail = min(config.detail, 0.5) if outline.is_light else config.detail
+    budget = outline.length * 2 ** (2.4 * (detail - 0.5))
     if not scene.has_subject:
         budget += SILHOUETTE_LENGTH
     visibility = find_outlined_area(reference, outline)

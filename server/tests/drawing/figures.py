@@ -9,6 +9,7 @@ import numpy as np
 
 from drawing import face_mesh
 from drawing.analysis.result import Face, PhotoAnalysis
+from drawing.composition.people import sample_cheeks
 from drawing.tools.photos import analyze_file
 
 PHOTO_DIRECTORY = Path(__file__).resolve().parents[3] / "dev" / "photos"
@@ -38,6 +39,9 @@ class Figure:
     face_x: int = 750
     has_pet: bool = False
     is_mesh_reliable: bool = True
+    shirt: tuple = BLUE_SHIRT
+    has_shaded_face: bool = False
+    """Whether only the cheeks and the nose are lit."""
 
 
 @cache
@@ -68,6 +72,10 @@ def paint_surroundings():
 
 def paint_face(photo, mesh, figure):
     cv2.fillConvexPoly(photo, cv2.convexHull(np.int32(mesh)), figure.skin)
+    if figure.has_shaded_face:
+        shadow = tuple(0.6 * value for value in figure.skin)
+        cv2.fillConvexPoly(photo, cv2.convexHull(np.int32(mesh)), shadow)
+        fill_ellipse([photo], sample_cheeks(mesh).mean(0), (85, 36), figure.skin)
     for upper, lower, brow in zip(
         face_mesh.UPPER_LIDS, face_mesh.LOWER_LIDS, face_mesh.UPPER_BROWS, strict=True
     ):
@@ -95,7 +103,7 @@ def create_analysis(figure):
     subject, people = np.zeros((2, *photo.shape[:2]), np.float32)
     layers = [photo, subject, people]
     fill_ellipse(layers, chin + np.array([0, -165]), (140, 150), figure.hair)
-    fill_ellipse(layers, chin + np.array([0, 480]), (270, 440), BLUE_SHIRT)
+    fill_ellipse(layers, chin + np.array([0, 480]), (270, 440), figure.shirt)
     fill_ellipse(layers, chin + np.array([0, 5]), (52, 75), figure.skin)
     fill_ellipse(layers, chin + SLEEVE_CENTER, (190, 55), BEIGE_SLEEVE)
     paint_face(photo, mesh, figure)

@@ -8,7 +8,8 @@ from types import SimpleNamespace
 import numpy as np
 import pytest
 
-from drawing.catalog import STYLES
+from drawing import face_mesh
+from drawing.catalog import STYLES, get_style
 from drawing.fields import sample_field
 from drawing.options import Palette
 from drawing.tools import faults
@@ -28,7 +29,12 @@ from tests.drawing.measurements import (
 )
 
 NATURAL_STYLES = [style for style in STYLES if style.config.palette is Palette.NATURAL]
+SINGLE_INK_STYLES = [
+    get_style(style_id)
+    for style_id in ("graphite_sketch", "ink_dots", "blue_ballpoint", "postage_stamp", "sumi_ink")
+]
 RED_HEAD_COVERING = (170, 30, 60)
+PALE_BLUE_SHIRT = (196, 208, 236)
 DARK_FIGURE = Figure(SKIN_TONES["dark"])
 MEDIUM_FIGURE_WITH_UNRELIABLE_MESH = Figure(SKIN_TONES["medium"], is_mesh_reliable=False)
 # Its sleeve has nearly the color of its skin.
@@ -38,6 +44,7 @@ PET_CHEST = np.add(PET_CENTER, (0, 140))
 
 for_every_style = pytest.mark.parametrize("style", STYLES, ids=get_style_id)
 for_natural_styles = pytest.mark.parametrize("style", NATURAL_STYLES, ids=get_style_id)
+for_single_ink_styles = pytest.mark.parametrize("style", SINGLE_INK_STYLES, ids=get_style_id)
 for_every_family = pytest.mark.parametrize("style", FIRST_STYLES, ids=get_style_id)
 
 
@@ -50,12 +57,17 @@ def measure_drawing(figure, config):
         return sample_field(lab, locate_on_card(drawing.scene, offset))
 
     drawn, photographed = drawing.smooth_lab, drawing.scene.lab
+    lips = drawing.scene.people[0].mesh[face_mesh.OUTER_LIPS]
+    mouth_lightness = sample_field(drawing.lab, np.linspace(lips, lips.mean(0), 8).reshape(-1, 2))[
+        :, 0
+    ]
     return SimpleNamespace(
         skin_shift=faults.measure_skin_shift(drawing),
         skin_colored_clothes=faults.measure_skin_colored_clothes(drawing),
         lost_clothes=faults.measure_lost_clothes(drawing),
         lost_hair=faults.measure_lost_hair(drawing),
         eye_contrast=faults.measure_eye_contrast(drawing),
+        mouth_contrast=np.ptp(np.percentile(mouth_lightness, (5, 95))),
         cut_face=faults.measure_cut_face(drawing),
         sleeve_difference=sample_color(drawn, SLEEVE_CENTER) - sample_color(drawn, SHIRT_CENTER),
         pet_error=sample_color(drawn, PET_CHEST) - sample_color(photographed, PET_CHEST),
@@ -78,6 +90,30 @@ def test_dark_skin_keeps_its_lightness(style):
 )
 def test_other_skin_tones_keep_their_lightness(figure, style):
     assert abs(measure_in_natural_colors(figure, style).skin_shift) <= 8
+
+
+@for_single_ink_styles
+def test_dark_skin_keeps_its_lightness_in_a_single_ink(style):
+    assert abs(measure_drawing(DARK_FIGURE, style.config).skin_shift) <= 8
+
+
+@for_single_ink_styles
+def test_eyes_and_mouth_show_on_dark_skin_in_a_single_ink(style):
+    measurements = measure_drawing(DARK_FIGURE, style.config)
+
+    assert min(measurements.eye_contrast, measurements.mouth_contrast) > 40
+
+
+def test_lit_cheeks_of_a_shaded_face_are_not_lightened():
+    figure = Figure(SKIN_TONES["medium"], has_shaded_face=True)
+
+    assert abs(measure_drawing(figure, get_style("royal_portrait").config).skin_shift) <= 4
+
+
+def test_pale_shirt_does_not_disappear_in_a_linocut():
+    figure = Figure(shirt=PALE_BLUE_SHIRT)
+
+    assert measure_drawing(figure, get_style("linocut").config).lost_clothes < 0.3
 
 
 @for_natural_styles

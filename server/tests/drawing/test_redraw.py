@@ -71,6 +71,17 @@ def test_details_lost_chip_keeps_more_of_the_subject(style):
     assert after > before
 
 
+@pytest.mark.parametrize(
+    "style_id", ["sunday_comic", "travel_journal", "midnight_salt", "neon_night"]
+)
+def test_details_lost_chip_does_not_cover_the_subject_with_bold_lines(style_id):
+    versions = draw_versions(get_style(style_id), FeedbackChip.DETAILS_LOST)
+
+    before, after = map(measure_subject_detail, versions)
+
+    assert after > before + 0.02
+
+
 @for_every_family
 def test_redraw_without_feedback_differs_visibly(style):
     before, after = draw_versions(style)

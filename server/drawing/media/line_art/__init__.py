@@ -38,6 +38,8 @@ PRIMED_SHEET = build_rectangle(CARD_CENTER, 515, 665)
 LIGHT_PRIMER, DARK_PRIMER = parse_color("f7f2e6"), parse_color("25302d")
 # Difference in luma below which ink does not show on the paper.
 MIN_INK_CONTRAST = 0.52
+# Multiplier of a single ink's RGB where its layers overlap. One layer is lighter than dark skin.
+LAYERED_INK_SHADE = 0.5
 
 
 @dataclass(frozen=True)
@@ -203,12 +205,16 @@ def render(scene: Scene, config: StyleConfig) -> FloatArray:
     coverage = technique.shade(illustration) if technique.shade else np.zeros_like(canvas[..., 0])
     draw_lines(coverage, illustration, technique, pen)
     blend_layer(canvas, ink, technique.apply_texture(coverage))
+    layered_ink = LAYERED_INK_SHADE * ink
+    if scene.people and not technique.paint_color:
+        blend_layer(canvas, layered_ink, 0.7 * smoothstep(0.7, 1.05, coverage))
 
     doodle_pen, rng = Pen(0.75 * pen.width, taper=0.15), illustration.create_rng("doodles")
-    shapes = illustration.build_features(np.minimum(ink, FEATURE_INK), line_weight**0.4)
-    shapes += outline_shapes(build_decorations(scene, config, max_radius=54), doodle_pen, ink, rng)
+    features = illustration.build_features(np.minimum(ink, FEATURE_INK), line_weight**0.4)
+    doodles = outline_shapes(build_decorations(scene, config, max_radius=54), doodle_pen, ink, rng)
     if not technique.paint_color:
-        shapes = convert_to_single_ink(shapes, ink, ground)
-    draw_details(canvas, shapes, technique.grain)
+        features = convert_to_single_ink(features, layered_ink if scene.people else ink, ground)
+        doodles = convert_to_single_ink(doodles, ink, ground)
+    draw_details(canvas, features + doodles, technique.grain)
     apply_grain(canvas, 0.01)
     return canvas

@@ -30,7 +30,7 @@ from drawing.geometry import (
 )
 from drawing.hatching import trace_hatching
 from drawing.illustration import Illustration
-from drawing.illustration.marks import compute_halftone, paint_hair_strands
+from drawing.illustration.marks import HALFTONE_PERIOD, compute_halftone, paint_hair_strands
 from drawing.noise import get_noise
 from drawing.options import Background
 from drawing.paper import get_paper_color, get_tooth
@@ -54,6 +54,7 @@ MARKER_GROUND = parse_color("fdfbf4")
 CHALK_TRANSFORM = np.array([[0.5, 0, 0, 48], [0, 1.45, 0, 0], [0, 0, 1.45, 0]])
 TINT_TRANSFORM = np.array([[0.22, 0, 0, 77], [0, 0.9, 0, 0], [0, 0, 0.9, 0]])
 SHAPE_OPACITIES = {Kind.BACKGROUND: 0.7, Kind.SUBJECT: 0.42, Kind.HAIR: 0.85}
+SMALL_SHADOW_GAIN = 12
 COMIC_PANEL = build_rectangle(CARD_CENTER, 515, 665)
 ABSTRACT_SHAPES = (
     ((730, 420), 270, 280, 2.0),
@@ -109,17 +110,23 @@ def paint_comic_panel(canvas: FloatArray, illustration: Illustration) -> None:
     blend_layer(canvas, paper, 1 - rasterize_polygons([COMIC_PANEL]))
 
 
+def compute_comic_dots(illustration: Illustration) -> FloatArray:
+    """Coverage of the shading. At high detail the screen is finer and follows small shadows."""
+    scale, lightness = min(illustration.mark_scale, 1), illustration.scene.lab[..., 0]
+    shadows = (blur_field(lightness, 6) - lightness) / 100 * illustration.area
+    tone = 0.55 * smoothstep(0.08, 0.8, illustration.darkness) * scale**1.5
+    tone += SMALL_SHADOW_GAIN * (1 - scale) * shadows
+    tone = resize_field(tone * illustration.shadable_area, FULL_SIZE)
+    return compute_halftone(tone, HALFTONE_PERIOD * scale**2.5)
+
+
 def paint_comic_colors(canvas: FloatArray, illustration: Illustration) -> None:
-    """Solid flat color, shaded with a coarse dot screen."""
+    """Solid flat color, shaded with a dot screen."""
     if illustration.config.background in BACKDROPS:
         paint_comic_panel(canvas, illustration)
     blend_layer(canvas, illustration.flat_colors, illustration.alpha)
     paint_hair_strands(canvas, illustration, width=9)
-    tone = 0.55 * smoothstep(0.08, 0.8, illustration.darkness) * illustration.shadable_area
-    tone *= min(illustration.mark_scale, 1) ** 2.5  # Coarse dots would hide fine detail.
-    blend_layer(
-        canvas, canvas * (0.3 + 0.4 * canvas), compute_halftone(resize_field(tone, FULL_SIZE))
-    )
+    blend_layer(canvas, canvas * (0.3 + 0.4 * canvas), compute_comic_dots(illustration))
     border = build_outline(COMIC_PANEL, Pen(10, taper=0), illustration.create_rng("panel"))
     paint_polygons(canvas, border, FEATURE_INK)
 

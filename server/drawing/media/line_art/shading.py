@@ -37,7 +37,10 @@ from drawing.raster import (
 
 BACKDROP_DARKNESS = 0.24
 SPOT_BLACK_DARKNESS = 0.74
+MAX_SMUDGE = 0.88
 STIPPLE_SPACING = 4.0
+# Sparse dots cover only part of their cells, and dense ones merge into solid black.
+STIPPLE_SKIN_CURVE = (0, 0.4, 0.63, 0.86), (0, 0.52, 0.8, 0.93)
 LOOP_RADIUS, LOOP_DARKNESS, LOOP_POINT_COUNT = 9, 0.6, 70
 
 
@@ -101,6 +104,13 @@ def compute_tone(illustration: Illustration) -> FloatArray:
     return blend_fields(tone, illustration.darkness, illustration.scene.skin_mask)
 
 
+def compute_deep_tones(illustration: Illustration, tone: FloatArray) -> FloatArray:
+    """1 on people's darkest hair, limbs and clothes, which must not be paler than a dark face."""
+    scene = illustration.scene
+    figures = np.maximum(scene.subject * scene.is_portrait, scene.hair_mask)
+    return np.asarray(smoothstep(0.45, 0.95, tone) * figures * (1 - scene.skin_mask))
+
+
 def build_hair_marks(
     illustration: Illustration, mask: FloatArray, *, spacing: float, width: float
 ) -> FloatArray:
@@ -151,10 +161,9 @@ def shade_with_brush(illustration: Illustration) -> FloatArray:
 def shade_with_graphite(illustration: Illustration) -> FloatArray:
     """A smudged base tone, strongest on faces, under up to four layers of hatching."""
     scene, tone = illustration.scene, compute_tone(illustration)
-    smudge = (
-        0.42 + (0.2 + 0.42 * tone) * scene.skin_mask + 0.3 * scene.focus + 0.1 * scene.hair_mask
-    )
-    coverage = resize_field(blur_field(tone * smudge, sigma=1), FULL_SIZE)
+    smudge = 0.42 + (0.24 + 0.45 * tone) * scene.skin_mask + 0.3 * scene.focus
+    smudge += 0.1 * scene.hair_mask + 0.4 * compute_deep_tones(illustration, tone)
+    coverage = resize_field(blur_field(np.minimum(tone * smudge, MAX_SMUDGE), sigma=1), FULL_SIZE)
     hatched = blur_field(tone, sigma=1.5) * (1 - 0.75 * illustration.hair) * (1 - scene.skin_mask)
     draw_hatching(coverage, illustration, hatched, GRAPHITE_HATCHING)
     draw_hatching(coverage, illustration, tone * scene.skin_mask, GRAPHITE_SKIN_HATCHING)
@@ -167,8 +176,8 @@ def shade_with_graphite(illustration: Illustration) -> FloatArray:
 def shade_with_dots(illustration: Illustration) -> FloatArray:
     """Stipple placed by error diffusion (Floyd and Steinberg 1976), then jittered."""
     rng, tone = illustration.create_rng("stipple"), compute_tone(illustration)
-    # Dots cover only part of their cells, which would make dark skin pale.
-    tone *= 1 + 0.6 * illustration.scene.skin_mask * np.minimum(tone, 0.4)
+    skin_tone = np.interp(tone, *STIPPLE_SKIN_CURVE).astype(np.float32)
+    tone = blend_fields(tone, skin_tone, illustration.scene.skin_mask)
     spacing = STIPPLE_SPACING * min(illustration.mark_scale, 1) ** 0.6
     grid_size = round(WIDTH / spacing), round(HEIGHT / spacing)
     density = convert_to_bytes(resize_field(np.maximum(tone - 0.03, 0) ** 1.1, grid_size))
@@ -207,8 +216,9 @@ def draw_loops(coverage: FloatArray, illustration: Illustration, tone: FloatArra
 def shade_with_ballpoint(illustration: Illustration) -> FloatArray:
     """Long quick hatching, looping scribbles in the darks and fine even hatching on skin."""
     scene, tone = illustration.scene, compute_tone(illustration)
-    smudge = 0.16 + np.maximum(0.3 * scene.focus, (0.15 + 0.8 * tone) * scene.skin_mask)
-    coverage = resize_field(tone * smudge, FULL_SIZE)
+    smudge = 0.16 + np.maximum(0.3 * scene.focus, (0.15 + 1.05 * tone) * scene.skin_mask)
+    smudge += 0.6 * compute_deep_tones(illustration, tone)
+    coverage = resize_field(np.minimum(tone * smudge, MAX_SMUDGE), FULL_SIZE)
     hatched = blur_field(tone, sigma=1.5) * (1 - scene.skin_mask) * (1 - 0.5 * illustration.hair)
     draw_hatching(coverage, illustration, hatched, BALLPOINT_HATCHING)
     draw_loops(coverage, illustration, hatched)

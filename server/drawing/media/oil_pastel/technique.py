@@ -113,7 +113,7 @@ TECHNIQUES = {
             width=12,
             length=12000,
             is_glowing=True,
-            includes_faces=False,
+            is_light=True,
             stroke_length=330,
             smoothing=7,
         ),

@@ -3,8 +3,10 @@
 import numpy as np
 
 from drawing.fields import (
+    FULL_SIZE,
     FloatArray,
     blur_field,
+    resize_field,
     sample_field,
     smoothstep,
 )
@@ -22,6 +24,8 @@ CUT_LENGTHS, CUT_WIDTHS = (35, 75), (4, 8)
 # Lightness below which the key block prints; and the same for the two blocks of a color print.
 KEY_LEVEL = 0.5
 COLOR_PRINT_LEVELS = (0.4, 0.71)
+# Lab lightness over which the clothes' color block fades in.
+CLOTHES_LIGHTNESS_RANGE = (15, 45)
 
 
 def build_cuts(
@@ -48,10 +52,20 @@ def carve_fur(coverage: FloatArray, portrait: Portrait) -> None:
     paint_polygons(coverage, build_cuts(portrait, tangents, sliver_density, rng), 1)
 
 
+def print_clothes_block(canvas: FloatArray, portrait: Portrait) -> None:
+    """Color for clothes that the key block leaves bare. Cuts in dark clothes still show paper."""
+    scene = portrait.scene
+    is_light = smoothstep(*CLOTHES_LIGHTNESS_RANGE, blur_field(scene.lab[..., 0], sigma=4))
+    coverage = sharpen_mask(portrait.area * scene.subject) * resize_field(is_light, FULL_SIZE)
+    blend_layer(canvas, portrait.illustration.flat_colors, coverage)
+
+
 def print_linocut(canvas: FloatArray, portrait: Portrait) -> None:
     illustration = portrait.illustration
     ink = illustration.choose_ink("1d1b20")
     blend_layer(canvas, PRINT_PAPER, sharpen_mask(grow_mask(portrait.area, 6)))
+    if portrait.scene.is_portrait:
+        print_clothes_block(canvas, portrait)
     paint_people(canvas, portrait)
     lightness = smooth_tones(portrait, step=2 + 3 * portrait.furriness) / illustration.strength**0.5
     inked_area, key_level = portrait.area * (1 - illustration.possible_skin), KEY_LEVEL

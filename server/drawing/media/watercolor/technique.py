@@ -132,7 +132,7 @@ TECHNIQUES = {
             tint=Tint("232f68 2f4f92 453578 1d5578", strength=0.9),
         ),
         brush=Brush(wobble=2, wetness=0.8, edge_darkening=0.9, turbulence=0.3),
-        outline=Outline(width=4.6, length=5000, color="fbf6e4", opacity=0.9, includes_faces=False),
+        outline=Outline(width=4.6, length=5000, color="fbf6e4", opacity=0.9, is_light=True),
         wash_count=40,
         gap=-1.5,
         highlight_threshold=16,
